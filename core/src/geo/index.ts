@@ -1,0 +1,3 @@
+export * from './areas';
+export * from './coordinates';
+export * from './sphere';

@@ -1,0 +1,63 @@
+// A photo, or several, with the place where it was taken.
+import * as v from 'valibot';
+import {
+  AmountSchema,
+  CountSchema,
+  IdSchema,
+  InstantSchema,
+  LatSchema,
+  LngSchema,
+  NoteSchema,
+  TitleSchema,
+  UuidSchema,
+} from './fields';
+import { ownedEntries } from './owned';
+
+export const WAYPOINT_KINDS = ['plant', 'animal', 'view', 'other'] as const;
+export type WaypointKind = (typeof WAYPOINT_KINDS)[number];
+
+/** Who may see a place, most revealing first. */
+export const PLACE_PRIVACIES = ['exact', 'park', 'hidden'] as const;
+export type PlacePrivacy = (typeof PLACE_PRIVACIES)[number];
+
+export const WAYPOINT_PHOTOS_MAX = 12;
+
+export const WaypointPhotoSchema = v.object({ id: UuidSchema, width: CountSchema, height: CountSchema });
+export type WaypointPhoto = v.InferOutput<typeof WaypointPhotoSchema>;
+
+export const WaypointSchema = v.object({
+  ...ownedEntries,
+  title: TitleSchema,
+  type: v.picklist(WAYPOINT_KINDS),
+  note: v.optional(NoteSchema, ''),
+  /** Null until the waypoint is placed. */
+  lat: v.nullish(LatSchema, null),
+  lng: v.nullish(LngSchema, null),
+  accM: v.nullish(AmountSchema, null),
+  placedBy: v.nullish(v.picklist(['fix', 'hand', 'photo', 'track', 'file']), null),
+  /** The visitor's own choice. Null follows the default for the type and place. */
+  privacy: v.nullish(v.picklist(PLACE_PRIVACIES), null),
+  elevationM: v.nullish(v.pipe(v.number(), v.finite()), null),
+  parkId: v.nullish(IdSchema, null),
+  trailName: v.nullish(v.pipe(v.string(), v.maxLength(200)), null),
+  trackId: v.nullish(UuidSchema, null),
+  tripId: v.nullish(UuidSchema, null),
+  /** The first is the main photo. Files are found from these ids, so no stored path can go stale. */
+  photos: v.optional(v.pipe(v.array(WaypointPhotoSchema), v.maxLength(WAYPOINT_PHOTOS_MAX)), () => []),
+  /** The server's path to the main photo, once uploaded. */
+  photoUrl: v.nullish(v.pipe(v.string(), v.maxLength(200)), null),
+  createdAt: InstantSchema,
+});
+export type Waypoint = v.InferOutput<typeof WaypointSchema>;
+
+export type PlacedWaypoint = Waypoint & { lat: number; lng: number };
+
+export const isPlaced = (waypoint: Waypoint): waypoint is PlacedWaypoint =>
+  waypoint.lat !== null && waypoint.lng !== null;
+
+/** How much of a waypoint's place a share may show. Rare species and homes are protected unless the visitor says otherwise. */
+export function privacyOf(waypoint: Pick<Waypoint, 'privacy' | 'parkId' | 'type'>): PlacePrivacy {
+  if (waypoint.privacy) return waypoint.privacy;
+  if (!waypoint.parkId) return 'hidden';
+  return waypoint.type === 'plant' || waypoint.type === 'animal' ? 'park' : 'exact';
+}

@@ -1,0 +1,5 @@
+// Copying text.
+
+export interface Clipboard {
+  copy(text: string): Promise<void>;
+}

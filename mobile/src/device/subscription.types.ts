@@ -1,0 +1,3 @@
+// What every listener registration hands back.
+
+export type Unsubscribe = () => void;

@@ -3,6 +3,7 @@ const nodeProject = require('../scripts/jest-node-project.cjs');
 module.exports = [
   nodeProject('core', [
     'flatbush',
+    'saxen',
     'flatqueue',
     'supercluster',
     'kdbush',

@@ -1,0 +1,13 @@
+// The part of saxen that we use; it ships no types.
+declare module 'saxen' {
+  type Decode = (text: string) => string;
+
+  export class Parser {
+    on(event: 'openTag', listener: (name: string, attributes: () => Record<string, string>) => void): this;
+    on(event: 'closeTag' | 'cdata', listener: (value: string) => void): this;
+    on(event: 'text', listener: (value: string, decode: Decode) => void): this;
+    on(event: 'error', listener: (error: Error) => void): this;
+    write(chunk: string): this;
+    end(): Error | null;
+  }
+}

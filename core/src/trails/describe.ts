@@ -1,0 +1,68 @@
+// Turns a path through the network into a route: its line, its figures and its cues.
+import { haversineM } from '../geo';
+import type { Position } from '../model';
+import type { RouteOptions } from './access';
+import { cuesAlong, type Cue, type Passage } from './cues';
+import { walkingMinutes } from './effort';
+import { climbOf } from './heights';
+import { SAME_SPOT_M } from './joins';
+import { positionsBetween } from './lines';
+import type { TrailNetwork } from './network';
+import { stretchLengthM, type Stretch } from './paths';
+
+export interface TrailRoute {
+  /** Along trails and roads only. */
+  distanceM: number;
+  /** Null where the park has no elevation. */
+  climbM: number | null;
+  descentM: number | null;
+  minutes: number;
+  /** At least two positions. */
+  line: Position[];
+  segmentIds: string[];
+  /** The first is `start` and the last is `arrive`. */
+  cues: Cue[];
+  /** Straight distances from the places asked for to the ends of the line. No figure above includes them. */
+  startOffM: number;
+  endOffM: number;
+  stretches: Stretch[];
+}
+
+/** Needs at least one stretch, and each must begin where the one before it ends. */
+export function routeAlong(network: TrailNetwork, path: readonly Stretch[], options: RouteOptions = {}): TrailRoute {
+  const walked = path.filter(stretch => stretchLengthM(stretch) > SAME_SPOT_M);
+  const stretches = walked.length > 0 ? walked : [path[0]];
+  const line: Position[] = [];
+  const along: number[] = [];
+  const passages: Passage[] = [];
+  let distanceM = 0;
+
+  stretches.forEach((stretch, i) => {
+    const { edge, fromMark, toMark } = stretch;
+    const segment = network.edgeSegment[edge];
+    const arc = edge * 2 + (fromMark <= toMark ? 0 : 1);
+    const node = network.arcNode[arc];
+    const before = stretches[i - 1];
+    passages.push({
+      vertex: Math.max(0, line.length - 1),
+      onto: network.segments[segment],
+      isJunction: fromMark === network.arcMark[arc] && network.firstExit[node + 1] - network.firstExit[node] > 2,
+      turnsBack: before?.edge === edge && before.fromMark <= before.toMark !== fromMark <= toMark,
+    });
+    for (const position of positionsBetween(network, segment, fromMark, toMark)) {
+      const previous = line[line.length - 1];
+      const stepM = previous ? haversineM(previous[1], previous[0], position[1], position[0]) : 0;
+      if (line.length > 1 && stepM < 0.001) continue;
+      line.push(position);
+      along.push((distanceM += stepM));
+    }
+  });
+
+  const { climbM, descentM } = climbOf(line) ?? { climbM: null, descentM: null };
+  return {
+    ...{ distanceM, climbM, descentM, line, stretches, startOffM: 0, endOffM: 0 },
+    minutes: walkingMinutes(distanceM, climbM, options.pace ?? (options.use === 'bike' ? 'bike' : 'steady')),
+    segmentIds: [...new Set(passages.map(passage => passage.onto.id))],
+    cues: cuesAlong(line, along, passages),
+  };
+}

@@ -1,0 +1,10 @@
+export { isOpen, permits, type RouteOptions, type TrailUse } from './access';
+export type { Cue, Turn } from './cues';
+export type { TrailRoute } from './describe';
+export * from './effort';
+export * from './heights';
+export { nearestOnTrail, type TrailPoint } from './nearest';
+export * from './network';
+export * from './routing';
+export * from './summary';
+export * from './walkingOrder';

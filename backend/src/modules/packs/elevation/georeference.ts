@@ -1,0 +1,60 @@
+// Where a GeoTIFF's pixels lie on the earth, and what unit its heights are in.
+import type { GeoTIFFImage } from 'geotiff';
+import { toProj4 } from 'geotiff-geokeys-to-proj4';
+import proj4 from 'proj4';
+import { PackError } from '../PackError';
+
+export interface Georeference {
+  /** Whole numbers are the centres of pixels. */
+  pixelOf(lat: number, lng: number): [column: number, row: number];
+  placeOf(column: number, row: number): [lng: number, lat: number];
+  /** Metres in one unit of height, where the coordinate system says. */
+  metresPerUnit: number;
+}
+
+const PIXEL_IS_POINT = 2;
+const NO_POSITION = 'The elevation file does not say where it lies. Export it as a GeoTIFF with a coordinate system.';
+
+/** Map x and y as `a * column + b * row + c`, counted from the first pixel's corner. */
+function readAffine(image: GeoTIFFImage): number[] {
+  const directory = image.getFileDirectory();
+  const matrix = directory.getValue('ModelTransformation');
+  if (matrix) return [matrix[0], matrix[1], matrix[3], matrix[4], matrix[5], matrix[7]];
+  const tie = directory.getValue('ModelTiepoint');
+  const scale = directory.getValue('ModelPixelScale');
+  if (!tie || !scale) throw new PackError(NO_POSITION);
+  return [scale[0], 0, tie[3] - tie[0] * scale[0], 0, -scale[1], tie[4] + tie[1] * scale[1]];
+}
+
+export function readGeoreference(image: GeoTIFFImage): Georeference {
+  const keys = image.getGeoKeys();
+  if (!keys?.GTModelTypeGeoKey) throw new PackError(NO_POSITION);
+  const { proj4: definition, conversionParameters: units, errors } = toProj4(keys);
+  if (errors.CRSNotSupported ?? errors.conversionNotSupported ?? errors.coordinateTransformationNotSupported) {
+    throw new PackError("The elevation file's coordinate system is not supported. Export it in WGS 84 or NAD83.");
+  }
+  // Shifting from an older datum needs correction grids; without them the hills would lie tens of metres off.
+  if (!/\+ellps=(GRS80|WGS84)|\+a=6378137|\+towgs84/.test(definition)) {
+    const datum = keys.GeogCitationGeoKey ?? keys.GTCitationGeoKey ?? 'an older datum';
+    throw new PackError(`The elevation file uses ${datum}, which cannot be placed exactly. Export it in NAD83.`);
+  }
+
+  // A definition that names its unit already takes the file's own numbers.
+  const unit = definition.includes('+to_meter') ? 1 : units.x;
+  const [a, b, c, d, e, f] = readAffine(image).map(term => term * unit);
+  const determinant = a * e - b * d;
+  const centre = keys.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0 : 0.5;
+  const projection = proj4('WGS84', definition.replace(/\+axis=\w+/, ''));
+  return {
+    metresPerUnit: units.z,
+    pixelOf(lat, lng) {
+      const [x, y] = projection.forward([lng, lat]);
+      return [(e * (x - c) - b * (y - f)) / determinant - centre, (a * (y - f) - d * (x - c)) / determinant - centre];
+    },
+    placeOf(column, row) {
+      const [across, down] = [column + centre, row + centre];
+      const [lng, lat] = projection.inverse([a * across + b * down + c, d * across + e * down + f]);
+      return [lng, lat];
+    },
+  };
+}

@@ -14,6 +14,9 @@ export function connectToApp<ToPage, FromPage>(onMessage: (message: ToPage) => v
     receive: json => onMessage(JSON.parse(json)),
     ping: () => deliver({ kind: 'alive' }),
   };
+  page.addEventListener('message', event => {
+    if (event.source === page.parent && page.parent !== page) onMessage(JSON.parse(event.data));
+  });
   deliver({ kind: 'ready' });
   return message => deliver({ kind: 'message', message });
 }

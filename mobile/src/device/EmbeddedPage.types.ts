@@ -8,7 +8,7 @@ export interface EmbeddedPageHandle<ToPage> {
 }
 
 export interface EmbeddedPageProps<ToPage, FromPage> {
-  /** The page is stored as `<name>.html` in the root of `files`, so it loads any other by its relative path. */
+  /** The page is stored under this name in the root of `files`, so it loads any other by its relative path. */
   name: string;
   html: string;
   /** The page has called `connectToApp`. It happens again, on a blank page, after the system kills the web view. */

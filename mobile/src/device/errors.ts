@@ -26,15 +26,6 @@ export class CancelledError extends Error {
   }
 }
 
-/** Browsers only: a second tab cannot open the database that the first one holds. */
-export class OpenElsewhereError extends Error {
-  override name = 'OpenElsewhereError';
-
-  constructor() {
-    super('The guide is already open in another tab.');
-  }
-}
-
 /** How POSIX, Cocoa, SQLite and browsers each report a full disk. Cocoa translates its message but not its code, 640. */
 const DISK_FULL =
   /ENOSPC|no space left|disk is full|SQLITE_FULL|NSCocoaErrorDomain640|NSPOSIXErrorDomain28\b|QuotaExceeded/i;

@@ -1,0 +1,3 @@
+// Random ids.
+
+export const newId = (): string => crypto.randomUUID();

@@ -13,6 +13,7 @@ const MESSAGES = {
   tooManyPoints: 'A track has more than {{limit}} points.',
   tooManyItems: 'The file has more than {{limit}} tracks and waypoints.',
   nothingInside: 'The file has no tracks, routes or waypoints.',
+  archiveTooLarge: 'The archive would be larger than {{limit}} GB.',
   notArchive: 'The file is not an archive exported from this app.',
   archiveDamaged: 'The archive is damaged: {{entry}} is missing or cannot be read.',
 };

@@ -6,9 +6,7 @@ import { TRACK_POINTS_MAX, type TracePoint } from '../model';
 import { FileFault } from './fault';
 import { GPX_BYTES_MAX, type GpxDocument, type GpxLabels, type GpxLine } from './gpxDocument';
 import { gpxNumber, gpxTime } from './gpxValues';
-import { finish, type Work } from './work';
 
-const CHARACTERS_A_STEP = 32_768;
 const ITEMS_MAX = 5000;
 const OTHER_ROOTS: Record<string, string> = { kml: 'KML', TrainingCenterDatabase: 'TCX', html: 'HTML' };
 
@@ -113,20 +111,17 @@ const itemsIn = ({ tracks, routes, waypoints }: GpxDocument) => tracks.length + 
 const wideReferences = (text: string) =>
   text.replace(/&#(x[\da-f]{5}|\d{5,6});/gi, (_, code: string) => String.fromCodePoint(Number(`0${code}`)));
 
-function checkStart(xml: string) {
-  const start = xml.slice(0, 200);
-  if (!/\S/.test(xml)) throw new FileFault('empty');
+function checkStart(start: string) {
   if (start.startsWith('PK')) throw new FileFault('otherFormat', { format: 'ZIP' });
   if (start.includes('.FIT')) throw new FileFault('otherFormat', { format: 'FIT' });
   if (start.includes('<\u0000')) throw new FileFault('notUtf8');
-  if (!/^\s*</.test(xml)) throw new FileFault('notGpx');
+  if (!start.startsWith('<')) throw new FileFault('notGpx');
 }
 
-/** Throws a FileFault that names the cause. */
-export function* readingGpx(xml: string): Work<GpxDocument> {
-  checkGpxSize(xml.length);
-  checkStart(xml);
+/** Takes a file's text in pieces of any size. Both functions throw a FileFault that names the cause. */
+export function gpxReader() {
   const { document, open, openTag, closeTag, addText, count } = collector();
+  let started = false;
   let ending = false;
   const parser = new Parser()
     .on('openTag', openTag)
@@ -136,15 +131,28 @@ export function* readingGpx(xml: string): Work<GpxDocument> {
     .on('error', () => {
       throw ending ? new FileFault('cutShort') : new FileFault('brokenXml', { point: count() });
     });
-  for (let at = 0; at < xml.length; at += CHARACTERS_A_STEP) {
-    parser.write(xml.slice(at, at + CHARACTERS_A_STEP));
-    yield at / xml.length;
-  }
-  ending = true;
-  parser.end();
-  if (open.length) throw new FileFault('cutShort');
-  if (itemsIn(document) === 0) throw new FileFault('nothingInside');
-  return document;
+  return {
+    write(text: string) {
+      if (!started && /\S/.test(text)) {
+        checkStart(text.trimStart().slice(0, 200));
+        started = true;
+      }
+      if (started) parser.write(text);
+    },
+    end(): GpxDocument {
+      if (!started) throw new FileFault('empty');
+      ending = true;
+      parser.end();
+      if (open.length) throw new FileFault('cutShort');
+      if (itemsIn(document) === 0) throw new FileFault('nothingInside');
+      return document;
+    },
+  };
 }
 
-export const readGpx = (xml: string): GpxDocument => finish(readingGpx(xml));
+export function readGpx(xml: string): GpxDocument {
+  checkGpxSize(xml.length);
+  const reader = gpxReader();
+  reader.write(xml);
+  return reader.end();
+}

@@ -1,0 +1,6 @@
+export * from './disclosure';
+export * from './outline';
+export * from './received';
+export * from './sights';
+export { PRIVATE_END_M } from './trimming';
+export * from './visits';

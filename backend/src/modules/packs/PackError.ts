@@ -1,2 +1,9 @@
 // A fault in what a pack is built from. Its message is written for the editor who supplied it.
-export class PackError extends Error {}
+import { GuideError } from '../../errors';
+
+export class PackError extends GuideError {
+  constructor(message: string, cause?: unknown) {
+    super(400, 'bad_pack', message);
+    this.cause = cause;
+  }
+}

@@ -1,7 +1,6 @@
-// Map packs' entry points.
-import type { Command } from 'commander';
-import type { Routes } from '../../http';
-
-export const packRoutes: Routes = () => {};
-
-export function addPackCommand(_program: Command) {}
+export * from './builds';
+export * from './command';
+export * from './PackError';
+export * from './routes';
+export * from './service';
+export * from './sources';

@@ -87,6 +87,6 @@ export async function readElevation(source: Uint8Array): Promise<Elevation> {
     return await decode(source);
   } catch (cause) {
     if (cause instanceof PackError) throw cause;
-    throw new PackError('The elevation file is not a GeoTIFF, or it is damaged.', { cause });
+    throw new PackError('The elevation file is not a GeoTIFF, or it is damaged.', cause);
   }
 }

@@ -36,3 +36,6 @@ export function openLengths(network: TrailNetwork, options: RouteOptions): Float
   });
   return lengths;
 }
+
+/** A ride goes at a bike's pace whatever the party's pace on foot. */
+export const paceOf = ({ pace = 'steady', use }: RouteOptions): Pace => (use === 'bike' ? 'bike' : pace);

@@ -1,14 +1,14 @@
 // Turns a path through the network into a route: its line, its figures and its cues.
 import { haversineM } from '../geo';
 import type { Position } from '../model';
-import type { RouteOptions } from './access';
+import { paceOf, type RouteOptions } from './access';
 import { cuesAlong, type Cue, type Passage } from './cues';
 import { walkingMinutes } from './effort';
 import { climbOf } from './heights';
 import { SAME_SPOT_M } from './joins';
 import { positionsBetween } from './lines';
 import type { TrailNetwork } from './network';
-import { stretchLengthM, type Stretch } from './paths';
+import { arcOfStretch, stretchLengthM, turnsBack, type Stretch } from './paths';
 
 export interface TrailRoute {
   /** Along trails and roads only. */
@@ -28,10 +28,26 @@ export interface TrailRoute {
   stretches: Stretch[];
 }
 
+/** Drops stretches of no length, and makes one of two that carry on along an edge. */
+function tidied(path: readonly Stretch[]): Stretch[] {
+  const stretches: Stretch[] = [];
+  for (const stretch of path) {
+    if (stretchLengthM(stretch) <= SAME_SPOT_M) continue;
+    const before = stretches[stretches.length - 1];
+    if (
+      before?.edge === stretch.edge &&
+      Math.abs(before.toMark - stretch.fromMark) <= SAME_SPOT_M &&
+      !turnsBack(before, stretch)
+    ) {
+      before.toMark = stretch.toMark;
+    } else stretches.push({ ...stretch });
+  }
+  return stretches.length > 0 ? stretches : [path[0]];
+}
+
 /** Needs at least one stretch, and each must begin where the one before it ends. */
 export function routeAlong(network: TrailNetwork, path: readonly Stretch[], options: RouteOptions = {}): TrailRoute {
-  const walked = path.filter(stretch => stretchLengthM(stretch) > SAME_SPOT_M);
-  const stretches = walked.length > 0 ? walked : [path[0]];
+  const stretches = tidied(path);
   const line: Position[] = [];
   const along: number[] = [];
   const passages: Passage[] = [];
@@ -40,14 +56,13 @@ export function routeAlong(network: TrailNetwork, path: readonly Stretch[], opti
   stretches.forEach((stretch, i) => {
     const { edge, fromMark, toMark } = stretch;
     const segment = network.edgeSegment[edge];
-    const arc = edge * 2 + (fromMark <= toMark ? 0 : 1);
+    const arc = arcOfStretch(stretch);
     const node = network.arcNode[arc];
-    const before = stretches[i - 1];
     passages.push({
       vertex: Math.max(0, line.length - 1),
       onto: network.segments[segment],
       isJunction: fromMark === network.arcMark[arc] && network.firstExit[node + 1] - network.firstExit[node] > 2,
-      turnsBack: before?.edge === edge && before.fromMark <= before.toMark !== fromMark <= toMark,
+      turnsBack: turnsBack(stretches[i - 1], stretch),
     });
     for (const position of positionsBetween(network, segment, fromMark, toMark)) {
       const previous = line[line.length - 1];
@@ -61,7 +76,7 @@ export function routeAlong(network: TrailNetwork, path: readonly Stretch[], opti
   const { climbM, descentM } = climbOf(line) ?? { climbM: null, descentM: null };
   return {
     ...{ distanceM, climbM, descentM, line, stretches, startOffM: 0, endOffM: 0 },
-    minutes: walkingMinutes(distanceM, climbM, options.pace ?? (options.use === 'bike' ? 'bike' : 'steady')),
+    minutes: walkingMinutes(distanceM, climbM, paceOf(options)),
     segmentIds: [...new Set(passages.map(passage => passage.onto.id))],
     cues: cuesAlong(line, along, passages),
   };

@@ -7,19 +7,22 @@ import { lastAtOrBelow, layOutLines, type Lines } from './lines';
  * An edge is the part of one segment between two nodes. It is walked as one of two arcs:
  * `2 * edge` in the segment's own direction, and `2 * edge + 1` against it.
  */
-export interface TrailNetwork extends Lines {
+export interface Graph {
   nodeCount: number;
+  /** Where each arc starts. `arc ^ 1` gives where it ends. */
+  arcNode: Int32Array;
+  /** The arcs that leave node n are `exits` from `firstExit[n]` up to `firstExit[n + 1]`. */
+  firstExit: Int32Array;
+  exits: Int32Array;
+}
+
+export interface TrailNetwork extends Lines, Graph {
   edgeCount: number;
   edgeSegment: Int32Array;
   edgeLengthM: Float64Array;
   /** Each segment's first edge, then the count of edges. */
   firstEdge: Int32Array;
-  /** Where each arc starts. `arc ^ 1` gives where it ends. */
-  arcNode: Int32Array;
   arcMark: Float64Array;
-  /** The arcs that leave node n are `exits` from `firstExit[n]` up to `firstExit[n + 1]`. */
-  firstExit: Int32Array;
-  exits: Int32Array;
 }
 
 /** Takes one park's segments, roads included. Closures and permitted use are left to each route. */
@@ -47,13 +50,17 @@ export function buildNetwork(segments: readonly Trail[]): TrailNetwork {
     firstEdge[s + 1] = edgeCount;
   }
 
+  const edges = { edgeCount, edgeSegment, edgeLengthM, firstEdge, arcMark };
+  return { ...lines, ...edges, ...linkArcs(arcNode.subarray(0, edgeCount * 2), nodeCount) };
+}
+
+export function linkArcs(arcNode: Int32Array, nodeCount: number): Graph {
   const firstExit = new Int32Array(nodeCount + 1);
-  const exits = new Int32Array(edgeCount * 2);
+  const exits = new Int32Array(arcNode.length);
   for (let arc = 0; arc < exits.length; arc++) firstExit[arcNode[arc]]++;
   for (let node = 1; node <= nodeCount; node++) firstExit[node] += firstExit[node - 1];
   for (let arc = 0; arc < exits.length; arc++) exits[--firstExit[arcNode[arc]]] = arc;
-
-  return { ...lines, nodeCount, edgeCount, edgeSegment, edgeLengthM, firstEdge, arcNode, arcMark, firstExit, exits };
+  return { nodeCount, arcNode, firstExit, exits };
 }
 
 /** Every segment end and join, in order along the ruler, without repeats. */

@@ -1,6 +1,6 @@
 // Shortest paths between a network's nodes.
 import FlatQueue from 'flatqueue';
-import type { TrailNetwork } from './network';
+import type { Graph, TrailNetwork } from './network';
 
 /** A part of one edge, walked from one mark to another. */
 export interface Stretch {
@@ -22,7 +22,7 @@ export interface Seed {
 
 /** Dijkstra's search. It ends early once `isDone` says so, which is asked as each node's cost becomes final. */
 export function spread(
-  { nodeCount, firstExit, exits, arcNode }: TrailNetwork,
+  { nodeCount, firstExit, exits, arcNode }: Graph,
   edgeCost: Float64Array,
   seeds: readonly Seed[],
   isDone: (node: number, cost: number) => boolean,
@@ -55,7 +55,7 @@ export function spread(
 }
 
 /** The arcs that lead to a node, in order, and which seed they start from. */
-export function arcsTo({ arcNode }: TrailNetwork, { via }: PathTree, node: number): { arcs: number[]; seed: number } {
+export function arcsTo({ arcNode }: Graph, { via }: PathTree, node: number): { arcs: number[]; seed: number } {
   const arcs: number[] = [];
   for (; via[node] >= 0; node = arcNode[via[node]]) arcs.push(via[node]);
   return { arcs: arcs.reverse(), seed: -1 - via[node] };
@@ -71,3 +71,12 @@ export const stretchLengthM = ({ fromMark, toMark }: Stretch): number => Math.ab
 
 export const reversedStretches = (stretches: readonly Stretch[]): Stretch[] =>
   stretches.map(({ edge, fromMark, toMark }) => ({ edge, fromMark: toMark, toMark: fromMark })).reverse();
+
+export const pathLengthM = (stretches: readonly Stretch[]): number =>
+  stretches.reduce((sum, stretch) => sum + stretchLengthM(stretch), 0);
+
+export const arcOfStretch = ({ edge, fromMark, toMark }: Stretch): number => edge * 2 + (fromMark <= toMark ? 0 : 1);
+
+/** Whether the second stretch turns back along the first. */
+export const turnsBack = (before: Stretch | undefined, after: Stretch): boolean =>
+  before !== undefined && arcOfStretch(before) === (arcOfStretch(after) ^ 1);

@@ -6,7 +6,7 @@ import { routeAlong, type TrailRoute } from './describe';
 import { LOOSE_END_REACH_M } from './joins';
 import { pointsNear, type TrailPoint } from './nearest';
 import type { TrailNetwork } from './network';
-import { arcsTo, spread, stretchLengthM, stretchOfArc, type Seed, type Stretch } from './paths';
+import { arcsTo, pathLengthM, spread, stretchOfArc, type Seed, type Stretch } from './paths';
 
 /** Makes a line other than the nearest a last resort, so that no route cuts across country to save a few steps. */
 const OFF_TRAIL_COST = 1000;
@@ -98,10 +98,7 @@ export function routeToNearest<Place extends LatLng>(
   const [nearest] = pathsTo(network, from, places, options)
     .flatMap((path, i) => {
       if (!path) return [];
-      const totalM = path.stretches.reduce(
-        (sum, stretch) => sum + stretchLengthM(stretch),
-        path.startOffM + path.endOffM,
-      );
+      const totalM = path.startOffM + pathLengthM(path.stretches) + path.endOffM;
       return { ...path, totalM, place: places[i] };
     })
     .sort((a, b) => a.totalM - b.totalM);

@@ -1,0 +1,7 @@
+export * from './campsite';
+export * from './dayPlan';
+export * from './editing';
+export * from './onMyDates';
+export * from './packing';
+export * from './suggestions';
+export * from './walks';

@@ -1,0 +1,5 @@
+// Keeps statements within the number of bound values that both databases accept.
+
+export function* inBatches<Item>(items: readonly Item[], size = 500): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}

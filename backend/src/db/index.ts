@@ -1,0 +1,7 @@
+export * from './batches';
+export * from './leases';
+export * from './locks';
+export * from './migrate';
+export * from './open';
+export * from './settings';
+export * from './tables';

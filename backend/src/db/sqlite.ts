@@ -1,0 +1,127 @@
+// Kysely's own SQLite driver has one connection, so a long import would stall every reader, and it waits for other
+// processes by blocking the event loop. This one reads on a second connection and queues writers without blocking.
+import { setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+  type QueryResult,
+} from 'kysely';
+import { codeOf } from '../errors';
+
+const BUSY_WAIT_MS = 30_000;
+const STATEMENTS_KEPT = 300;
+
+async function whenFree<Result>(work: () => Result): Promise<Result> {
+  for (const giveUpAt = performance.now() + BUSY_WAIT_MS; ; await sleep(5)) {
+    try {
+      return work();
+    } catch (error) {
+      if (!codeOf(error).startsWith('SQLITE_BUSY') || performance.now() > giveUpAt) throw error;
+    }
+  }
+}
+
+class Handle {
+  private readonly statements = new Map<string, Database.Statement>();
+  readonly database: Database.Database;
+
+  constructor(file: string) {
+    this.database = new Database(file, { timeout: 0 });
+  }
+
+  run<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    return whenFree(() => {
+      const statement = this.prepare(sql);
+      if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    });
+  }
+
+  private prepare(sql: string) {
+    if (this.statements.size > STATEMENTS_KEPT) this.statements.clear();
+    const statement = this.statements.get(sql) ?? this.database.prepare(sql);
+    this.statements.set(sql, statement);
+    return statement;
+  }
+}
+
+class Session implements DatabaseConnection {
+  /** Set while this session has a transaction open. */
+  endTurn: (() => void) | null = null;
+
+  constructor(private readonly driver: QueueingDriver) {}
+
+  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    const { reader, writer } = this.driver;
+    if (this.endTurn) return writer.run(query);
+    if (query.query.kind === 'SelectQueryNode') return reader.run(query);
+    const endTurn = await this.driver.takeTurn();
+    return writer.run<Row>(query).finally(endTurn);
+  }
+
+  streamQuery(): never {
+    throw new Error('Read in pages instead of streaming');
+  }
+}
+
+class QueueingDriver implements Driver {
+  readonly reader: Handle;
+  readonly writer: Handle;
+  private lastTurn = Promise.resolve();
+
+  constructor(file: string) {
+    this.writer = new Handle(file);
+    this.reader = new Handle(file);
+  }
+
+  async init() {
+    // secure_delete overwrites what is deleted, so that an erased account leaves no trace in the file.
+    const pragmas = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON'];
+    for (const pragma of pragmas) await whenFree(() => this.writer.database.pragma(pragma));
+  }
+
+  takeTurn(): Promise<() => void> {
+    return new Promise(begin => {
+      this.lastTurn = this.lastTurn.then(() => new Promise(end => begin(end)));
+    });
+  }
+
+  acquireConnection = async () => new Session(this);
+
+  async beginTransaction(session: Session) {
+    session.endTurn = await this.takeTurn();
+    await this.writer.run(CompiledQuery.raw('begin immediate'));
+  }
+
+  async commitTransaction() {
+    await this.writer.run(CompiledQuery.raw('commit'));
+  }
+
+  async rollbackTransaction() {
+    // SQLite rolls back by itself on a full disk.
+    if (this.writer.database.inTransaction) this.writer.database.exec('rollback');
+  }
+
+  async releaseConnection(session: Session) {
+    session.endTurn?.();
+  }
+
+  async destroy() {
+    (await this.takeTurn())();
+    this.reader.database.close();
+    this.writer.database.close();
+  }
+}
+
+export const sqliteDialect = (file: string): Dialect => ({
+  createDriver: () => new QueueingDriver(file),
+  createAdapter: () => new SqliteAdapter(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: db => new SqliteIntrospector(db),
+});

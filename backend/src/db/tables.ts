@@ -1,0 +1,9 @@
+// The database's shape. Each migration declares the tables that it makes.
+import type { Kysely, Transaction } from 'kysely';
+import type { ContentTables } from './migrations/001-content';
+import type { PackTables } from './migrations/002-packs';
+import type { ConsoleTables } from './migrations/003-console';
+
+export type Tables = ContentTables & PackTables & ConsoleTables;
+export type Db = Kysely<Tables>;
+export type Tx = Transaction<Tables>;

@@ -1,0 +1,45 @@
+// Fastify with valibot schemas: they check each request and give its handler its types.
+import type {} from '@fastify/swagger';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifySchemaCompiler,
+  FastifyTypeProvider,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type * as v from 'valibot';
+import type { Context } from '../context';
+import { parseInput } from '../errors';
+
+export interface ValibotTypes extends FastifyTypeProvider {
+  validator: this['schema'] extends v.GenericSchema ? v.InferOutput<this['schema']> : unknown;
+  serializer: unknown;
+}
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ValibotTypes
+>;
+
+/** A module's routes. Each runs in a scope of its own, so the plugins and hooks that it adds stay there. */
+export type Routes = (api: Api, context: Context) => void | Promise<void>;
+
+export const valibotValidator: FastifySchemaCompiler<v.GenericSchema> =
+  ({ schema }) =>
+  input => {
+    try {
+      return { value: parseInput(schema, input) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  };
+
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
+/** For addresses whose bytes never change. */
+export const CACHE_FOREVER = 'public, max-age=31536000, immutable';

@@ -1,0 +1,4 @@
+export * from './api';
+export * from './conditional';
+export * from './errorReplies';
+export * from './throttle';

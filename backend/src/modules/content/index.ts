@@ -1,0 +1,3 @@
+export * from './edit';
+export * from './queries';
+export * from './routes';

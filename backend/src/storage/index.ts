@@ -1,0 +1,2 @@
+export * from './fileStore';
+export * from './removals';

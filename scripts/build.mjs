@@ -1,0 +1,5 @@
+// Builds dist/: the command and the browser app.
+import { ensureBrowserAppBuilt, ensureServerBuilt } from './support/prepare.mjs';
+
+await ensureServerBuilt();
+await ensureBrowserAppBuilt();

@@ -1,0 +1,3 @@
+// `npm start` is `guide serve`.
+process.argv.splice(2, 0, 'serve');
+await import('./guide.mjs');

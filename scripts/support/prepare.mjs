@@ -1,0 +1,85 @@
+// Installs and builds what a checkout lacks. It imports no package until the packages are there.
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+
+export const root = join(import.meta.dirname, '../..');
+const dist = join(root, 'dist');
+
+/** Runs a program, and ends this process if it fails. Its output goes to standard error, as progress. */
+export function runOrExit(command, args, options = {}) {
+  const shell = process.platform === 'win32' && command === 'npm';
+  const { status, error } = spawnSync(command, args, { cwd: root, stdio: ['ignore', 2, 2], shell, ...options });
+  if (error) console.error(`Could not run ${command}: ${error.message}`);
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+export function ensureInstalled() {
+  // npm writes this file last, so an interrupted install runs again.
+  const installed = statSync(join(root, 'node_modules/.package-lock.json'), { throwIfNoEntry: false });
+  // npm writes the two lock files a moment apart.
+  if (installed && statSync(join(root, 'package-lock.json')).mtimeMs < installed.mtimeMs + 5000) return;
+  console.error('Installing packages. The first time takes a few minutes.');
+  runOrExit('npm', [installed ? 'install' : 'ci', '--include=dev', '--no-audit', '--no-fund']);
+}
+
+const filesIn = path =>
+  statSync(path, { throwIfNoEntry: false })?.isDirectory()
+    ? readdirSync(path).flatMap(name => (name === 'generated' ? [] : filesIn(join(path, name))))
+    : [path].filter(file => existsSync(file) && !/\.test\.tsx?$/.test(file));
+
+/** Builds only if a source has changed since the last build that finished. */
+async function buildIfChanged(name, output, sources, build) {
+  const hash = createHash('sha1');
+  for (const file of [...sources, 'core/src', 'package-lock.json'].flatMap(source => filesIn(join(root, source)))) {
+    const { size, mtimeMs } = statSync(file);
+    hash.update(`${file} ${size} ${mtimeMs}\n`);
+  }
+  const fingerprint = hash.digest('hex');
+  const record = join(root, 'node_modules/.cache/guide', name);
+  if (existsSync(join(dist, output)) && existsSync(record) && readFileSync(record, 'utf8') === fingerprint) return;
+  console.error(`Building the ${name}`);
+  rmSync(record, { force: true });
+  await build();
+  mkdirSync(dirname(record), { recursive: true });
+  writeFileSync(record, fingerprint);
+}
+
+/** Bundles the command and its workers with core. The root package's dependencies stay packages of their own. */
+export async function bundleServer(outdir) {
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+  const workers = filesIn(join(root, 'backend/src')).filter(file => file.endsWith('.worker.ts'));
+  const { outputFiles } = await build({
+    entryPoints: [join(root, 'backend/src/cli.ts'), ...workers],
+    entryNames: '[name]',
+    outdir,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    // Bundled CommonJS packages call require.
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+    write: false,
+  });
+  mkdirSync(outdir, { recursive: true });
+  for (const old of readdirSync(outdir)) if (old.endsWith('.mjs')) rmSync(join(outdir, old));
+  for (const { path, text } of outputFiles) {
+    if (basename(path) === 'cli.mjs') writeFileSync(path, `#!/usr/bin/env node\n${text}`, { mode: 0o755 });
+    else writeFileSync(path, text);
+  }
+}
+
+export const ensureServerBuilt = () =>
+  buildIfChanged('server', 'cli.mjs', ['backend/src', 'scripts/support'], () => bundleServer(dist));
+
+export const ensureBrowserAppBuilt = () =>
+  buildIfChanged('browser app', 'web/index.html', ['mobile/src', 'mobile/web', 'content', 'scripts'], () =>
+    runOrExit(process.execPath, ['scripts/build-web.mjs', join(dist, 'web')]),
+  );

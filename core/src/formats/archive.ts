@@ -42,8 +42,7 @@ function parsed(json: string, entry: string): unknown {
 
 /** Also checks that every file which the index names is there, so that a fault shows before anything is written. */
 export async function readArchiveIndex(zip: OpenZip): Promise<ArchiveIndex> {
-  if (!zip.has(ARCHIVE_INDEX))
-    throw new FileFault(zip.has('doc.kml') ? 'otherFormat' : 'notArchive', { format: 'KMZ' });
+  if (!zip.has(ARCHIVE_INDEX)) throw new FileFault(zip.has('doc.kml') ? 'otherFormat' : 'notArchive', { kind: 'KMZ' });
   const result = v.safeParse(ArchiveIndexSchema, parsed(strFromU8(await zip.bytesOf(ARCHIVE_INDEX)), ARCHIVE_INDEX));
   if (!result.success) {
     const path = v.getDotPath(result.issues[0]) ?? 'format';

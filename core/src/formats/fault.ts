@@ -4,7 +4,7 @@ const MESSAGES = {
   empty: 'The file is empty.',
   tooLarge: 'The file is larger than {{limit}} MB.',
   notGpx: 'The file is not GPX.',
-  otherFormat: 'The file is {{format}}, not GPX.',
+  otherFormat: 'The file is {{kind}}, not GPX.',
   notUtf8: 'The file is not saved as UTF-8 text.',
   cutShort: 'The file ends too early. It may have been cut off while being sent.',
   brokenXml: 'The file is damaged after point {{point}}: its XML tags do not match.',

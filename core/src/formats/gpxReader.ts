@@ -53,7 +53,7 @@ function collector() {
     const parent = open[open.length - 1];
     if (!parent && tag !== 'gpx') {
       throw Object.keys(OTHER_ROOTS).includes(tag)
-        ? new FileFault('otherFormat', { format: OTHER_ROOTS[tag] })
+        ? new FileFault('otherFormat', { kind: OTHER_ROOTS[tag] })
         : new FileFault('notGpx');
     }
     open.push(tag);
@@ -112,8 +112,8 @@ const wideReferences = (text: string) =>
   text.replace(/&#(x[\da-f]{5}|\d{5,6});/gi, (_, code: string) => String.fromCodePoint(Number(`0${code}`)));
 
 function checkStart(start: string) {
-  if (start.startsWith('PK')) throw new FileFault('otherFormat', { format: 'ZIP' });
-  if (start.includes('.FIT')) throw new FileFault('otherFormat', { format: 'FIT' });
+  if (start.startsWith('PK')) throw new FileFault('otherFormat', { kind: 'ZIP' });
+  if (start.includes('.FIT')) throw new FileFault('otherFormat', { kind: 'FIT' });
   if (start.includes('<\u0000')) throw new FileFault('notUtf8');
   if (!start.startsWith('<')) throw new FileFault('notGpx');
 }

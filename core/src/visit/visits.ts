@@ -20,10 +20,11 @@ export interface Visit {
 export const VisitEditsSchema = v.object({
   title: v.nullable(TitleSchema),
   note: NoteSchema,
-  leftOutPhotoIds: v.array(v.string()),
+  /** Photos, and waypoints that have none. */
+  leftOutIds: v.array(v.string()),
 });
 export type VisitEdits = v.InferOutput<typeof VisitEditsSchema>;
-export const NO_VISIT_EDITS: VisitEdits = { title: null, note: '', leftOutPhotoIds: [] };
+export const NO_VISIT_EDITS: VisitEdits = { title: null, note: '', leftOutIds: [] };
 
 export interface OwnRecords {
   tracks: readonly Track[];

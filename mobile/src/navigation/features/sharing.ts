@@ -1,0 +1,18 @@
+// Sharing, and receiving files.
+import { StudioHost } from '../../components/sharing/StudioHost';
+import { WaitingSharesStrip } from '../../components/sharing/WaitingSharesStrip';
+import { watchWaitingShares } from '../../services/sharing/waitingShares';
+import type { AppFeature } from '../feature';
+
+declare global {
+  interface AppRoutes {
+    Share: { kind: 'track' | 'waypoint' | 'visit'; id: string };
+  }
+}
+
+export const sharingFeature: AppFeature = {
+  screens: {},
+  start: watchWaitingShares,
+  Banner: WaitingSharesStrip,
+  Host: StudioHost,
+};

@@ -1,0 +1,67 @@
+// Tells someone where the visitor is now.
+import { coordinateText, mapLinkTo, parkContains } from '@guide/core/geo';
+import type { Fix } from '@guide/core/model';
+import { nearestOnTrail } from '@guide/core/trails';
+import { t } from '../../i18n';
+import { dotted } from '../../i18n/wording';
+import { zoneOf } from '../catalog';
+import { loadParkNetwork } from '../parkLines';
+import { parkNear } from '../parkNear';
+import { toast, VisitorError } from '../prompts';
+import { wording } from '../settings';
+import { holdLocation, isFresh, latestFix, needLocation } from '../whereabouts';
+import { shareOut, type ShareResult } from './shareOut';
+
+const FIX_WAIT_MS = 8000;
+const ON_TRAIL_M = 20;
+
+/** A fresh fix if one comes soon, or else the last one. */
+function bestFixSoon(): Promise<Fix | null> {
+  if (isFresh(latestFix.get())) return Promise.resolve(latestFix.get());
+  toast(t('sharing.position.finding'));
+  return new Promise(resolve => {
+    const timer = setTimeout(settle, FIX_WAIT_MS);
+    const unsubscribe = latestFix.subscribe(fix => isFresh(fix) && settle());
+    const release = holdLocation();
+    function settle() {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve(latestFix.get());
+      void Promise.resolve().then(() => release());
+    }
+  });
+}
+
+/** The link comes last and bare, where no app cuts it or runs it into other text. */
+export async function positionMessage(fix: Fix): Promise<string> {
+  const say = wording.get();
+  const park = parkNear(fix);
+  const nearest = park && nearestOnTrail(await loadParkNetwork(park.id), fix);
+  const reading = {
+    coordinates: coordinateText(fix),
+    accuracy: say.accuracy(fix.acc),
+    time: say.dateTime(fix.t, zoneOf(park)),
+  };
+  const surroundings = dotted(
+    park &&
+      t(parkContains(park, fix) ? 'sharing.position.inPark' : 'sharing.position.nearPark', {
+        park: say.prose(park.name),
+      }),
+    nearest &&
+      t(nearest.offM <= ON_TRAIL_M ? 'sharing.position.onTrail' : 'sharing.position.offTrail', {
+        trail: say.trailName(nearest.segment),
+        distance: say.distance(nearest.offM),
+      }),
+  );
+  const opening = isFresh(fix)
+    ? t('sharing.position.now', reading)
+    : t('sharing.position.old', { ...reading, age: say.ago((fix as Fix).t) });
+  return [opening, surroundings, mapLinkTo(fix)].filter(Boolean).join('\n');
+}
+
+export async function sharePosition(): Promise<ShareResult> {
+  if (!(await needLocation(t('sharing.position.needsLocation')))) return 'cancelled';
+  const fix = await bestFixSoon();
+  if (!fix) throw new VisitorError(t('sharing.position.none'));
+  return shareOut({ title: t('sharing.position.title'), text: await positionMessage(fix) });
+}

@@ -1,11 +1,10 @@
 // A fault in an agency's file, worded for the person who has to mend it.
 import { GuideError } from '../../errors';
-import { PackError } from '../packs/PackError';
 
 export class InputFault extends Error {}
 
 export const isInputFault = (error: unknown): error is Error =>
-  error instanceof InputFault || error instanceof PackError || (error instanceof GuideError && error.status < 500);
+  error instanceof InputFault || (error instanceof GuideError && error.status < 500);
 
 const placed = (where: string, error: unknown) =>
   isInputFault(error) ? new InputFault(`${where}: ${error.message}`) : error;

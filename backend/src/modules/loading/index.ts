@@ -2,6 +2,6 @@
 import type { OnProgress } from '../../commands/support';
 import type { Context } from '../../context';
 
-export async function loadContentFolder(_context: Context, _dir: string, _onProgress: OnProgress): Promise<unknown> {
-  return null;
-}
+/** The readers are large, and most starts never need them. */
+export const loadContentFolder = async (context: Context, dir: string, onProgress: OnProgress = () => {}) =>
+  (await import('./loadFolder')).loadFolder(context, dir, onProgress);

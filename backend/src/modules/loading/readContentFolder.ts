@@ -1,10 +1,12 @@
 // Reads and checks a whole content folder, with no database.
 import { GuideInfoSchema, ParkSchema, type Facility, type Trail } from '@guide/core/model';
 import * as v from 'valibot';
-import { InputFault, within } from './faults';
+import { InputFault } from './faults';
 import type { Field, RowSetting } from './fields/field';
+import { GUIDE_SHAPE } from './fields/guideShape';
 import { PARK_SHAPE } from './fields/placeShapes';
-import { readTimeZone } from './fields/values';
+import { readCells } from './fields/readCells';
+import { writeCells } from './fields/writeCells';
 import { Folder } from './folder/Folder';
 import { readNotices } from './folder/readNotices';
 import { readLayers, readPhotos, type LayerOptions, type ParkLayers, type PhotoSource } from './folder/readParkFolder';
@@ -27,11 +29,9 @@ const ID_FIELD: Field = { key: 'id', label: 'Park id', type: 'id', required: tru
 
 async function readGuide(folder: Folder) {
   const guide = await folder.json('guide.json', GuideInfoSchema);
-  within('guide.json', () => {
-    readTimeZone(guide.timeZone);
-    if (!/^\+?\d{3,15}$/.test(guide.emergencyNumber))
-      throw new InputFault('emergencyNumber must be digits, such as "911".');
-  });
+  const cells = writeCells(GUIDE_SHAPE, guide, 'UTC');
+  const [fault] = Object.entries(readCells(GUIDE_SHAPE, cells, { timeZone: 'UTC', parks: [] }).faults);
+  if (fault) throw new InputFault(`guide.json: ${fault.join(': ')}`);
   return guide;
 }
 
@@ -71,5 +71,5 @@ export async function readContentFolder(dir: string, options: ReadOptions = {}) 
     : { advisories: [], events: [], news: [], weather: [] };
   const terrain = [...layersByPark].map(([parkId, { elevation, water }]) => ({ parkId, elevation, water }));
 
-  return { guide, parks, trails, facilities, photos, terrain, ...notices, notes: folder.notes };
+  return { guide, parks, trails, facilities, photos, terrain, ...notices, notes: folder.notes, tables: folder.tables };
 }

@@ -4,7 +4,7 @@ import type { TimeSetting } from './times';
 
 export type FieldType =
   | { type: 'id' | 'title' | 'line' | 'paragraphs' | 'flag' | 'degrees' | 'time' }
-  | { type: 'phone' | 'email' | 'url' | 'zone' | 'park' | 'trails' }
+  | { type: 'phone' | 'email' | 'url' | 'zone' | 'park' | 'trails' | 'path' }
   | { type: 'number'; min: number; max: number; whole?: boolean }
   /** A `choice` is one of the list, a `code` may be anything else too, and `codes` are several such. */
   | { type: 'choice' | 'code' | 'codes'; choices: readonly string[] };

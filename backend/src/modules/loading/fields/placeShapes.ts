@@ -1,4 +1,5 @@
 // The fields of parks and of the things in them.
+import { toLatLng } from '@guide/core/geo';
 import {
   ACTIVITY_CODES,
   AMENITY_CODES,
@@ -8,6 +9,7 @@ import {
   PHOTO_KINDS,
   TRAIL_USES,
   type LatLng,
+  type Position,
 } from '@guide/core/model';
 import type { Field, RecordShape, Values } from './field';
 import { faultInParkPlace, faultInZonePlace } from './places';
@@ -72,7 +74,12 @@ export const TRAIL_SHAPE: RecordShape = {
     },
     { key: 'uses', label: 'Uses', type: 'codes', choices: TRAIL_USES, hint: 'With none, routes go on foot only.' },
     { key: 'blaze', label: 'Blaze colour', type: 'line' },
+    { key: 'path', label: 'Line', type: 'path', required: true, hint: 'Latitude, longitude; one point a row.' },
   ],
+  settle(values, { park }) {
+    const fault = (values.path as Position[]).map(at => park && faultInParkPlace(toLatLng(at), park)).find(Boolean);
+    return fault ? { path: fault } : undefined;
+  },
 };
 
 export const PHOTO_SHAPE: RecordShape = {

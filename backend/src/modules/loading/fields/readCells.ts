@@ -59,6 +59,8 @@ function readValue(field: Field, text: string, setting: Setting): unknown {
       return read.readFlag(text);
     case 'degrees':
       return read.readDegrees(text);
+    case 'path':
+      return read.readPath(text);
     case 'number': {
       const value = read.readNumber(text, field.min, field.max);
       if (field.whole && !Number.isInteger(value)) throw new InputFault('must be a whole number.');

@@ -1,4 +1,6 @@
 // Reads single values from the text of a cell or a form's input.
+import { lineLengthM } from '@guide/core/geo';
+import type { Position } from '@guide/core/model';
 import { typedPhoneToE164 } from '@guide/core/phone';
 import * as v from 'valibot';
 import { InputFault, quoted } from '../faults';
@@ -34,6 +36,17 @@ export function readDegrees(text: string): number {
     throw new InputFault(`${quoted(text)} is not a coordinate. Use decimal degrees, such as 39.2904 or -76.6122.`);
   }
   return /[sw]/i.test(side) ? -Math.abs(value) : value;
+}
+
+/** A line as “latitude, longitude”, one point a row. */
+export function readPath(text: string): Position[] {
+  const path = readList(text).map((row): Position => {
+    const pair = row.split(/ ?, ?| /);
+    if (pair.length !== 2) throw new InputFault(`${quoted(row)} is not a point. Write it as 39.2904, -76.6122.`);
+    return [readDegrees(pair[1]), readDegrees(pair[0])];
+  });
+  if (lineLengthM(path) === 0) throw new InputFault('needs at least two different points.');
+  return path;
 }
 
 const codeFor = (text: string, codes: readonly string[]) => codes.find(code => nameKey(code) === nameKey(text));

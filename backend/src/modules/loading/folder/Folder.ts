@@ -25,6 +25,8 @@ function issueText(issue: v.BaseIssue<unknown>): string {
 export class Folder {
   /** What was passed over, which is no fault but may be a slip. */
   readonly notes: string[] = [];
+  /** The tables that were read, without their extension. */
+  readonly tables: string[] = [];
 
   constructor(private readonly root: string) {}
 
@@ -61,6 +63,7 @@ export class Folder {
     setting: RowSetting,
     interpret: (rows: ReadRow[]) => T | Promise<T>,
   ): Promise<T> {
+    this.tables.push(name.replace(/\.csv$/, ''));
     const fields = [...extraFields, ...ownFields];
     return this.read(name, TABLE_BYTES_MAX, async bytes => {
       const table = await readTable(bytes, headersKnownTo(fields));

@@ -1,0 +1,31 @@
+// Big numbers over small labels, in a row that wraps.
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { Txt } from './Txt';
+
+export function Figures({ items }: { items: { value: string; label: string }[] }) {
+  return (
+    <View style={styles.row}>
+      {items.map(({ value, label }) => (
+        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+          <Txt variant="figure">{value}</Txt>
+          <Txt variant="small" style={styles.label}>
+            {label}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.gap,
+    rowGap: space.small,
+  },
+  figure: { maxWidth: '100%' },
+  label: { textTransform: 'uppercase', letterSpacing: 0.5 },
+});

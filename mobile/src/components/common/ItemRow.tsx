@@ -1,0 +1,85 @@
+// One item: an icon or picture, a title, details, and a chevron when it opens something.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, space, TOUCH_SIZE, type IconName } from '../../theme';
+import { Glyph } from './Glyph';
+import { Panel } from './Panel';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+export interface ItemRowProps {
+  title: string;
+  details?: string;
+  /** A third line, in the accent colour. */
+  highlight?: string;
+  icon?: IconName;
+  iconColor?: string;
+  /** In place of the icon. */
+  leading?: ReactNode;
+  /** In place of the chevron. It may be a control of its own. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+}
+
+/** For a row inside a Panel or a Sheet. */
+export function ItemRow({
+  title,
+  details,
+  highlight,
+  icon,
+  iconColor = palette.accent,
+  leading,
+  trailing,
+  onPress,
+}: ItemRowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <Glyph name={icon} size={24} color={iconColor} />)}
+      <View style={styles.text}>
+        <Txt variant="strong">{title}</Txt>
+        {details ? <Txt variant="detail">{details}</Txt> : null}
+        {highlight ? (
+          <Txt variant="detail" tone="accent">
+            {highlight}
+          </Txt>
+        ) : null}
+      </View>
+      {onPress && trailing === undefined && <Glyph name="chevron-right" color={palette.secondary} />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Tap onPress={onPress} style={styles.main}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+/** The same row as a card of its own. */
+export function ItemCard({ edge, ...row }: ItemRowProps & { edge?: string }) {
+  return (
+    <Panel edge={edge} style={styles.card}>
+      <ItemRow iconColor={edge} {...row} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    minHeight: TOUCH_SIZE,
+    paddingVertical: 6,
+  },
+  text: { flex: 1, gap: 1 },
+  card: { paddingVertical: space.tight, paddingHorizontal: space.gap },
+});

@@ -1,0 +1,117 @@
+// The frame of a screen: safe area, title with Back, scrolling content and room for the keyboard.
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../../hooks/useWords';
+import { palette, space, TOUCH_SIZE } from '../../theme';
+import { GlyphButton } from './GlyphButton';
+import { NothingHere } from './States';
+import { Txt } from './Txt';
+
+interface PageProps {
+  title?: string;
+  /** GlyphButtons at the right of the title. */
+  actions?: ReactNode;
+  /** A picture that runs under the status bar, in place of the title row. Back and the actions float over it. */
+  hero?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** For a list or map that scrolls itself: the children fill the screen, with no padding. */
+  fixed?: boolean;
+  refresh?: { refreshing: boolean; onRefresh(): void };
+  children?: ReactNode;
+}
+
+function useIsFirstScreen() {
+  const { key } = useRoute();
+  return useNavigationState(state => state?.routes[0].key === key);
+}
+
+/** Nothing on a tab's first screen. */
+export function BackButton({ floating }: { floating?: boolean }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const isFirst = useIsFirstScreen();
+  return isFirst ? null : (
+    <GlyphButton icon="arrow-left" label={t('common.back')} floating={floating} onPress={() => navigation.goBack()} />
+  );
+}
+
+export function Page({ title, actions, hero, footer, fixed, refresh, children }: PageProps) {
+  const { top } = useSafeAreaInsets();
+  const isFirst = useIsFirstScreen();
+  return (
+    <View style={[styles.page, !hero && { paddingTop: top }]}>
+      {!hero && title !== undefined && (
+        <View style={[styles.header, isFirst && styles.headerAlone]}>
+          <BackButton />
+          <Txt variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.grow}>
+            {title}
+          </Txt>
+          {actions}
+        </View>
+      )}
+      {fixed ? (
+        <View style={styles.grow}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          focusable
+          refreshControl={
+            refresh && <RefreshControl {...refresh} tintColor={palette.accent} progressViewOffset={top} />
+          }
+        >
+          {hero}
+          <View style={[styles.content, !!hero && styles.underHero]}>{children}</View>
+        </ScrollView>
+      )}
+      {hero && (
+        <View style={[styles.overHero, { top: top + space.small }]}>
+          <BackButton floating />
+          <View style={styles.heroActions}>{actions}</View>
+        </View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+/** For a screen whose record has been deleted, or a link to one that the phone lacks. */
+export function MissingPage() {
+  const { t } = useWords();
+  return (
+    <Page title="">
+      <NothingHere icon="map-marker-question-outline" title={t('common.gone.title')} body={t('common.gone.body')} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
+  grow: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_SIZE + space.small,
+    paddingHorizontal: space.tight,
+  },
+  headerAlone: { paddingLeft: space.gutter },
+  content: { paddingHorizontal: space.gutter, paddingTop: space.tight, paddingBottom: 24, gap: space.gap },
+  underHero: { paddingTop: space.card },
+  overHero: {
+    position: 'absolute',
+    left: space.small,
+    right: space.small,
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
+  heroActions: { flexDirection: 'row', gap: space.small, marginLeft: 'auto' },
+  footer: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: 10,
+    gap: space.small,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+});

@@ -1,0 +1,62 @@
+// Shows the questions and brief messages that services/prompts raises.
+import { StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+import { useWords } from '../../hooks/useWords';
+import { openToast } from '../../services/prompts';
+import { useAppSelector } from '../../store/appStore';
+import { selectQuestion, selectToast } from '../../store/phoneSelectors';
+import { palette, TOUCH_SIZE } from '../../theme';
+import { ActionButton } from './ActionButton';
+import { Sheet } from './Sheet';
+import { Txt } from './Txt';
+
+/** Long enough to read it twice. */
+const readingTimeMs = (text: string) => 2500 + text.length * 60;
+
+export function PromptHost() {
+  const { t } = useWords();
+  const question = useAppSelector(selectQuestion);
+  const message = useAppSelector(selectToast);
+  return (
+    <>
+      {question && (
+        <Sheet key={question.title} visible title={question.title} onClose={() => question.answer(null)}>
+          {question.body ? <Txt>{question.body}</Txt> : null}
+          {question.options.map(({ key, label, destructive }, index) => (
+            <ActionButton
+              key={key}
+              label={label}
+              kind={destructive ? 'destructive' : index === 0 ? 'primary' : 'outline'}
+              onPress={() => question.answer(key)}
+            />
+          ))}
+          <ActionButton
+            kind="quiet"
+            label={question.cancelLabel ?? t('common.cancel')}
+            onPress={() => question.answer(null)}
+          />
+        </Sheet>
+      )}
+      {message && (
+        <Portal key={message.text}>
+          <Snackbar
+            visible
+            duration={readingTimeMs(message.text)}
+            onDismiss={() => openToast.set(null)}
+            action={message.action && { ...message.action, textColor: palette.primary, contentStyle: styles.action }}
+            wrapperStyle={styles.aboveTabs}
+            style={!message.action && styles.passive}
+          >
+            {message.text}
+          </Snackbar>
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveTabs: { bottom: 64 },
+  action: { minHeight: TOUCH_SIZE },
+  passive: { pointerEvents: 'none' },
+});

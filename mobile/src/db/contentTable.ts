@@ -1,0 +1,30 @@
+// The phone's copy of what the agency publishes.
+import { CONTENT_KINDS, type ContentKind, type ContentLists, type ContentOf, type SyncPage } from '@guide/core/model';
+import type { SqlStatement } from '../device/database.types';
+import { replaceRows, selectBodies } from './rows';
+
+export const readContent = <Kind extends ContentKind>(kind: Kind) =>
+  selectBodies<ContentOf<Kind>>('SELECT body FROM content WHERE kind = ?', [kind]);
+
+export const readParkSegments = (parkId: string) =>
+  selectBodies<ContentOf<'trails'>>("SELECT body FROM content WHERE kind = 'trails' AND park_id = ? ORDER BY id", [
+    parkId,
+  ]);
+
+export function putContent(lists: Partial<ContentLists>, epoch: string): SqlStatement[] {
+  const rows = CONTENT_KINDS.flatMap(kind =>
+    (lists[kind] ?? []).map(record => [
+      kind,
+      record.id,
+      'parkId' in record ? record.parkId : null,
+      epoch,
+      JSON.stringify(record),
+    ]),
+  );
+  return replaceRows('content (kind, id, park_id, epoch, body)', rows);
+}
+
+export const deleteContent = (deleted: SyncPage['deleted']): SqlStatement[] =>
+  deleted.map(({ kind, id }) => ['DELETE FROM content WHERE kind = ? AND id = ?', [kind, id]]);
+
+export const deleteOtherEpochs = (epoch: string): SqlStatement => ['DELETE FROM content WHERE epoch <> ?', [epoch]];

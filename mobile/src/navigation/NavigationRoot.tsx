@@ -1,0 +1,96 @@
+// Holds the navigators, opens links, and returns to the last screen after the system has killed the app.
+import { HOUR_MS } from '@guide/core/time';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  DarkTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type NavigationState,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { PromptHost } from '../components/common/PromptHost';
+import { links } from '../device/links';
+import type { Incoming } from '../device/links.types';
+import { guideInfo } from '../services/catalog';
+import { keepCurrent } from '../services/launch';
+import { persisted } from '../services/persisted';
+import { attempt } from '../services/prompts';
+import { palette } from '../theme';
+import { pathOf, screenAt, stateFor } from './addresses';
+import { FEATURES } from './features';
+import { SCREENS, TabStacks } from './TabStacks';
+
+/** After longer away than this, the app opens on Home. */
+const RESUME_WITHIN_MS = HOUR_MS;
+
+const navigator = createNavigationContainerRef();
+const lastScreen = persisted<{ path: string; tab: string; at: number } | null>('lastScreen', null);
+
+const theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: palette.accent, background: palette.page, card: palette.card },
+};
+
+function knownScreenAt(path: string) {
+  const screen = screenAt(path);
+  return screen && Object.keys(SCREENS).includes(screen.name) ? screen : null;
+}
+
+const addressBar: LinkingOptions<ReactNavigation.RootParamList> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: pathOf,
+  getStateFromPath: path => stateFor(knownScreenAt(path) ?? { name: 'Home' }),
+};
+
+function resumedState() {
+  const last = lastScreen.get();
+  const screen = !addressBar.enabled && last && Date.now() - last.at < RESUME_WITHIN_MS && knownScreenAt(last.path);
+  return screen ? stateFor(screen, last.tab) : undefined;
+}
+
+function rememberScreen(state: NavigationState | undefined) {
+  if (!state || addressBar.enabled) return;
+  const tab = state.routes[state.index].name.replace(/Tab$/, '');
+  lastScreen.set({ path: pathOf(state), tab, at: Date.now() }).catch(() => undefined);
+}
+
+function openLink(incoming: Incoming | null) {
+  const screen = incoming?.kind === 'link' && knownScreenAt(incoming.path);
+  if (screen) navigator.dispatch(CommonActions.navigate(screen.name, screen.params));
+}
+
+let started = false;
+
+function startOnce() {
+  if (started) return;
+  started = true;
+  links.subscribe(openLink);
+  for (const start of [keepCurrent, ...FEATURES.map(feature => feature.start), () => links.initial().then(openLink)]) {
+    if (start) void attempt(start);
+  }
+}
+
+export function NavigationRoot() {
+  const [initialState] = useState(resumedState);
+  return (
+    <NavigationContainer
+      ref={navigator}
+      theme={theme}
+      linking={addressBar}
+      initialState={initialState}
+      documentTitle={{ formatter: () => guideInfo.get().name || 'Park Guide' }}
+      onReady={startOnce}
+      onStateChange={rememberScreen}
+    >
+      <Portal.Host>
+        <TabStacks />
+        {FEATURES.map(({ Host }, index) => Host && <Host key={index} />)}
+        <PromptHost />
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

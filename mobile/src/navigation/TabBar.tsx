@@ -1,0 +1,74 @@
+// The tab bar, under the strips that last across screens.
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { Glyph } from '../components/common/Glyph';
+import { Strip } from '../components/common/Strip';
+import { Tap } from '../components/common/Tap';
+import { useOnline } from '../hooks/useOnline';
+import { useWords } from '../hooks/useWords';
+import { palette } from '../theme';
+import { FEATURES } from './features';
+import { TABS } from './tabs';
+
+function useKeyboardOpen() {
+  const [open, setOpen] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => listeners.forEach(listener => listener.remove());
+  }, []);
+  return open;
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useWords();
+  const online = useOnline();
+  const typing = useKeyboardOpen();
+  const open = (index: number) => {
+    const route = state.routes[index];
+    // A stack answers this event by returning to its first screen, if its tab was already open.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (index !== state.index) navigation.navigate(route.name, route.params);
+  };
+  return (
+    <View style={typing && styles.hidden}>
+      {FEATURES.map(({ Banner }, index) => Banner && <Banner key={index} />)}
+      {!online && <Strip tone="warning" icon="cloud-off-outline" text={t('common.offline')} />}
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {TABS.map(({ first, label, icon }, index) => {
+          const color = index === state.index ? palette.warning : palette.secondary;
+          return (
+            <Tap
+              key={first}
+              role="tab"
+              aria-selected={index === state.index}
+              aria-label={t(label)}
+              onPress={() => open(index)}
+              style={styles.tab}
+            >
+              <Glyph name={icon} size={24} color={color} />
+              <Text
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={[styles.label, { color }, index === state.index && styles.selected]}
+              >
+                {t(label)}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  bar: { flexDirection: 'row', backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.hairline },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  label: { fontSize: 12 },
+  selected: { fontWeight: '700' },
+});

@@ -1,0 +1,4 @@
+// The Map tab.
+import type { AppFeature } from '../feature';
+
+export const mapFeature: AppFeature = { screens: {} };

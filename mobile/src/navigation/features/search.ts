@@ -1,0 +1,10 @@
+// Destination search.
+import type { AppFeature } from '../feature';
+
+declare global {
+  interface AppRoutes {
+    Search: { query?: string } | undefined;
+  }
+}
+
+export const searchFeature: AppFeature = { screens: {} };

@@ -1,0 +1,87 @@
+// The phone's real position. The receiver runs only while something holds it.
+import type { Fix } from '@guide/core/model';
+import { links } from '../device/links';
+import { location } from '../device/location';
+import type { LocationStatus } from '../device/location.types';
+import { t } from '../i18n';
+import { observable } from './observable';
+import { persisted } from './persisted';
+import { askYesOrNo } from './prompts';
+
+/** An older fix no longer says where the visitor is. */
+export const FRESH_FIX_MS = 30_000;
+const KEEP_EVERY_MS = 15_000;
+
+/** The newest fix, which may be from an earlier launch: check its age. */
+export const latestFix = observable<Fix | null>(null);
+export const locationStatus = observable<LocationStatus>('askable');
+/** Fewer fixes, to spare the battery. */
+export const locationSaver = observable(false);
+
+const keptFix = persisted<Fix | null>('lastFix', null);
+let holders = 0;
+let stopWatching: (() => void) | undefined;
+
+export const isFresh = (fix: Fix | null, nowMs = Date.now()): fix is Fix =>
+  fix !== null && nowMs - fix.t <= FRESH_FIX_MS;
+
+/** Takes a real fix from any source, background recording included. Never pass a simulated one. */
+export function reportFix(fix: Fix): void {
+  const latest = latestFix.get();
+  // A latest fix from the future means that the clock has been set back, and must not shut out new ones.
+  if (latest && fix.t < latest.t && latest.t <= Date.now()) return;
+  latestFix.set(fix);
+  if (Math.abs(fix.t - (keptFix.get()?.t ?? 0)) >= KEEP_EVERY_MS) keepLatestFix();
+}
+
+/** Best effort: the fix in memory still serves when the disk is full. */
+export function keepLatestFix(): void {
+  if (latestFix.get() !== keptFix.get()) keptFix.set(latestFix.get()).catch(() => undefined);
+}
+
+function restartWatch() {
+  const stopPrevious = stopWatching;
+  stopWatching =
+    holders > 0
+      ? location.watch({ onFix: reportFix, onStatus: locationStatus.set, saver: locationSaver.get() })
+      : undefined;
+  stopPrevious?.();
+}
+
+locationSaver.subscribe(restartWatch);
+
+/** Keeps fixes coming until the returned function is called. It never prompts. */
+export function holdLocation(): () => void {
+  if (++holders === 1) restartWatch();
+  let held = true;
+  return () => {
+    if (held && --holders === 0) restartWatch();
+    held = false;
+  };
+}
+
+export async function refreshWhereabouts(): Promise<void> {
+  latestFix.set(latestFix.get() ?? keptFix.get());
+  locationStatus.set(await location.status());
+  const known = await location.lastKnown();
+  if (known && known.t > (latestFix.get()?.t ?? 0)) reportFix(known);
+}
+
+export const canLocate = (status: LocationStatus) => status === 'ok' || status === 'approximate';
+
+/** Shows the system's prompt if it still can, and says whether fixes will come. */
+export async function requestLocation(): Promise<boolean> {
+  locationStatus.set(await location.request());
+  return canLocate(locationStatus.get());
+}
+
+export const openLocationSettings = () =>
+  locationStatus.get() === 'off' ? links.openLocationSettings() : links.openSettings();
+
+/** Gets permission, or explains `reason` and offers Settings. Resolves with whether fixes will come. */
+export async function needLocation(reason: string): Promise<boolean> {
+  if (await requestLocation()) return true;
+  const title = t(locationStatus.get() === 'off' ? 'map.location.off' : 'map.location.denied');
+  if (await askYesOrNo({ title, body: reason, yes: t('common.openSettings') })) await openLocationSettings();
+  return false;
+}

@@ -1,0 +1,7 @@
+// The visitor's own records, newest first.
+import { trackRecords, tripRecords, waypointRecords } from '../services/records';
+import { mirror } from './appStore';
+
+export const selectTracks = mirror('tracks', trackRecords);
+export const selectWaypoints = mirror('waypoints', waypointRecords);
+export const selectTrips = mirror('trips', tripRecords);

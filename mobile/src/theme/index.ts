@@ -1,0 +1,5 @@
+export * from './icons';
+export * from './metrics';
+export * from './palette';
+export * from './paperTheme';
+export * from './type';

@@ -2,6 +2,7 @@
 import { TRAIL_USES, type Trail } from '../model';
 import type { Pace } from './effort';
 import type { TrailNetwork } from './network';
+import type { Stretch } from './paths';
 
 export type TrailUse = (typeof TRAIL_USES)[number];
 
@@ -15,6 +16,8 @@ export interface RouteOptions {
   reachM?: number;
   /** Lets someone who stands on a closed or forbidden trail walk off it by the shortest way. */
   leaveClosed?: boolean;
+  /** Ground already walked, which is repeated only to save a long way round. */
+  walked?: readonly Stretch[];
 }
 
 const KNOWN_USES: readonly string[] = TRAIL_USES;

@@ -14,7 +14,7 @@ export function findJoins(lines: Lines): number[] {
   const touched = new Uint8Array(x.length);
   for (let run = 0, b = 0; index && b < runBox.length; run++, b += 4) {
     for (const other of index.search(runBox[b], runBox[b + 1], runBox[b + 2], runBox[b + 3])) {
-      if (other >= run) joinCrossings(lines, run, other, joins, touched);
+      if (other > run || (other === run && doublesBack(lines, run))) joinCrossings(lines, run, other, joins, touched);
     }
   }
   for (let s = 0; s < lines.segments.length; s++) {
@@ -28,25 +28,33 @@ export function findJoins(lines: Lines): number[] {
   return joins;
 }
 
+/** A run whose every piece heads towards its end cannot cross itself. */
+function doublesBack({ x, y, runFirst, runLast }: Lines, run: number): boolean {
+  const last = runLast[run];
+  const east = x[last] - x[runFirst[run]];
+  const north = y[last] - y[runFirst[run]];
+  for (let v = runFirst[run]; v < last; v++) if ((x[v + 1] - x[v]) * east + (y[v + 1] - y[v]) * north <= 0) return true;
+  return false;
+}
+
 function joinCrossings(lines: Lines, run: number, other: number, joins: number[], touched: Uint8Array) {
   const { x, y, mark, runBox, runFirst, runLast } = lines;
-  const [west, south, east, north] = [
-    runBox[other * 4],
-    runBox[other * 4 + 1],
-    runBox[other * 4 + 2],
-    runBox[other * 4 + 3],
-  ];
+  const west = runBox[other * 4];
+  const south = runBox[other * 4 + 1];
+  const east = runBox[other * 4 + 2];
+  const north = runBox[other * 4 + 3];
   const otherLast = runLast[other];
   for (let a = runFirst[run], last = runLast[run]; a < last; a++) {
     const ax = x[a];
-    const ay = y[a];
     const bx = x[a + 1];
+    if ((ax < west && bx < west) || (ax > east && bx > east)) continue;
+    const ay = y[a];
     const by = y[a + 1];
+    if ((ay < south && by < south) || (ay > north && by > north)) continue;
     const left = ax < bx ? ax : bx;
     const right = ax < bx ? bx : ax;
     const bottom = ay < by ? ay : by;
     const top = ay < by ? by : ay;
-    if (right < west || left > east || top < south || bottom > north) continue;
     for (let c = runFirst[other] > a + 1 ? runFirst[other] : a + 2; c < otherLast; c++) {
       const cx = x[c];
       const dx = x[c + 1];

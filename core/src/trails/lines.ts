@@ -3,8 +3,8 @@ import Flatbush from 'flatbush';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo';
 import type { Position, Trail } from '../model';
 
-/** Pieces to a box in the index. Indexing each piece alone costs more than it saves. */
-const RUN_PIECES = 8;
+/** The most pieces to a box in the index. Indexing each piece alone costs more than it saves. */
+const RUN_PIECES = 16;
 /** Keeps the end of one segment and the start of the next apart on the ruler. */
 const SEGMENT_SPACING_M = 100;
 
@@ -54,7 +54,8 @@ export function layOutLines(segments: readonly Trail[]): Lines {
     }
     ruler += SEGMENT_SPACING_M;
     const last = firstVertex[s + 1] - 1;
-    for (let v = firstVertex[s]; v < last; v += RUN_PIECES) addRun(lines, s, v, Math.min(last, v + RUN_PIECES));
+    const pieces = Math.ceil((positions.length - 1) / Math.ceil((positions.length - 1) / RUN_PIECES));
+    for (let v = firstVertex[s]; v < last; v += pieces) addRun(lines, s, v, Math.min(last, v + pieces));
   }
 
   const box = lines.runBox;

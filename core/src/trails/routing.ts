@@ -12,6 +12,8 @@ import { arcsTo, pathLengthM, spread, stretchOfArc, type Seed, type Stretch } fr
 const OFF_TRAIL_COST = 1000;
 /** Makes the way off a closed trail as short as it can be. */
 const CLOSED_COST = 50;
+/** What each metre walked a second time costs on top. */
+const REPEAT_COST = 2;
 
 interface Gate extends TrailPoint {
   cost: number;
@@ -38,6 +40,16 @@ function openWayOut(network: TrailNetwork, edgeCost: Float64Array, edge: number)
   for (const closed of wayOut) edgeCost[closed] = edgeLengthM[closed] * CLOSED_COST;
 }
 
+/** How much of an edge between two marks the stretches cover. */
+function sharedM(stretches: readonly Stretch[], edge: number, a: number, b: number): number {
+  let metres = 0;
+  for (const { fromMark, toMark } of stretches.filter(stretch => stretch.edge === edge)) {
+    const low = Math.max(Math.min(a, b), Math.min(fromMark, toMark));
+    metres += Math.max(0, Math.min(Math.max(a, b), Math.max(fromMark, toMark)) - low);
+  }
+  return metres;
+}
+
 /** The route to each place, or null where there is no way. One search serves them all. */
 function pathsTo(network: TrailNetwork, from: LatLng, places: readonly LatLng[], options: RouteOptions) {
   const { arcNode, arcMark, edgeLengthM } = network;
@@ -45,7 +57,11 @@ function pathsTo(network: TrailNetwork, from: LatLng, places: readonly LatLng[],
   const starts = gatesNear(network, from, options, options.leaveClosed);
   if (starts.length > 0 && edgeCost[starts[0].edge] === Infinity) openWayOut(network, edgeCost, starts[0].edge);
 
-  const costBetween = (edge: number, a: number, b: number) => (Math.abs(a - b) * edgeCost[edge]) / edgeLengthM[edge];
+  const plainCost = edgeCost.slice();
+  const walked = options.walked ?? [];
+  const costBetween = (edge: number, a: number, b: number) =>
+    (Math.abs(a - b) * plainCost[edge]) / edgeLengthM[edge] + REPEAT_COST * sharedM(walked, edge, a, b);
+  for (const { edge } of walked) edgeCost[edge] = costBetween(edge, arcMark[edge * 2], arcMark[edge * 2 + 1]);
   const endsOf = (gate: Gate): (Seed & { gate: Gate; mark: number })[] =>
     [gate.edge * 2, gate.edge * 2 + 1].map(arc => ({
       ...{ gate, node: arcNode[arc], mark: arcMark[arc] },

@@ -80,7 +80,11 @@ function endOf(stop: TripStop, walk: PlannedWalk | null): LatLng {
   return end ? toLatLng(end) : stop.points[0];
 }
 
-export function planDay(trip: Trip, day: number, setting: TripSetting): DayPlan {
+export function planDay(
+  trip: Pick<Trip, 'parkIds' | 'startDate' | 'pace' | 'stops'>,
+  day: number,
+  setting: TripSetting,
+): DayPlan {
   const date = addDays(trip.startDate, day);
   const dayStops = trip.stops.filter(stop => stop.day === day);
   const [park] = [...dayStops.map(stop => stop.parkId), ...trip.parkIds].flatMap(id =>

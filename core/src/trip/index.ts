@@ -1,5 +1,6 @@
 export * from './campsite';
 export * from './dayPlan';
+export * from './drawing';
 export * from './editing';
 export * from './onMyDates';
 export * from './packing';

@@ -12,7 +12,8 @@ export interface WalkIdea {
 
 /** Tighter than the promise made to the visitor, because these times are estimates. */
 const FIT = 0.12;
-const PIVOTS = 24;
+/** Where there are many junctions in reach, each pivot costs more and finds more, so fewer are tried. */
+const PIVOTS = { most: 24, fewest: 8, nodeVisits: 8000 };
 const LOOPS_PER_PIVOT = 4;
 const MOST_TURNING_POINTS = 40;
 /** What ground already walked costs on the way on. */
@@ -30,7 +31,8 @@ export function loopIdeas(ground: Ground, home: TimedTree, budget: number): Walk
   const repeatOn = new Float64Array(ground.nodeCount);
   const repeatHome = new Float64Array(ground.nodeCount);
 
-  return evenSample(reachable, PIVOTS).flatMap(pivot => {
+  const pivots = Math.max(PIVOTS.fewest, Math.min(PIVOTS.most, Math.floor(PIVOTS.nodeVisits / home.order.length)));
+  return evenSample(reachable, pivots).flatMap(pivot => {
     const out = arcsTo(ground, home, pivot).arcs;
     const cost = ground.cost.slice();
     for (const arc of out) cost[arc >> 1] *= REPEAT_COST;

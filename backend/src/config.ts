@@ -3,6 +3,7 @@ import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import * as v from 'valibot';
 import { badInput, parseInput } from './errors';
+import { FeedFieldsSchema } from './modules/weather/feedFields';
 import { packageRoot } from './paths';
 
 const hasProtocol =
@@ -30,7 +31,7 @@ const SettingsSchema = v.object({
   PUBLIC_URL: v.optional(
     v.pipe(
       WebAddress,
-      v.check(text => new URL(text).pathname === '/', 'must have no path'),
+      v.check(text => !URL.canParse(text) || new URL(text).pathname === '/', 'must have no path'),
       v.transform(text => new URL(text).origin),
     ),
   ),
@@ -54,7 +55,7 @@ const SettingsSchema = v.object({
   ACCOUNT_QUOTA_MB: v.optional(whole(1, 1_000_000), '2000'),
   WEATHER_STATION_TOKEN: v.optional(v.pipe(v.string(), v.minLength(24, 'must be at least 24 characters'))),
   WEATHER_FEED_URL: v.optional(WebAddress),
-  WEATHER_FEED_FIELDS: v.optional(v.string()),
+  WEATHER_FEED_FIELDS: v.optional(FeedFieldsSchema),
 });
 type Settings = v.InferOutput<typeof SettingsSchema>;
 
@@ -79,6 +80,11 @@ function s3Of(settings: Settings) {
 }
 export type S3Settings = NonNullable<ReturnType<typeof s3Of>>;
 
+function weatherFeedOf({ WEATHER_FEED_URL: url, WEATHER_FEED_FIELDS: fields }: Settings) {
+  if (!url !== !fields) throw badInput('Settings: a weather feed needs both WEATHER_FEED_URL and WEATHER_FEED_FIELDS');
+  return url && fields ? { url, fields } : null;
+}
+
 /** Flags outrank the environment, and a blank value counts as unset. */
 export function readConfig(flags: Flags = {}, env: Record<string, string | undefined> = process.env) {
   const given = [...Object.entries(env), ['PORT', flags.port], ['HOST', flags.host], ['GUIDE_DATA', flags.data]];
@@ -97,8 +103,7 @@ export function readConfig(flags: Flags = {}, env: Record<string, string | undef
     s3: s3Of(settings),
     accountQuotaBytes: settings.ACCOUNT_QUOTA_MB * 1_000_000,
     weatherStationToken: settings.WEATHER_STATION_TOKEN ?? null,
-    weatherFeedUrl: settings.WEATHER_FEED_URL ?? null,
-    weatherFeedFields: settings.WEATHER_FEED_FIELDS ?? null,
+    weatherFeed: weatherFeedOf(settings),
   };
 }
 export type Config = ReturnType<typeof readConfig>;

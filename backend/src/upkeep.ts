@@ -1,13 +1,15 @@
 // The chores that every instance repeats while it serves. Each is safe to run on several at once.
 import { MINUTE_MS } from '@guide/core/time';
 import type { Context } from './context';
+import { endIdleSessions } from './modules/accounts';
+import { deleteExpiredShares } from './modules/friends';
 import { discardUnusedPictures } from './modules/pictures';
 import { sweepFiles } from './storage';
 
 const forgetOldAttempts = ({ db, now }: Context) =>
   db.deleteFrom('throttles').where('resets_at', '<=', now()).execute();
 
-const CHORES = [forgetOldAttempts, discardUnusedPictures, sweepFiles];
+const CHORES = [deleteExpiredShares, endIdleSessions, forgetOldAttempts, discardUnusedPictures, sweepFiles];
 
 export async function doChores(context: Context) {
   for (const chore of CHORES) await chore(context).catch(err => context.log.warn({ err }, 'a chore failed'));

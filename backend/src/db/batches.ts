@@ -1,5 +1,12 @@
-// Keeps statements within the number of bound values that both databases accept.
+// Keeps statements and pages to a bounded size.
 
+/** Keeps a statement within the number of bound values that both databases accept. */
 export function* inBatches<Item>(items: readonly Item[], size = 500): Generator<Item[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+/** Where a page of changes ends: at the last one that fits, and never before the first. */
+export function lastStampWithin(changes: { stamp: number; bytes: number }[], bytesMax: number) {
+  let total = 0;
+  return changes.filter(({ bytes }, index) => (total += bytes) <= bytesMax || index === 0).at(-1)?.stamp;
 }

@@ -5,3 +5,4 @@ export * from './migrate';
 export * from './open';
 export * from './settings';
 export * from './tables';
+export * from './reusable';

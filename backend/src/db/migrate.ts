@@ -5,10 +5,11 @@ import { withLock } from './locks';
 import { createContentTables } from './migrations/001-content';
 import { createPackTables } from './migrations/002-packs';
 import { createConsoleTables } from './migrations/003-console';
+import { createAccountTables } from './migrations/004-accounts';
 import type { Db } from './tables';
 
 /** A migration's number is its place here. Released ones never change. */
-const MIGRATIONS = [createContentTables, createPackTables, createConsoleTables];
+const MIGRATIONS = [createContentTables, createPackTables, createConsoleTables, createAccountTables];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 

@@ -3,13 +3,14 @@ import type {} from '@fastify/swagger';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
+  FastifySchema,
   FastifySchemaCompiler,
   FastifyTypeProvider,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
   RawServerDefault,
 } from 'fastify';
-import type * as v from 'valibot';
+import * as v from 'valibot';
 import type { Context } from '../context';
 import { parseInput } from '../errors';
 
@@ -43,3 +44,12 @@ export const JSON_TYPE = 'application/json; charset=utf-8';
 
 /** For addresses whose bytes never change. */
 export const CACHE_FOREVER = 'public, max-age=31536000, immutable';
+
+/** A route's options: its summary, the schemas of its request, and that of its reply if it has one. */
+export const described = <Request extends FastifySchema>(
+  summary: string,
+  request: Request,
+  reply?: v.GenericSchema,
+) => ({
+  schema: { summary, ...request, response: (reply ? { 200: reply } : { 204: v.null() }) as unknown },
+});

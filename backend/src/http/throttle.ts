@@ -42,3 +42,15 @@ export async function forgiveAttempt({ db }: Context, subject: string) {
     .where('attempts', '>', 0)
     .execute();
 }
+
+/** Runs the work within each subject's limit. Only work that fails uses the limits up. */
+export async function limitFailures<Result>(
+  context: Context,
+  limits: Record<string, Limit>,
+  work: () => Promise<Result>,
+) {
+  for (const [subject, limit] of Object.entries(limits)) await countAttempt(context, subject, limit);
+  const result = await work();
+  for (const subject of Object.keys(limits)) await forgiveAttempt(context, subject);
+  return result;
+}

@@ -1,7 +1,8 @@
 // Published content, pictures, weather, and the tables that instances coordinate through.
 import { randomUUID } from 'node:crypto';
 import type { ContentKind } from '@guide/core/model';
-import { sql, type ColumnDefinitionBuilder, type Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
+import { key, required } from './columns';
 
 export interface ContentRow {
   kind: ContentKind;
@@ -30,9 +31,6 @@ export interface ContentTables {
   pictures: { hash: string; width: number; height: number; thumbhash: string; stored_at: number };
   weather: { park_id: string; temp_c: number; condition: string; wind_kph: number; fetched_at: number };
 }
-
-const key = (column: ColumnDefinitionBuilder) => column.primaryKey().notNull();
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
 export async function createContentTables(db: Kysely<unknown>) {
   const { schema } = db;

@@ -1,14 +1,10 @@
 // What phones read: the content, its advisories, and whether the server is up.
-import { InstantSchema } from '@guide/core/model';
-import * as v from 'valibot';
-import { JSON_TYPE, sendIfChanged, type Routes } from '../../http';
+import { CursorQuery, JSON_TYPE, sendIfChanged, stampOf, type Routes } from '../../http';
 import { listContent } from './queries';
 import { pageOf, readHead, readPage } from './syncPages';
 
 /** A proxy may reuse these replies briefly. A phone or browser always asks again. */
 const SHARED_BRIEFLY = 'public, max-age=0, s-maxage=30';
-
-const SyncQuery = v.object({ since: v.optional(v.union([InstantSchema, v.literal('')], 'must be an ISO time')) });
 
 export const contentRoutes: Routes = (api, context) => {
   api.get('/health', { schema: { summary: 'Answers once the server and its database are ready' } }, async (_, reply) => {
@@ -16,8 +12,8 @@ export const contentRoutes: Routes = (api, context) => {
     return reply.header('cache-control', 'no-store').send({ status: 'ok' });
   });
 
-  api.get('/sync', { schema: { summary: 'Content changed since a cursor', querystring: SyncQuery } }, async (request, reply) => {
-    const since = request.query.since ? Date.parse(request.query.since) : 0;
+  api.get('/sync', { schema: { summary: 'Content changed since a cursor', querystring: CursorQuery } }, async (request, reply) => {
+    const since = stampOf(request.query);
     const head = await readHead(context);
     const latest = head.stamp ?? 0;
     const page = since >= latest ? pageOf(head, [], latest) : await readPage(context, head, since);

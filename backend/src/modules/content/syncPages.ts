@@ -1,7 +1,8 @@
 // Builds the pages of GET /sync by joining stored JSON, so that no record is parsed on the way out.
 import { CONTENT_KINDS, type ContentKind } from '@guide/core/model';
 import { sql } from 'kysely';
-import { perContext, type Context } from '../../context';
+import type { Context } from '../../context';
+import { lastStampWithin, reusable } from '../../db';
 import { isoOf, jsonOf, UNNAMED_GUIDE } from './queries';
 
 const PAGE_RECORDS = 2000;
@@ -14,14 +15,14 @@ export interface Head {
   guide: string | null;
 }
 
-const headQuery = perContext(({ db }) => {
+const headQuery = reusable(db => {
   const setting = (name: string) => db.selectFrom('settings').select('value').where('name', '=', sql.lit(name));
   const stamp = db.selectFrom('content').select(({ fn }) => fn.max('stamp').as('stamp'));
-  return db.selectNoFrom([stamp.as('stamp'), setting('epoch').as('epoch'), setting('guide').as('guide')]).compile();
+  return db.selectNoFrom([stamp.as('stamp'), setting('epoch').as('epoch'), setting('guide').as('guide')]);
 });
 
 /** Where the content's history stands. While it is the same, so is every page. */
-export const readHead = async (context: Context) => (await context.db.executeQuery(headQuery(context))).rows[0] as Head;
+export const readHead = async ({ db }: Context) => (await headQuery(db, {}))[0] as Head;
 
 interface Change {
   kind: ContentKind;
@@ -51,9 +52,7 @@ export async function readPage({ db }: Context, head: Head, since: number): Prom
     .where('stamp', '<=', head.stamp ?? 0)
     .limit(PAGE_RECORDS)
     .execute();
-  let total = 0;
-  const fitting = sizes.filter(({ bytes }, index) => (total += bytes) <= PAGE_BYTES || index === 0);
-  const until = fitting.at(-1)?.stamp ?? head.stamp ?? 0;
+  const until = lastStampWithin(sizes, PAGE_BYTES) ?? head.stamp ?? 0;
   const changes = await later.select(['kind', 'id', 'stamp', 'visible', 'body']).where('stamp', '<=', until).execute();
   // A phone that has nothing needs no deletions.
   return pageOf(head, since === 0 ? changes.filter(change => change.visible) : changes, until);

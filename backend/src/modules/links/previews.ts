@@ -1,4 +1,5 @@
 // The title, description and picture that a messaging app shows for a shared link.
+import { markupText } from '@guide/core/formats';
 import { inLanguage, type Language, type Park } from '@guide/core/model';
 import type { Db } from '../../db';
 import { findContent, readGuide } from '../content';
@@ -56,8 +57,6 @@ export async function previewOf(db: Db, kind: LinkKind, id: string, language: La
   };
 }
 
-const escaped = (text: string) => text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
-
 /** The app's page, with the preview in place of its own title and description. */
 export function withPreview(page: string, preview: Preview, origin: string, path: string): string {
   const properties = {
@@ -69,11 +68,11 @@ export function withPreview(page: string, preview: Preview, origin: string, path
     'og:image': preview.picturePath && origin + preview.picturePath,
   };
   const tags = [
-    `<title>${escaped(preview.title)}</title>`,
-    `<meta name="description" content="${escaped(preview.description)}">`,
+    `<title>${markupText(preview.title)}</title>`,
+    `<meta name="description" content="${markupText(preview.description)}">`,
     '<meta name="twitter:card" content="summary_large_image">',
     ...Object.entries(properties).map(([name, text]) =>
-      text ? `<meta property="${name}" content="${escaped(text)}">` : '',
+      text ? `<meta property="${name}" content="${markupText(text)}">` : '',
     ),
   ];
   // A function, because `$&` in an editor's text would be a pattern in a replacement string.

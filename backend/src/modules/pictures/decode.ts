@@ -13,10 +13,11 @@ export async function loadSharp() {
 
 const unreadable = (message: string) => new GuideError(400, 'bad_picture', message, 'photo');
 const tooLarge = (message: string) => new GuideError(413, 'payload_too_large', message, 'photo');
+export const pictureTooLarge = () => tooLarge(`The picture is over ${PICTURE_BYTES_MAX / 1e6} MB`);
 
 /** An upright sRGB JPEG with no metadata, at most `sideMax` pixels on its longer side. */
 export async function cleanPicture(bytes: Uint8Array, sideMax = 4096) {
-  if (bytes.length > PICTURE_BYTES_MAX) throw tooLarge(`The picture is over ${PICTURE_BYTES_MAX / 1e6} MB`);
+  if (bytes.length > PICTURE_BYTES_MAX) throw pictureTooLarge();
   if (bytes.length === 0) throw unreadable('The picture is an empty file');
   const sharp = await loadSharp();
   const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });

@@ -60,7 +60,7 @@ async function drainQueue(keep: (fixes: Fix[]) => Promise<void>): Promise<void> 
   do {
     page = (await Tracker.getLocations({ limit: DRAIN_PAGE, order: SQLQueryOrder.Asc })) as Location[];
     const fixes = page.map(fromLocation).filter(fix => fix !== null);
-    if (fixes.length > 0) await keep(fixes.sort((a, b) => a.t - b.t));
+    if (fixes.length > 0) await keep(fixes);
     // One by one, because emptying the queue would lose a fix that arrived meanwhile.
     await Promise.all(page.map(({ uuid }) => Tracker.destroyLocation(uuid)));
   } while (page.length >= DRAIN_PAGE);

@@ -9,7 +9,7 @@ import { selectLatestFix, selectLocationStatus } from '../store/phoneSelectors';
 
 const SAME_AREA_M = 150;
 
-const selectAllowedFix = (state: StoreState) =>
+export const selectAllowedFix = (state: StoreState) =>
   canLocate(selectLocationStatus(state)) ? selectLatestFix(state) : null;
 
 export const useLocationStatus = () => useAppSelector(selectLocationStatus);

@@ -54,6 +54,7 @@ export function measuresIn(units: Units) {
     speed: (metresPerSecond: number) => `${speedValue(metresPerSecond)} ${speedUnit}`,
     pace: (metres: number, seconds: number) =>
       metres > 0 ? `${stopwatch((seconds * longUnitM) / metres)} /${longUnit}` : '–',
+    wind: (kph: number) => `${Math.round((kph * 1000) / longUnitM)} ${speedUnit}`,
     /** Always in metres. */
     accuracy: (metres: number) => `±${Math.max(1, Math.round(metres))} m`,
     temperature: (celsius: number) => (metric ? `${Math.round(celsius)} °C` : `${Math.round(celsius * 1.8 + 32)} °F`),

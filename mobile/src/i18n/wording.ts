@@ -1,5 +1,6 @@
 // Everything that turns a value into the visitor's words and units.
-import { inLanguage, type Facility, type Language, type Prose, type Trail } from '@guide/core/model';
+import { wrapDegrees } from '@guide/core/geo';
+import { inLanguage, type Facility, type Language, type Park, type Prose, type Trail } from '@guide/core/model';
 import { datesIn } from './dates';
 import { t } from './index';
 import { measuresIn, type Units } from './measures';
@@ -19,7 +20,12 @@ export function wordingFor(language: Language, units: Units, clock24: boolean) {
     ...measuresIn(units),
     ...datesIn(language, clock24),
     code,
+    /** The nearest of the eight compass points. */
+    direction: (degrees: number) => t('common.compassPoints').split(' ')[Math.round(wrapDegrees(degrees) / 45) % 8],
     prose: (prose: Prose) => inLanguage(prose, language),
+    /** With the mark that an invented park must carry. */
+    parkName: ({ name, sample }: Pick<Park, 'name' | 'sample'>) =>
+      sample ? `${inLanguage(name, language)} (${t('common.samplePark')})` : inLanguage(name, language),
     facilityName({ name, type }: Pick<Facility, 'name' | 'type'>): string {
       if (type === 'campsite' && /^\w?\W?\d/.test(name)) return t('common.site', { number: name });
       return name || code('facility', type);

@@ -22,8 +22,7 @@ const keptFix = persisted<Fix | null>('lastFix', null);
 let holders = 0;
 let stopWatching: (() => void) | undefined;
 
-export const isFresh = (fix: Fix | null, nowMs = Date.now()): fix is Fix =>
-  fix !== null && nowMs - fix.t <= FRESH_FIX_MS;
+export const isFresh = (fix: Fix | null, nowMs = Date.now()): boolean => fix !== null && nowMs - fix.t <= FRESH_FIX_MS;
 
 /** Takes a real fix from any source, background recording included. Never pass a simulated one. */
 export function reportFix(fix: Fix): void {

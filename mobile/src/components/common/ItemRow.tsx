@@ -65,7 +65,7 @@ export function ItemRow({
 export function ItemCard({ edge, ...row }: ItemRowProps & { edge?: string }) {
   return (
     <Panel edge={edge} style={styles.card}>
-      <ItemRow iconColor={edge} {...row} />
+      <ItemRow {...row} iconColor={row.iconColor ?? edge} />
     </Panel>
   );
 }

@@ -1,3 +1,71 @@
 import type { Strings } from '../pairs';
 
-export const bulletins = {} satisfies Strings;
+export const bulletins = {
+  advisories: {
+    title: ['Advisories', 'Avisos'],
+    one: ['Advisory', 'Aviso'],
+    statewide: ['All parks', 'Todos los parques'],
+    openEnded: ['until further notice', 'hasta nuevo aviso'],
+    until: ['until {{when}}', 'hasta {{when}}'],
+    from: ['from {{when}}', 'desde {{when}}'],
+    ended: ['This advisory has ended.', 'Este aviso ya terminó.'],
+    now: ['In force now', 'Vigentes ahora'],
+    later: ['Coming up', 'Próximos'],
+    closed: ['Closed trails', 'Senderos cerrados'],
+    emptyTitle: ['No advisories', 'No hay avisos'],
+    emptyBody: [
+      'Closures and warnings from the park agency appear here.',
+      'Aquí aparecen los cierres y las advertencias de la agencia de parques.',
+    ],
+    onlyWhileOpen: [
+      'The app checks for advisories while it is open. It cannot alert you when it is closed.',
+      'La aplicación busca avisos mientras está abierta. No puede alertarte cuando está cerrada.',
+    ],
+    raised: ['{{severity}}: {{title}}', '{{severity}}: {{title}}'],
+  },
+  news: {
+    title: ['News', 'Noticias'],
+    emptyTitle: ['No news yet', 'Aún no hay noticias'],
+    emptyBody: ['News from the park agency appears here.', 'Aquí aparecen las noticias de la agencia de parques.'],
+  },
+  events: {
+    title: ['Events', 'Eventos'],
+    one: ['Event', 'Evento'],
+    allDay: ['All day', 'Todo el día'],
+    view: ['Calendar view', 'Vista del calendario'],
+    list: ['List', 'Lista'],
+    month: ['Month', 'Mes'],
+    park: ['Park', 'Parque'],
+    everyPark: ['All parks', 'Todos los parques'],
+    previousMonth: ['Previous month', 'Mes anterior'],
+    nextMonth: ['Next month', 'Mes siguiente'],
+    dayWith_one: ['{{day}}, {{count}} event', '{{day}}, {{count}} evento'],
+    dayWith_other: ['{{day}}, {{count}} events', '{{day}}, {{count}} eventos'],
+    emptyTitle: ['No events coming up', 'No hay eventos próximos'],
+    emptyBody: ['Guided walks and programs appear here.', 'Aquí aparecen las caminatas guiadas y los programas.'],
+    noneThatDay: ['No events on this day.', 'No hay eventos este día.'],
+    addToCalendar: ['Add to calendar', 'Añadir al calendario'],
+    added: ['Added to your calendar', 'Añadido a tu calendario'],
+    calendarDenied: ['The calendar is not allowed', 'El calendario no está permitido'],
+    calendarReason: ['Allow it in Settings to add events.', 'Permítelo en Ajustes para añadir eventos.'],
+  },
+  weather: {
+    title: ['Weather', 'Tiempo'],
+    wind: ['Wind {{speed}}', 'Viento {{speed}}'],
+    stale: ['Stale', 'Desactualizado'],
+    none: ['No weather reading has been published for this park.', 'No se ha publicado el tiempo de este parque.'],
+    offline: ['Needs connection to update', 'Necesita conexión para actualizarse'],
+  },
+  reserve: {
+    button: ['Reserve', 'Reservar'],
+    offline: [
+      'Reservations are made on the park agency’s website.',
+      'Las reservas se hacen en el sitio web de la agencia de parques.',
+    ],
+    failed: ['The reservation site did not load', 'El sitio de reservas no se cargó'],
+    external: ['Reservations open on {{host}}.', 'Las reservas se abren en {{host}}.'],
+    open: ['Open the reservation site', 'Abrir el sitio de reservas'],
+    previous: ['Previous page', 'Página anterior'],
+  },
+  updated: ['Last updated {{ago}}', 'Última actualización: {{ago}}'],
+} satisfies Strings;

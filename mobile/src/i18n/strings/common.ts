@@ -77,6 +77,7 @@ export const common = {
     'Elevation profile: from {{low}} to {{high}} over {{length}}',
     'Perfil de elevación: de {{low}} a {{high}} en {{length}}',
   ],
+  compassPoints: ['N NE E SE S SW W NW', 'N NE E SE S SO O NO'],
   unnamedTrail: ['Unnamed trail', 'Sendero sin nombre'],
   unnamedRoad: ['Park road', 'Camino del parque'],
   site: ['Site {{number}}', 'Sitio {{number}}'],

@@ -1,0 +1,33 @@
+// A small still map for a detail page.
+import type { Bbox } from '@guide/core/model';
+import { useMemo } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius } from '../../theme';
+import { Tap } from '../common';
+import { SceneMap, type SceneMapProps } from './SceneMap';
+
+interface MapPreviewProps extends Pick<SceneMapProps, 'layers' | 'label' | 'parkDetail'> {
+  bbox: Bbox;
+  height?: number;
+  onPress?: () => unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MapPreview({
+  bbox: [west, south, east, north],
+  height = 200,
+  onPress,
+  style,
+  parkDetail = 'lines',
+  ...map
+}: MapPreviewProps) {
+  const camera = useMemo(() => ({ bbox: [west, south, east, north] as Bbox }), [west, south, east, north]);
+  return (
+    <View style={[styles.frame, { height }, style]}>
+      <SceneMap {...map} camera={camera} parkDetail={parkDetail} interactive={false} />
+      {onPress && <Tap aria-label={map.label} onPress={onPress} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { borderRadius: radius.card, overflow: 'hidden' } });

@@ -1,0 +1,5 @@
+// Emergency contacts, for screens.
+import { emergencyContacts } from '../services/emergencyContacts';
+import { mirror } from './appStore';
+
+export const selectEmergencyContacts = mirror('emergencyContacts', emergencyContacts);

@@ -1,4 +1,5 @@
 // Builds the search index in small steps, so that a phone can draw between them.
+import { finish, type Work } from '../formats/work';
 import type { Facility, Park } from '../model';
 import type { TrailSummary } from '../trails';
 import { declaredTags, parkDestination, siteDestination, trailDestination, type Destination } from './destinations';
@@ -10,8 +11,7 @@ import { foldedWords, phraseKey } from './words';
 
 export interface SearchSources {
   parks: readonly Park[];
-  /** Read one at a time, so a generator spreads the work of summarising them too. */
-  trails: Iterable<TrailSummary>;
+  trails: readonly TrailSummary[];
   facilities: readonly Facility[];
   /** The state's name, which people add to a query and no park need match. */
   state?: string;
@@ -53,19 +53,19 @@ function append<Key>(lists: Map<Key, number[]>, key: Key, place: number) {
 const nameWords = (name: string) => foldedWords(name).flatMap(word => LAND_INITIALS.get(word) ?? word);
 const weightOf = (word: string) => (DESIGNATIONS.has(word) ? 0.08 : FILLERS.has(word) || word.length < 2 ? 0.04 : 1);
 
-function* addVocabulary(lexicon: Lexicon): Generator<void> {
+function* addVocabulary(lexicon: Lexicon): Work<void> {
   let count = 0;
   for (const [key, tag] of knownPhrases()) {
     const { tags } = lexicon.add(key);
     if (!tags.includes(tag)) tags.push(tag);
-    if (++count % WORDS_A_STEP === 0) yield;
+    if (++count % WORDS_A_STEP === 0) yield 0;
   }
   for (const [groups, quality] of [[SAME_WORDS, QUALITY.same] as const, [LIKE_WORDS, QUALITY.like] as const]) {
     for (const group of groups) {
       const terms = group.map(word => lexicon.add(word));
       for (const term of terms) for (const other of terms) if (other !== term) term.kin.push({ term: other, quality });
     }
-    yield;
+    yield 0;
   }
 }
 
@@ -123,7 +123,7 @@ function addPark(index: PlaceIndex, park: Park) {
 }
 
 /** Each step takes about a millisecond. Nameless trails and sites cannot be found, but count towards their park. */
-export function* indexInSteps(sources: SearchSources): Generator<void, PlaceIndex> {
+export function* indexInSteps(sources: SearchSources): Work<PlaceIndex> {
   const index: PlaceIndex = {
     places: [],
     parkCount: sources.parks.length,
@@ -132,16 +132,18 @@ export function* indexInSteps(sources: SearchSources): Generator<void, PlaceInde
     initials: new Map(),
     stateWords: foldedWords(sources.state ?? ''),
   };
+  const total = sources.parks.length + sources.trails.length + sources.facilities.length;
+  const progress = () => index.places.length / total;
   yield* addVocabulary(index.lexicon);
   const parkNumbers = new Map<string, number>();
   const byName: [string, Park][] = [];
   for (const park of sources.parks) {
-    if (byName.push([foldedWords(park.name.en).join(' '), park]) % WORDS_A_STEP === 0) yield;
+    if (byName.push([foldedWords(park.name.en).join(' '), park]) % WORDS_A_STEP === 0) yield progress();
   }
   for (const [, park] of byName.sort((a, b) => (a[0] < b[0] ? -1 : a[0] > b[0] ? 1 : 0))) {
     parkNumbers.set(park.id, index.places.length);
     addPark(index, park);
-    yield;
+    yield progress();
   }
   let count = 0;
   for (const trail of sources.trails) {
@@ -149,7 +151,7 @@ export function* indexInSteps(sources: SearchSources): Generator<void, PlaceInde
     if (parent === undefined) continue;
     addTag(index, parent, 'kind:trail');
     if (trail.name) addPlace(index, trailDestination(trail, index.places[parent].destination.park), parent);
-    if (++count % PLACES_A_STEP === 0) yield;
+    if (++count % PLACES_A_STEP === 0) yield progress();
   }
   for (const facility of sources.facilities) {
     const parent = parkNumbers.get(facility.parkId);
@@ -157,15 +159,9 @@ export function* indexInSteps(sources: SearchSources): Generator<void, PlaceInde
     const tag = TAG_OF_FACILITY[facility.type];
     if (tag) addTag(index, parent, tag);
     if (facility.name) addPlace(index, siteDestination(facility, index.places[parent].destination.park), parent);
-    if (++count % PLACES_A_STEP === 0) yield;
+    if (++count % PLACES_A_STEP === 0) yield progress();
   }
   return index;
 }
 
-export function indexPlaces(sources: SearchSources): PlaceIndex {
-  const steps = indexInSteps(sources);
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
+export const indexPlaces = (sources: SearchSources): PlaceIndex => finish(indexInSteps(sources));

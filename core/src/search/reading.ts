@@ -54,7 +54,9 @@ function creditAsTyped(index: PlaceIndex, { text, evidence, required, span }: Qu
     creditGuesses(evidence, index.lexicon.completions(text), scale, false, isWish || text.length < 4);
   }
   if (!required) return;
-  findRuns(index, text, (place, bits, quality) => evidence.creditName(place, bits, quality, false));
+  findRuns(index, text, (place, bits, quality) => {
+    if (!isWish || quality >= SURE) evidence.creditName(place, bits, quality, false);
+  });
   index.initials.get(text)?.forEach(place => evidence.creditName(place, 1, 0.7, false));
 }
 

@@ -1,0 +1,21 @@
+// What Home and Search show before any park has reached the phone.
+import { useWords } from '../../hooks/useWords';
+import { syncContent } from '../../services/contentSync';
+import { useAppSelector } from '../../store/appStore';
+import { selectSyncedAt, selectSyncStatus } from '../../store/catalogSelectors';
+import { NothingHere, Waiting } from '../common';
+
+export function NoParksYet() {
+  const { t } = useWords();
+  const status = useAppSelector(selectSyncStatus);
+  const hasSynced = useAppSelector(selectSyncedAt) !== null;
+  if (status === 'syncing') return <Waiting />;
+  return (
+    <NothingHere
+      icon="pine-tree"
+      title={t('parks.none.title')}
+      body={t(hasSynced ? 'parks.none.unpublished' : 'parks.none.body')}
+      action={{ label: t('common.retry'), onPress: syncContent }}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+// Results as cards: parks in one section and trails and sites in another, the best match's section first.
+import { destinationKey, type Destination, type SearchOutcome, type SearchRequest } from '@guide/core/search';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useWords } from '../../hooks/useWords';
+import { space } from '../../theme';
+import { Txt } from '../common';
+import { mainActivities } from '../park/parkLabels';
+import { destinationDetails, destinationName } from './destinationLabels';
+import { ResultCard } from './ResultCard';
+import { reasonsLabel } from './searchLabels';
+import { useDestinationAlert } from './useDestinationAlert';
+
+type Row = Destination | { kind: 'heading'; title: 'search.parks' | 'search.trailsAndSites' };
+
+function inSections(destinations: Destination[]): Row[] {
+  const parks: Row[] = destinations.filter(({ kind }) => kind === 'park');
+  const others: Row[] = destinations.filter(({ kind }) => kind !== 'park');
+  if (parks.length === 0 || others.length === 0) return destinations;
+  return destinations[0].kind === 'park'
+    ? parks.concat({ kind: 'heading', title: 'search.trailsAndSites' }, others)
+    : others.concat({ kind: 'heading', title: 'search.parks' }, parks);
+}
+
+interface ResultListProps {
+  request: SearchRequest;
+  outcome: SearchOutcome;
+  header: ReactElement;
+  empty: ReactElement;
+  onOpen(destination: Destination): void;
+}
+
+export function ResultList({ request, outcome, header, empty, onOpen }: ResultListProps) {
+  const { t, say } = useWords();
+  const alertFor = useDestinationAlert();
+  const rows = useMemo(() => inSections(outcome.destinations), [outcome]);
+  const list = useRef<FlashListRef<Row>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [request.text, request.tags, request.nearMe]);
+
+  const renderRow = ({ item }: { item: Row }) => {
+    if (item.kind === 'heading')
+      return (
+        <Txt variant="label" style={styles.heading}>
+          {t(item.title)}
+        </Txt>
+      );
+    const why = reasonsLabel(outcome.reasonsFor(item), say);
+    return (
+      <ResultCard
+        destination={item}
+        name={destinationName(item, say)}
+        details={destinationDetails(item, request.origin, say)}
+        why={why || (item.kind === 'park' ? mainActivities(item.park, 3, say) : '')}
+        alert={alertFor(item)}
+        onPress={() => onOpen(item)}
+      />
+    );
+  };
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={row => (row.kind === 'heading' ? row.title : destinationKey(row))}
+      getItemType={row => row.kind}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.gap },
+  heading: { marginTop: space.tight, marginBottom: 10 },
+});

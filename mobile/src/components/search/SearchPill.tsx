@@ -1,0 +1,30 @@
+// Looks like the search box, over a photo or the map, and opens the real one.
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useWords } from '../../hooks/useWords';
+import { palette, radius, space, TOUCH_SIZE } from '../../theme';
+import { Glyph, Tap, Txt } from '../common';
+
+export function SearchPill({ onPress, style }: { onPress(): void; style?: StyleProp<ViewStyle> }) {
+  const { t } = useWords();
+  return (
+    <Tap onPress={onPress} aria-label={t('search.placeholder')} style={[styles.pill, style]}>
+      <Glyph name="magnify" />
+      <Txt tone="secondary" numberOfLines={1} style={styles.text}>
+        {t('search.placeholder')}
+      </Txt>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.card,
+    borderRadius: radius.pill,
+    backgroundColor: palette.floating,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,103 @@
+// A park's pictures, or its printed maps, at full size.
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GlyphButton, Page, Picture, Txt } from '../components/common';
+import { ContentPending } from '../components/park/ContentPending';
+import { Pager } from '../components/park/Pager';
+import { ZoomView } from '../components/park/ZoomView';
+import { useOnline } from '../hooks/useOnline';
+import { usePark } from '../hooks/usePark';
+import { useWords } from '../hooks/useWords';
+import { dotted } from '../i18n/wording';
+import { isScenery, savedPicturePath } from '../services/pictureCache';
+import { useAppSelector } from '../store/appStore';
+import { selectParkPhotos } from '../store/catalogSelectors';
+import { space } from '../theme';
+
+export function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
+  const { t, say } = useWords();
+  const online = useOnline();
+  const park = usePark(route.params.parkId);
+  const all = useAppSelector(state => selectParkPhotos(state, park?.id));
+  const [photoId, setPhotoId] = useState(route.params.photoId);
+  const [zoomed, setZoomed] = useState(false);
+  const photo = all.find(({ id }) => id === photoId) ?? all[0];
+  if (!park || !photo) return <ContentPending />;
+
+  const photos = all.filter(other => isScenery(other) === isScenery(photo));
+  const page = photos.indexOf(photo);
+  const turnTo = (next: number) => {
+    setZoomed(false);
+    setPhotoId(photos[next].id);
+  };
+  const caption = say.prose(photo.caption);
+  const zoomButton = (
+    <GlyphButton
+      icon={zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+      label={t(zoomed ? 'parks.gallery.zoomOut' : 'parks.gallery.zoomIn')}
+      onPress={() => setZoomed(!zoomed)}
+    />
+  );
+
+  return (
+    <Page fixed title={say.prose(park.name)} actions={zoomButton}>
+      <Pager
+        items={photos}
+        page={page}
+        onPageChange={turnTo}
+        locked={zoomed}
+        style={styles.fill}
+        renderPage={item => (
+          <ZoomView zoomed={zoomed && item === photo} onZoomChange={setZoomed}>
+            <Picture
+              picture={item}
+              width={1600}
+              fit="contain"
+              label={say.prose(item.caption) || t(`parks.gallery.${item.kind}`)}
+              style={styles.fill}
+            />
+          </ZoomView>
+        )}
+      />
+      <View style={styles.foot}>
+        {photos.length > 1 && (
+          <GlyphButton
+            icon="chevron-left"
+            label={t('parks.gallery.previous')}
+            disabled={page === 0}
+            onPress={() => turnTo(page - 1)}
+          />
+        )}
+        <ScrollView focusable contentContainerStyle={styles.words}>
+          {caption ? <Txt centred>{caption}</Txt> : null}
+          <Txt variant="small" centred>
+            {dotted(
+              t(`parks.gallery.${photo.kind}`),
+              t('parks.pageOf', { number: page + 1, total: photos.length }),
+              photo.credit && t('parks.gallery.credit', { name: photo.credit }),
+            )}
+          </Txt>
+          {!online && !savedPicturePath(photo.url, 800) && (
+            <Txt variant="small" tone="warning" centred>
+              {t('parks.gallery.notSaved')}
+            </Txt>
+          )}
+        </ScrollView>
+        {photos.length > 1 && (
+          <GlyphButton
+            icon="chevron-right"
+            label={t('parks.gallery.next')}
+            disabled={page === photos.length - 1}
+            onPress={() => turnTo(page + 1)}
+          />
+        )}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  foot: { height: 120, flexDirection: 'row', alignItems: 'center', padding: space.tight },
+  words: { gap: space.tight, padding: space.tight },
+});

@@ -1,0 +1,27 @@
+// Keeps the search index in step with the content, building it between frames.
+import { indexInSteps, type PlaceIndex, type SearchSources } from '@guide/core/search';
+import { catalog, guideInfo } from './catalog';
+import { inSlices } from './inSlices';
+import { breathe, oneAtATime } from './inTurn';
+import { observable } from './observable';
+import { attempt } from './prompts';
+
+/** Null until first built. An older index serves while the next is made. */
+export const searchIndex = observable<PlaceIndex | null>(null);
+
+const inTurn = oneAtATime();
+let indexed: SearchSources | undefined;
+
+async function rebuildIfChanged() {
+  await breathe();
+  const { parks, trails, facilities } = catalog.get();
+  if (parks === indexed?.parks && trails === indexed.trails && facilities === indexed.facilities) return;
+  indexed = { parks, trails, facilities, state: guideInfo.get().state };
+  searchIndex.set(await inSlices(indexInSteps(indexed)));
+}
+
+export function keepSearchIndexed(): void {
+  const refresh = () => void attempt(() => inTurn(rebuildIfChanged));
+  catalog.subscribe(refresh);
+  refresh();
+}

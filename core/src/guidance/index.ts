@@ -1,0 +1,7 @@
+export * from './guide';
+export * from './heading';
+export * from './plan';
+export * from './retrace';
+export { LineRuler } from './ruler';
+export * from './turnBack';
+export * from './walk';

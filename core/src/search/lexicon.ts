@@ -96,11 +96,13 @@ export class Lexicon {
 
   /** Words one slip away, or that sound the same. An `unfinished` word is also compared with the beginnings of longer ones. */
   corrections(text: string, unfinished: boolean): Guess[] {
-    if (text.length < 3 || isNumeral(text)) return [];
+    if (text.length < 2 || isNumeral(text)) return [];
     return this.remember(`${text}${unfinished ? '?' : '!'}`, () => {
       const found = new Map<Term, number>();
       const offer = (term: Term | undefined, quality: number) => {
-        if (term && term.text !== text && quality > (found.get(term) ?? 0)) found.set(term, quality);
+        // Two letters are one slip from nearly any other two.
+        if (!term || term.text === text || (text.length === 2 && term.text.length < 3)) return;
+        if (quality > (found.get(term) ?? 0)) found.set(term, quality);
       };
       for (const [term] of this.tree.fuzzyGet(text, 1).values()) offer(term, QUALITY.oneSlip + likeness(text, term));
       for (let i = 1; i < text.length; i++) {

@@ -2,8 +2,8 @@
 import { metresBetween } from '../geo';
 import { NAME_WORDS_MAX, type Term } from './lexicon';
 import type { PlaceIndex } from './placeIndex';
-import { isTrailTag, passesToTrails, type Tag } from './tags';
-import type { Wish } from './wishes';
+import { facetOf, isTrailTag, needsEvery, passesToTrails, type Tag } from './tags';
+import { SURE, type Wish } from './wishes';
 
 export type Reason =
   { kind: 'name' | 'spelling' | 'parkName' } | { kind: 'mention'; word: string } | { kind: 'wish'; wish: Wish };
@@ -26,8 +26,8 @@ export class Evidence {
   readonly shared: Float32Array;
   private readonly reasonNumbers: Uint16Array;
   private readonly reasons: Reason[] = [BY_NAME, BY_SPELLING];
-  /** False for a word such as "bike", which a trail must answer for itself. */
-  reachesTrails = true;
+  /** Which kinds of place may borrow from their park. A trail must answer "bike" itself, and a site "campground". */
+  readonly reaches = { park: false, trail: true, site: true };
   isEmpty = true;
 
   constructor(private readonly index: PlaceIndex) {
@@ -39,6 +39,10 @@ export class Evidence {
 
   reasonFor(place: number): Reason | undefined {
     return this.points[place] > 0 ? this.reasons[this.reasonNumbers[place]] : undefined;
+  }
+
+  isMention(place: number): boolean {
+    return this.reasons[this.reasonNumbers[place]].kind === 'mention';
   }
 
   /** `bits` is 0 for the second half of a word typed apart, whose first half has claimed it. */
@@ -70,8 +74,11 @@ export class Evidence {
     const { places, tagged, parkCount } = this.index;
     const points = POINTS.offer * quality;
     const reason: Reason = { kind: 'wish', wish };
+    if (wish.kind === 'tag' || wish.kind === 'without') {
+      this.reaches.trail &&= passesToTrails(wish.tag);
+      this.reaches.site &&= quality < SURE || !needsEvery(facetOf(wish.tag));
+    }
     if (wish.kind === 'tag') {
-      if (!passesToTrails(wish.tag)) this.reachesTrails = false;
       this.credit(tagged.get(wish.tag) ?? [], points, reason, wish.tag !== 'kind:trail');
     } else if (wish.kind === 'length') {
       const fits = (place: number) => {
@@ -84,7 +91,6 @@ export class Evidence {
       };
       this.credit((tagged.get('kind:trail') ?? []).filter(fits), points, reason, false);
     } else if (wish.kind === 'without') {
-      this.reachesTrails = passesToTrails(wish.tag);
       this.credit(lacking(this.index, wish.tag), points, reason, true);
     } else if (wish.kind === 'nearTown') {
       // With no geocoder, a town lies where its own parks do.

@@ -6,6 +6,7 @@ import { declaredTags, parkDestination, siteDestination, trailDestination, type 
 import { Lexicon, NAME_WORDS_MAX, QUALITY } from './lexicon';
 import { COMPASS_REGIONS, knownPhrases } from './phrases';
 import { DESIGNATIONS, FILLERS, LAND_INITIALS, LIKE_WORDS, SAME_WORDS } from './placeWords';
+import { waysToWriteState } from './states';
 import { facetOf, TAG_OF_FACILITY, valueOfTag, type Tag } from './tags';
 import { foldedWords, phraseKey } from './words';
 
@@ -38,7 +39,7 @@ export interface PlaceIndex {
   tagged: Map<Tag, number[]>;
   /** Parks by their initials, such as "pvsp". */
   initials: Map<string, number[]>;
-  stateWords: string[];
+  stateNames: string[][];
 }
 
 const PLACES_A_STEP = 20;
@@ -74,7 +75,8 @@ function learnTag(lexicon: Lexicon, tag: Tag) {
   const words = foldedWords(valueOfTag(tag));
   if (words.length === 0 || lexicon.get(words.join(''))?.tags.includes(tag)) return;
   const sides = facetOf(tag) === 'region' ? COMPASS_REGIONS.find(names => names.includes(words[0])) : undefined;
-  for (const key of new Set([words.join(''), ...(sides ?? [])])) lexicon.add(key).tags.push(tag);
+  const aliases = (sides ?? []).flatMap(side => [side, `${side}shore`, `${side}coast`]);
+  for (const key of new Set([words.join(''), ...aliases])) lexicon.add(key).tags.push(tag);
   if (words.length > 1) for (const word of words) if (!FILLERS.has(word)) lexicon.add(word).partOf.push(tag);
 }
 
@@ -130,7 +132,7 @@ export function* indexInSteps(sources: SearchSources): Work<PlaceIndex> {
     lexicon: new Lexicon(),
     tagged: new Map(),
     initials: new Map(),
-    stateWords: foldedWords(sources.state ?? ''),
+    stateNames: waysToWriteState(sources.state ?? ''),
   };
   const total = sources.parks.length + sources.trails.length + sources.facilities.length;
   const progress = () => index.places.length / total;

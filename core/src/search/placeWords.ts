@@ -51,6 +51,8 @@ export const FILLERS = wordSet(`a an the of and or with in at on by to for from 
   find show see looking look search visit where what which that there some any all best good great nice top popular
   beautiful pretty fun place places spot spots somewhere destination area areas site sites state things please
   friendly allowed allow allows access available today tomorrow weekend day trip hours directions map info
+  family families quiet peaceful relaxing scenic secluded really very nicest outdoor outdoors activities county region
+  familia familiar tranquilo tranquila condado
   el la los las un una unos unas de del al y o con en para por cerca junto que donde hay puedo podemos se puede quiero
   busco buscar ir ver hacer llevar mi mis lugar lugares sitio sitios zona zonas mejor mejores bonito bonitos bueno
   buenos estatal estatales hoy permiten permitidos admiten tenga tengan como llegar`);

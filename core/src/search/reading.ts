@@ -4,6 +4,7 @@ import { QUALITY, type Guess } from './lexicon';
 import type { PlaceIndex } from './placeIndex';
 import { FILLERS } from './placeWords';
 import { findMisspeltRuns, findRuns } from './runTogether';
+import { isInStateName } from './states';
 import { facetOf, needsEvery } from './tags';
 import { misspeltWish, readWishes, SURE, type WishSpan } from './wishes';
 import { isNumeral } from './words';
@@ -23,6 +24,11 @@ export interface Reading {
 }
 
 const isNearMe = (span?: WishSpan) => span?.wishes[0].kind === 'nearMe';
+/** No other word can bear out a guess; "parks" bears out nothing. */
+const isAlone = (words: QueryWord[]) =>
+  words.filter(
+    ({ required, span }) => required && !span?.wishes.some(wish => wish.kind === 'tag' && wish.tag === 'kind:park'),
+  ).length <= 1;
 const FILLER_STARTS = new Set([...FILLERS].flatMap(word => Array.from(word, (_, end) => word.slice(0, end + 1))));
 
 function creditGuesses(evidence: Evidence, guesses: Guess[], scale: number, misspelt: boolean, namesOnly: boolean) {
@@ -116,7 +122,7 @@ export function readQuery(index: PlaceIndex, texts: readonly string[]): Reading 
   const last = texts.length - 1;
   const words = texts.map((text, at): QueryWord => {
     const span = spans.find(({ from, to }) => at >= from && at < to);
-    const isFiller = FILLERS.has(text) || index.stateWords.includes(text);
+    const isFiller = FILLERS.has(text) || isInStateName(index.stateNames, texts, at);
     const required = span && (span.quality >= SURE || !isFiller) ? !isNearMe(span) : !isFiller;
     return { text, evidence: new Evidence(index), required, span };
   });
@@ -125,11 +131,11 @@ export function readQuery(index: PlaceIndex, texts: readonly string[]): Reading 
   words.forEach((word, at) => isNearMe(word.span) || creditAsTyped(index, word, at === last));
   creditTypedApart(index, words, false);
   for (const span of spans) creditSpan(words, span);
-  const alone = words.filter(word => word.required).length === 1;
+  const alone = isAlone(words);
   words.forEach((word, at) => {
     if (!word.required || word.span || !word.evidence.isEmpty) return;
     // "camping wit" is on its way to "camping with".
-    word.required = !(at === last && !alone && FILLER_STARTS.has(word.text));
+    word.required = !(at === last && at > 0 && FILLER_STARTS.has(word.text));
     if (!word.required) return;
     creditSlips(index, word, at === last, alone, false);
     const span = misspeltWish(index.lexicon, texts, at);
@@ -141,7 +147,7 @@ export function readQuery(index: PlaceIndex, texts: readonly string[]): Reading 
 
 /** Looks harder: a slip may have made another real word, or there may be two of them. */
 export function doubtEveryWord(index: PlaceIndex, { words }: Reading) {
-  const alone = words.filter(word => word.required).length === 1;
+  const alone = isAlone(words);
   const hasTellingWord = words.some(
     ({ text, required, span }) => required && !span && text.length > 3 && index.lexicon.get(text)?.kin.length === 0,
   );

@@ -81,6 +81,24 @@ describe('names', () => {
     });
   });
 
+  test.each(['MD', 'Maryland'])('a guide for %s takes the state in either form', state => {
+    const inState = indexPlaces({ ...readLabelled('maryland').sources, state });
+    for (const typed of ['md', 'maryland'])
+      expect(names(`camping in western ${typed}`, {}, inState)).toEqual(names('western camping'));
+  });
+
+  test("a park's name and a kind of site find that site, and no other", () => {
+    const park = makePark('p', 'Heron Lake');
+    const facilities = [
+      makeSite('v', 'Heron Overlook', park, 'viewpoint'),
+      makeSite('c', 'Lakeview', park, 'campground'),
+    ];
+    expect(names('heron lake campground', {}, indexPlaces({ parks: [park], trails: [], facilities }))).toEqual([
+      'Heron Lake',
+      'Lakeview',
+    ]);
+  });
+
   test("a park's name picks between trails of one name", () => {
     expect(ask('red trail calvert').destinations.map(({ park }) => park.name.en)).toEqual([
       'Calvert Cliffs State Park',

@@ -1,6 +1,7 @@
 // Reads GPX 1.0 and 1.1 as a stream of tags, so that a large file never becomes a tree in memory.
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- Workspaces that import core need these types too.
 /// <reference path="./saxen.d.ts" />
+import { DecodeUTF8 } from 'fflate';
 import { Parser } from 'saxen';
 import { TRACK_POINTS_MAX, type TracePoint } from '../model';
 import { FileFault } from './fault';
@@ -155,4 +156,11 @@ export function readGpx(xml: string): GpxDocument {
   const reader = gpxReader();
   reader.write(xml);
   return reader.end();
+}
+
+/** The same for a file's bytes, which are UTF-8. */
+export function gpxByteReader() {
+  const { write, end } = gpxReader();
+  const decoder = new DecodeUTF8(write);
+  return { write: (bytes: Uint8Array) => decoder.push(bytes), end };
 }

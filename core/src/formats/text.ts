@@ -16,6 +16,9 @@ export const markupText = (text: string): string => writableText(text).replace(/
 export const element = (tag: string, text: string | null | undefined): string =>
   text ? `<${tag}>${markupText(text)}</${tag}>` : '';
 
+/** Whether a cut at `end` would split an emoji. */
+export const endsInHalfAPair = (text: string, end: number) => (text.charCodeAt(end - 1) & 0xfc00) === 0xd800;
+
 /** The first `limit` characters, never ending inside an emoji's two halves. */
 export const firstCharacters = (text: string, limit: number): string =>
   text.length <= limit ? text : [...text.slice(0, limit * 2)].slice(0, limit).join('');

@@ -1,6 +1,7 @@
 // Writes a zip an entry at a time, so that an archive of thousands of photos never has to fit in memory.
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { FileFault } from './fault';
+import { endsInHalfAPair } from './text';
 import type { Work } from './work';
 
 /** Android reads a file at offsets of 31 bits, and a plain zip counts its entries in 16. */
@@ -17,8 +18,6 @@ function joined(chunks: readonly Uint8Array[]): Uint8Array {
   }
   return whole;
 }
-
-const endsInHalfAPair = (text: string, end: number) => (text.charCodeAt(end - 1) & 0xfc00) === 0xd800;
 
 /** Each call gives the bytes to append to the file. */
 export function zipWriter(nowMs: number) {

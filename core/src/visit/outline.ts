@@ -29,14 +29,14 @@ export function* outlining(tracks: readonly (readonly TracePoint[])[]): Work<Tra
 /** Heights at even steps of distance, or none. */
 export function evenHeights(outline: readonly TracePoint[], count = 120): number[] {
   const samples = trackProfile(outline, outline.length);
-  const lengthM = samples[samples.length - 1]?.distanceM;
+  const lengthM = samples[samples.length - 1]?.atM;
   if (!lengthM || samples.length < 2) return [];
   let next = 1;
   return Array.from({ length: count }, (_, index) => {
     const atM = (lengthM * index) / (count - 1);
-    while (next < samples.length - 1 && samples[next].distanceM < atM) next++;
+    while (next < samples.length - 1 && samples[next].atM < atM) next++;
     const [before, after] = [samples[next - 1], samples[next]];
-    const share = Math.max(0, (atM - before.distanceM) / (after.distanceM - before.distanceM || 1));
+    const share = Math.max(0, (atM - before.atM) / (after.atM - before.atM || 1));
     return before.heightM + share * (after.heightM - before.heightM);
   });
 }

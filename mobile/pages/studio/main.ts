@@ -7,7 +7,7 @@ import { resizePhoto } from './resize';
 import { imageSource, UnreadableImage } from './storedImages';
 import { paintJpeg } from './surface';
 
-const images = imageSource(path => send({ kind: 'needFile', path }));
+const images = imageSource((path, url) => send({ kind: 'needFile', path, url }));
 
 async function perform(job: StudioJob): Promise<EncodedPicture[]> {
   if (job.kind === 'resize') return resizePhoto(await images.load(job.path), job.longSides);

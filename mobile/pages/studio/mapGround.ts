@@ -22,17 +22,23 @@ export function stroke(pen: Pen, path: Path2D, ink: string, width: number, dashe
   pen.setLineDash([]);
 }
 
+/** Says whether any tile could be had. */
 async function drawTiles(pen: Pen, view: MapView, pack: PosterTiles, load: LoadImage) {
   const z = Math.min(pack.maxZoom, Math.max(pack.minZoom, Math.round(Math.log2(view.worldPx / TILE_PX))));
   const shown = view.bbox.map((edge, i) => (i < 2 ? Math.max : Math.min)(edge, pack.bbox[i])) as Bbox;
   const tiles = tilesCovering(shown, z, z);
-  const images = await Promise.all(tiles.map(tile => load(`${pack.folder}/${tileKey(tile)}.webp`).catch(() => null)));
+  const images = await Promise.all(
+    tiles
+      .map(tileKey)
+      .map(key => load(`${pack.folder}/${key}.webp`, pack.url?.replace('{tile}', key)).catch(() => null)),
+  );
   // Whole pixels, or seams would show between tiles.
   const edge = (origin: number, index: number) => Math.round(origin + (index * view.worldPx) / 2 ** z);
   tiles.forEach(({ x, y }, index) => {
     const [image, left, top] = [images[index], edge(view.left, x), edge(view.top, y)];
     if (image) pen.drawImage(image, left, top, edge(view.left, x + 1) - left, edge(view.top, y + 1) - top);
   });
+  return images.some(Boolean);
 }
 
 /** A grid and the real boundary, since invented contours would mislead. */
@@ -53,7 +59,8 @@ function drawChart(pen: Pen, frame: Frame, view: MapView, rings: Position[][]) {
 
 export async function drawGround(pen: Pen, frame: Frame, view: MapView, map: PosterMap, load: LoadImage) {
   const packs = map.packs.filter(pack => bboxesOverlap(pack.bbox, view.bbox));
-  if (packs.length === 0) return drawChart(pen, frame, view, map.rings);
   fill(pen, frame, TERRAIN_GROUND);
-  for (const pack of packs) await drawTiles(pen, view, pack, load);
+  let hasTerrain = false;
+  for (const pack of packs) if (await drawTiles(pen, view, pack, load)) hasTerrain = true;
+  if (!hasTerrain) drawChart(pen, frame, view, map.rings);
 }

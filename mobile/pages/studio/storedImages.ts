@@ -2,7 +2,7 @@
 
 export class UnreadableImage extends Error {}
 
-export type LoadImage = (path: string) => Promise<HTMLImageElement>;
+export type LoadImage = (path: string, url?: string) => Promise<HTMLImageElement>;
 
 const decode = (base64: string | null) =>
   new Promise<HTMLImageElement>((resolve, reject) => {
@@ -14,13 +14,13 @@ const decode = (base64: string | null) =>
     image.src = `data:image/jpeg;base64,${base64}`;
   });
 
-export function imageSource(askFor: (path: string) => void) {
+export function imageSource(askFor: (path: string, url?: string) => void) {
   const waiting = new Map<string, ((base64: string | null) => void)[]>();
-  const load: LoadImage = path =>
+  const load: LoadImage = (path, url) =>
     new Promise<string | null>(resolve => {
       const others = waiting.get(path) ?? [];
       waiting.set(path, [...others, resolve]);
-      if (others.length === 0) askFor(path);
+      if (others.length === 0) askFor(path, url);
     }).then(decode);
 
   function arrived(path: string, base64: string | null) {

@@ -1,10 +1,10 @@
 // A small park and records made in it, for the tests of sharing.
 import * as v from 'valibot';
-import { FullTrackSchema, ParkSchema, WaypointSchema } from '../../model';
+import { FullTrackSchema, ParkSchema, WaypointSchema, type TracePoint } from '../../model';
 import { trackFigures } from '../../track';
 
 export const START_MS = Date.parse('2027-01-09T15:00:00Z');
-export const uuid = n => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
+export const uuid = (n: number) => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
 
 /** From latitude 40 to 40.1. */
 export const park = v.parse(ParkSchema, {
@@ -30,13 +30,13 @@ export const park = v.parse(ParkSchema, {
 });
 
 /** Due north, 11 m and 10 s a step. Step 0 is at the park's southern edge. */
-export const steps = (from, to, more = {}) =>
+export const steps = (from: number, to: number, more = {}) =>
   Array.from({ length: Math.abs(to - from) + 1 }, (_, i) => {
     const step = from + i * Math.sign(to - from);
     return { lat: 40 + step / 1e4, lng: -77, alt: 100 + step / 2, acc: 5, t: START_MS + i * 10_000, seg: 0, ...more };
   });
 
-export const aTrack = (points, more = {}) =>
+export const aTrack = (points: TracePoint[], more = {}) =>
   v.parse(FullTrackSchema, {
     ...{
       id: uuid(1),
@@ -48,7 +48,7 @@ export const aTrack = (points, more = {}) =>
     ...{ ...trackFigures(points), points, ...more },
   });
 
-export const aWaypoint = (n, more = {}) =>
+export const aWaypoint = (n: number, more = {}) =>
   v.parse(WaypointSchema, {
     ...{
       id: uuid(100 + n),

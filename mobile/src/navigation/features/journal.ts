@@ -3,7 +3,8 @@ import type { AppFeature } from '../feature';
 
 declare global {
   interface AppRoutes {
-    MyTrips: undefined;
+    MyTrips: { section?: 'journal' | 'tracks' | 'waypoints' | 'maps' } | undefined;
+    Visit: { visitId: string };
   }
 }
 

@@ -45,7 +45,7 @@ export async function positionMessage(fix: Fix): Promise<string> {
   const surroundings = dotted(
     park &&
       t(parkContains(park, fix) ? 'sharing.position.inPark' : 'sharing.position.nearPark', {
-        park: say.prose(park.name),
+        park: say.parkName(park),
       }),
     nearest &&
       t(nearest.offM <= ON_TRAIL_M ? 'sharing.position.onTrail' : 'sharing.position.offTrail', {

@@ -28,10 +28,6 @@ export interface StoryContext {
 
 export type Story = ReturnType<typeof tellStory>;
 
-export function parkName(park: Park, say: Wording): string {
-  return park.sample ? `${say.prose(park.name)} (${t('common.samplePark')})` : say.prose(park.name);
-}
-
 export function visitTitle(
   { ownTitle, name, startDate, endDate }: Pick<Heading, 'ownTitle' | 'name' | 'startDate' | 'endDate'>,
   park: Park | undefined,
@@ -62,7 +58,7 @@ export function tellSight(
   const { say } = context;
   const park = context.findPark(parkId);
   const kind = type === 'other' ? '' : say.code('waypoint', type);
-  const where = dotted(park && parkName(park, say), place?.trailName);
+  const where = dotted(park && say.parkName(park), place?.trailName);
   return {
     ...{ title, type, note, place, pin, kind, where },
     details: dotted(kind, where, place && say.dateTime(place.t, context.zoneOf(park))),
@@ -91,7 +87,7 @@ export function tellStory(heading: Heading, shown: Disclosure, trailNames: strin
       ? dotted(only.kind, only.where, datesOf(heading, say))
       : dotted(
           heading.activity && say.code('track', heading.activity),
-          ...unsaidParks.map(park => parkName(park, say)),
+          ...unsaidParks.map(park => say.parkName(park)),
           datesOf(heading, say),
         ),
     figures: only

@@ -7,6 +7,8 @@ import { VisitorError } from '../prompts';
 import type { EncodedPicture, FromStudio, StudioJob, ToStudio } from './studioProtocol';
 
 const JOB_TIMEOUT_MS = 45_000;
+/** On one bar of signal, a picture with no terrain beats a long wait. */
+const TILE_TIMEOUT_MS = 4000;
 /** A job that kills the page twice would only kill it again. */
 const ATTEMPTS_MAX = 2;
 
@@ -45,6 +47,15 @@ function replacePage() {
   studioGeneration.set(studioGeneration.get() + 1);
 }
 
+async function readForPage(path: string, url?: string): Promise<string> {
+  if (url && !(await files.exists(path))) {
+    const patience = new AbortController();
+    const timer = setTimeout(() => patience.abort(), TILE_TIMEOUT_MS);
+    await files.download(url, path, { signal: patience.signal }).finally(() => clearTimeout(timer));
+  }
+  return files.readBase64(path);
+}
+
 /** The host component's side. */
 export const studioLink = {
   ready(send: (message: ToStudio) => void) {
@@ -53,7 +64,7 @@ export const studioLink = {
   },
   async receive(message: FromStudio) {
     if (message.kind === 'needFile') {
-      const base64 = await files.readBase64(message.path).catch(() => null);
+      const base64 = await readForPage(message.path, message.url).catch(() => null);
       post?.({ kind: 'file', path: message.path, base64 });
     } else if (message.id === running?.id) {
       if (message.kind === 'done') running.settle(message.pictures);

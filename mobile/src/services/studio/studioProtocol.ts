@@ -18,6 +18,8 @@ export interface PosterPhoto {
 export interface PosterTiles {
   /** Holds <z>/<x>/<y>.webp. */
   folder: string;
+  /** For a pack that is not saved: where to fetch a tile, with {tile} for <z>/<x>/<y>. */
+  url?: string;
   bbox: Bbox;
   minZoom: number;
   maxZoom: number;
@@ -68,6 +70,6 @@ export type ToStudio =
   | { kind: 'file'; path: string; base64: string | null };
 
 export type FromStudio =
-  | { kind: 'needFile'; path: string }
+  | { kind: 'needFile'; path: string; url?: string }
   | { kind: 'done'; id: number; pictures: EncodedPicture[] }
   | { kind: 'failed'; id: number; unreadable: boolean; message: string };

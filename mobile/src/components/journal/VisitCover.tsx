@@ -1,0 +1,51 @@
+// A visit's title over its first photo, or over its park's.
+import type { Waypoint } from '@guide/core/model';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { files } from '../../device/files';
+import { waypointPhotoPath, waypointThumbPath } from '../../services/waypointFiles';
+import { palette, space } from '../../theme';
+import { ParkCover, Shade } from '../common';
+
+const STRIP_PHOTOS = 3;
+
+interface VisitCoverProps {
+  waypoints: readonly Waypoint[];
+  parkId: string | undefined;
+  /** One full-size photo at the head of a page, in place of a strip of thumbnails. */
+  large?: boolean;
+  children: ReactNode;
+}
+
+export function VisitCover({ waypoints, parkId, large, children }: VisitCoverProps) {
+  const paths = waypoints
+    .filter(waypoint => waypoint.photos.length > 0)
+    .slice(0, large ? 1 : STRIP_PHOTOS)
+    .map(({ id, photos }) => (large ? waypointPhotoPath : waypointThumbPath)(id, photos[0].id));
+  return (
+    <View style={[styles.cover, large && styles.large]}>
+      <View style={styles.photos} aria-hidden>
+        {paths.map(path => (
+          <Image key={path} source={{ uri: files.uri(path) }} style={styles.photo} />
+        ))}
+        {paths.length === 0 && <ParkCover parkId={parkId} width={800} style={styles.photo} />}
+      </View>
+      <Shade from={0.2} strength={large ? 1 : 0.95} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    minHeight: 168,
+    justifyContent: 'flex-end',
+    gap: 2,
+    padding: space.card,
+    paddingTop: 84,
+    backgroundColor: palette.primary,
+  },
+  large: { minHeight: 270, paddingHorizontal: space.gutter, paddingBottom: space.small, paddingTop: 150 },
+  photos: { position: 'absolute', inset: 0, flexDirection: 'row', gap: 2 },
+  photo: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+// The settings and lists that travel in the personal archive, and how each joins what a phone already has.
+import { ARCHIVE_INDEX, FileFault } from '@guide/core/formats';
+import { E164Schema, IdSchema, LanguageSchema } from '@guide/core/model';
+import { VisitEditsSchema } from '@guide/core/visit';
+import * as v from 'valibot';
+import { EMERGENCY_CONTACTS_MAX, emergencyContacts, type EmergencyContact } from '../emergencyContacts';
+import { favouriteParkIds } from '../favourites';
+import { visitEdits } from '../journal/visitEdits';
+import type { Persisted } from '../persisted';
+import { chosenLanguage, chosenUnits } from '../settings';
+
+function archived<T>(value: Persisted<T>, schema: v.GenericSchema<unknown, T>, merge: (here: T, there: T) => T) {
+  return {
+    get: value.get as () => unknown,
+    /** Null if the archive's value is not valid. */
+    restorer(input: unknown) {
+      const result = v.safeParse(schema, input);
+      return result.success ? () => value.set(merge(value.get(), result.output)) : null;
+    },
+  };
+}
+
+const unlessChosen = <T>(here: T, there: T) => here ?? there;
+
+const ContactSchema = v.object({ id: v.string(), name: v.string(), phone: E164Schema, email: v.nullable(v.string()) });
+
+const joinContacts = (here: EmergencyContact[], there: EmergencyContact[]) =>
+  [...here, ...there.filter(({ id, phone }) => !here.some(kept => kept.id === id || kept.phone === phone))].slice(
+    0,
+    EMERGENCY_CONTACTS_MAX,
+  );
+
+const VALUES = Object.entries({
+  language: archived(chosenLanguage, v.nullable(LanguageSchema), unlessChosen),
+  units: archived(chosenUnits, v.nullable(v.picklist(['metric', 'imperial'])), unlessChosen),
+  favourites: archived(favouriteParkIds, v.array(IdSchema), (here, there) => [...new Set([...here, ...there])]),
+  emergencyContacts: archived(emergencyContacts, v.array(ContactSchema), joinContacts),
+  visitEdits: archived(visitEdits, v.record(v.string(), VisitEditsSchema), (here, there) => ({ ...there, ...here })),
+});
+
+export const valuesToArchive = () => Object.fromEntries(VALUES.map(([name, value]) => [name, value.get()]));
+
+/** Checks every value, and gives the functions that store them. */
+export const valueRestorers = (values: Record<string, unknown>) =>
+  VALUES.filter(([name]) => name in values).map(([name, value]) => {
+    const restore = value.restorer(values[name]);
+    if (!restore) throw new FileFault('archiveDamaged', { entry: `${ARCHIVE_INDEX} (${name})` });
+    return restore;
+  });

@@ -1,0 +1,67 @@
+// Restores a personal archive. It removes nothing, and running it again picks up where it stopped.
+import {
+  archivedPointsName,
+  openZip,
+  readArchiveIndex,
+  readingArchivedPoints,
+  type ArchiveIndex,
+  type OpenZip,
+} from '@guide/core/formats';
+import type { Owned } from '@guide/core/model';
+import { deletePoints, putPoints } from '../../db/pointsTable';
+import type { SqlStatement } from '../../device/database.types';
+import { files } from '../../device/files';
+import { inSlices, type OnProgress } from '../inSlices';
+import { currentOwnerId, type OwnedRecords } from '../ownedRecords';
+import { trackRecords, tripRecords, waypointRecords } from '../records';
+import { valueRestorers } from './archivedValues';
+import { photoFilesOf } from './exportArchive';
+
+export interface OpenArchive {
+  zip: OpenZip;
+  index: ArchiveIndex;
+}
+
+export async function openArchive(path: string): Promise<OpenArchive> {
+  const zip = await openZip(range => files.readBytes(path, range), await files.size(path));
+  const index = await readArchiveIndex(zip);
+  valueRestorers(index.values);
+  return { zip, index };
+}
+
+const isNewer = (there: Owned, here: Owned | undefined) => !here || here.revision < there.revision;
+
+const restore = <T extends Owned>(records: OwnedRecords<T>, record: T, together?: SqlStatement[]) =>
+  records.reconcile(
+    record.id,
+    here =>
+      isNewer(record, here)
+        ? { ...record, userId: here ? here.userId : currentOwnerId.get(), synced: false }
+        : undefined,
+    together,
+  );
+
+export async function importArchive({ zip, index }: OpenArchive, onProgress?: OnProgress): Promise<void> {
+  const total = index.tracks.length + index.waypoints.length;
+  let done = 0;
+  for (const trip of index.trips) await restore(tripRecords, trip);
+
+  for (const track of index.tracks) {
+    onProgress?.(done++ / total);
+    if (!isNewer(track, trackRecords.find(track.id))) continue;
+    const entry = archivedPointsName(track.id);
+    const points = await inSlices(readingArchivedPoints(await zip.bytesOf(entry), entry));
+    await restore(trackRecords, { ...track, state: 'saved' }, [deletePoints(track.id), ...putPoints(track.id, points)]);
+  }
+
+  for (const waypoint of index.waypoints) {
+    onProgress?.(done++ / total);
+    const here = waypointRecords.find(waypoint.id);
+    // Paths come from checked ids and never from the zip, so no entry can write outside the photos folder.
+    for (const path of photoFilesOf(here && !isNewer(waypoint, here) ? here : waypoint)) {
+      if (zip.has(path) && !(await files.exists(path))) await files.writeBytes(path, await zip.bytesOf(path));
+    }
+    await restore(waypointRecords, waypoint);
+  }
+  for (const restoreValue of valueRestorers(index.values)) await restoreValue();
+}

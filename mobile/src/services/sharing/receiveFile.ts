@@ -1,0 +1,120 @@
+// A file from outside, on its way in: read and previewed first, and kept only when the visitor says so.
+import { checkGpxSize, FileFault, gpxByteReader, ZIP_BYTES_MAX } from '@guide/core/formats';
+import type { TracePoint } from '@guide/core/model';
+import { outlining, receiving, type Received } from '@guide/core/visit';
+import { putPoints } from '../../db/pointsTable';
+import { documentPicker } from '../../device/documentPicker';
+import { files } from '../../device/files';
+import type { OutsideFile } from '../../device/files.types';
+import { links } from '../../device/links';
+import type { Incoming } from '../../device/links.types';
+import { newId } from '../../device/newId';
+import { catalog } from '../catalog';
+import { inSlices, stretchOf, type OnProgress } from '../inSlices';
+import { observable } from '../observable';
+import { trackRecords, waypointRecords } from '../records';
+import { inVisitorsWords } from './fileFaults';
+import { openArchive, type OpenArchive } from './importArchive';
+
+type Contents =
+  { state: 'gpx'; received: Received; outline: TracePoint[] } | { state: 'archive'; archive: OpenArchive };
+
+export type Arrival = { path: string; name: string } & (
+  Contents | { state: 'reading'; progress: number } | { state: 'failed'; error: unknown }
+);
+
+export const arrival = observable<Arrival | null>(null);
+
+const BYTES_A_READ = 65_536;
+
+function checkSize(name: string, bytes: number) {
+  if (!/\.zip$/i.test(name)) checkGpxSize(bytes);
+  else if (bytes > ZIP_BYTES_MAX) throw new FileFault('archiveTooLarge', { limit: ZIP_BYTES_MAX / 1e9 });
+}
+
+async function readContents(path: string, name: string, onProgress: OnProgress): Promise<Contents> {
+  const size = await files.size(path);
+  const start = await files.readBytes(path, { start: 0, length: 2 });
+  if (String.fromCharCode(...start) === 'PK') return { state: 'archive', archive: await openArchive(path) };
+
+  checkGpxSize(size);
+  const reader = gpxByteReader();
+  for (let at = 0; at < size; at += BYTES_A_READ) {
+    reader.write(await files.readBytes(path, { start: at, length: BYTES_A_READ }));
+    onProgress((0.85 * at) / size);
+  }
+  const context = { fallbackName: name.replace(/\.\w+$/, ''), parks: catalog.get().parks, nowMs: Date.now(), newId };
+  const received = await inSlices(receiving(reader.end(), context), stretchOf(onProgress, 0.85, 1));
+  return { state: 'gpx', received, outline: await inSlices(outlining(received.tracks.map(track => track.points))) };
+}
+
+export async function dismissArrival(): Promise<void> {
+  const path = arrival.get()?.path;
+  arrival.set(null);
+  if (path) await files.remove(path);
+}
+
+/** Never throws: the outcome, good or bad, is put in `arrival`. */
+export async function receiveFile({ uri, name, sizeBytes }: OutsideFile): Promise<void> {
+  const previous = arrival.get()?.path;
+  const file = { path: `tmp/arrival-${newId()}`, name };
+  const isWanted = () => arrival.get()?.path === file.path;
+  let shownPercent = 0;
+  arrival.set({ ...file, state: 'reading', progress: 0 });
+  try {
+    if (previous) await files.remove(previous);
+    checkSize(name, sizeBytes ?? 0);
+    await files.copyIn(uri, file.path);
+    const contents = await readContents(file.path, name, progress => {
+      if (!isWanted()) throw new Error('The visitor has moved on.');
+      if (progress * 100 < shownPercent + 2) return;
+      shownPercent = progress * 100;
+      arrival.set({ ...file, state: 'reading', progress });
+    });
+    if (isWanted()) arrival.set({ ...file, ...contents });
+  } catch (error) {
+    if (isWanted()) arrival.set({ ...file, state: 'failed', error: inVisitorsWords(error) });
+  }
+}
+
+export async function chooseFile(): Promise<void> {
+  const file = await documentPicker.pick();
+  if (file) void receiveFile(file);
+}
+
+/** Takes the files that other apps hand over, the one that launched the app among them. */
+export async function listenForFiles(): Promise<void> {
+  const take = (incoming: Incoming | null) => (incoming?.kind === 'file' ? receiveFile(incoming.file) : undefined);
+  links.subscribe(take);
+  await take(await links.initial());
+}
+
+/** What the phone lacks, so that opening a file twice doubles nothing. */
+export const notYetKept = ({ tracks, waypoints }: Received): Received => ({
+  tracks: tracks.filter(
+    track =>
+      !trackRecords
+        .get()
+        .some(
+          kept =>
+            kept.imported &&
+            kept.distanceM === track.distanceM &&
+            kept.elapsedS === track.elapsedS &&
+            (track.distanceM > 0 || kept.name === track.name),
+        ),
+  ),
+  waypoints: waypoints.filter(
+    place =>
+      !waypointRecords
+        .get()
+        .some(kept => kept.lat === place.lat && kept.lng === place.lng && kept.title === place.title),
+  ),
+});
+
+export async function keepReceived(received: Received): Promise<void> {
+  const { tracks, waypoints } = notYetKept(received);
+  for (const { points, ...track } of tracks) await trackRecords.save(track, putPoints(track.id, points));
+  await waypointRecords.saveAll(
+    waypoints.map(waypoint => (trackRecords.find(waypoint.trackId ?? '') ? waypoint : { ...waypoint, trackId: null })),
+  );
+}

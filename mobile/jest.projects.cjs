@@ -33,7 +33,6 @@ module.exports = ['ios', 'android'].map(platform => ({
   runtime: '<rootDir>/test/jest/runtime.cjs',
   globalSetup: '<rootDir>/test/jest/buildPages.cjs',
   setupFilesAfterEnv: ['<rootDir>/test/jest/setup.ts'],
-  moduleNameMapper: { ...preset.moduleNameMapper, '^build-settings$': '<rootDir>/test/native/buildSettings.ts' },
   transform: {
     '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js`, babelrc: false }],
     '\\.(png|jpg|webp|ttf)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),

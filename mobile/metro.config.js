@@ -1,11 +1,13 @@
+// Metro, for an app that lives in a workspace.
+const { execFileSync } = require('node:child_process');
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const root = path.join(__dirname, '..');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Gradle and Xcode start Metro themselves, so the generated pages are built here and not by an npm script.
+execFileSync(process.execPath, [path.join(root, 'scripts/build-pages.mjs')], { stdio: ['ignore', 2, 2] });
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.join(root, 'core'), path.join(root, 'node_modules')],
+});

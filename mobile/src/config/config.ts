@@ -1,13 +1,11 @@
-// The phone build's settings, which Metro fills in from mobile/buildSettings.cjs.
-import settings from 'build-settings';
-import { Platform } from 'react-native';
+// The phone build's settings. They are read from the native app, so they cannot disagree with the keys built into it.
+import { NativeModules } from 'react-native';
 import type { Config } from './config.types';
 
-const platform = Platform.OS === 'ios' ? settings.ios : settings.android;
+const settings: Config = NativeModules.GuideSystem.settings();
 
 export const config: Config = {
-  serverUrl: platform.serverUrl,
-  hasGoogleMapsKey: platform.hasGoogleMapsKey,
-  hasBackgroundLicence: __DEV__ || platform.hasBackgroundLicence,
-  version: settings.version,
+  ...settings,
+  serverUrl: settings.serverUrl.replace(/\/+$/, ''),
+  hasBackgroundLicence: __DEV__ || settings.hasBackgroundLicence,
 };

@@ -36,7 +36,7 @@ export const links: Links = {
       : links.openSettings(),
   openDirections: (to, name) => succeeds(Linking.openURL(directionsUrl(urlDialect, to, name))),
   async initial() {
-    const url = await Linking.getInitialURL();
+    const url = Platform.OS === 'ios' ? guideSystem.launchUrl() : await Linking.getInitialURL();
     return url ? toIncoming(url) : null;
   },
   subscribe(listener) {

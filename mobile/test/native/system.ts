@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { AppState, DeviceEventEmitter, Linking, Vibration } from 'react-native';
 import { IOS, defineModule, later, nativeError, ownEvents } from './bridge';
+import { buildSettings } from './buildSettings';
 import { state } from './state';
 import { behindContentUri } from './storage';
 
@@ -13,6 +14,8 @@ function describeContent(uri: string) {
 }
 
 defineModule('GuideSystem', IOS ? {} : { describeContent }, {
+  settings: () => buildSettings,
+  launchUrl: () => state.launchUrl,
   uptimeMs: () => Date.now() - state.bootedAt,
   randomUuid: () => (IOS ? randomUUID().toUpperCase() : randomUUID()),
 });
@@ -50,7 +53,7 @@ Object.assign(Linking, {
   openURL: later(openURL),
   openSettings: later(() => openURL('app-settings:')),
   sendIntent: later(action => openURL(`intent:${action}`)),
-  getInitialURL: later(() => state.launchUrl),
+  getInitialURL: later(() => (IOS ? null : state.launchUrl)),
   addEventListener: (type, listener) => DeviceEventEmitter.addListener(type, listener),
 });
 Object.assign(AppState, {

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ParkGuide</string>
+    <string name="app_name">Park Guide</string>
 </resources>

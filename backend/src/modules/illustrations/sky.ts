@@ -14,9 +14,9 @@ function paintStars(easel: Easel, horizon: number) {
 /** A flat-bottomed heap of cloud. */
 function paintHeapedCloud(easel: Easel, x: number, y: number, length: number) {
   const { pen, chance, palette } = easel;
-  const puffs = steps(-0.4, 0.4, 0.14).map(along => ({
+  const puffs = steps(-0.36, 0.36, 0.12).map(along => ({
     x: x + along * length,
-    radius: length * (0.045 + 0.115 * bell(along, -0.05, 0.27)) * chance.between(0.8, 1.15),
+    radius: length * (0.07 + 0.1 * bell(along, -0.05, 0.22)) * chance.between(0.8, 1.15),
   }));
   const rise = (at: number) =>
     Math.max(...puffs.map(({ x: centre, radius }) => Math.sqrt(Math.max(0, radius ** 2 - (at - centre) ** 2))));

@@ -32,7 +32,7 @@ function paintCliff(
   const colour = landColour(palette, nearness);
   pen.fillStyle = wash(easel, top, foot, [colour, mix(colour, palette.sky[2], (1 - nearness) * 0.3)]);
   fillShape(easel, [[wallX, top], ...edge, [wallX, foot]]);
-  pen.fillStyle = fade(palette.snow ? palette.land[0] : palette.sky[2], palette.snow ? 0.7 : 0.13);
+  pen.fillStyle = fade(palette.snow ? palette.land[0] : palette.sky[2], palette.snow ? 0.45 : 0.13);
   for (let i = 0; i < edge.length; i += 3) {
     const [[lipX, y], [x, below]] = [edge[i], edge[i + 1]];
     fillShape(easel, [
@@ -58,32 +58,57 @@ export function ridge(easel: Easel) {
   paintRanges(easel, 510, 1010, 6, 85, 0.8);
   const [wallX, edgeX] = [fromShadySide(easel, 0), fromShadySide(easel, easel.chance.between(560, 660))];
   paintCliff(easel, wallX, edgeX, 830, HEIGHT, 0.22, 1);
-  for (const [x, height] of [
-    [30, 400],
-    [150, 500],
-    [270, 300],
-  ])
-    spruce(easel, fromShadySide(easel, x), 835, height);
+  const brow = (x: number) => 834 - Math.max(0, Math.abs(x - edgeX) - 150) ** 1.5 * 0.011;
+  const turf = steps(wallX, edgeX + Math.sign(wallX - edgeX) * 160, 14);
+  fillShape(easel, [...turf.map((x): Point => [x, brow(x)]), [wallX, 840]]);
+  for (const x of turf) grass(easel, x, brow(x), easel.chance.between(14, 44));
+  [380, 480, 280].forEach((height, i) => {
+    const x = fromShadySide(easel, 30 + i * 120);
+    spruce(easel, x, brow(x), height);
+  });
   paintFigure(easel, 'hiker', edgeX + Math.sign(wallX - edgeX) * 95, 832, 135);
 }
 
 export function gorge(easel: Easel) {
-  const x = easel.chance.between(740, 860);
+  const { pen, chance, palette } = easel;
+  const x = chance.between(750, 850);
   paintSky(easel, 440);
-  paintRanges(easel, 420, 500, 3, 50, 0.32);
-  paintLand(easel, { skyline: rolling(easel, 535, 4), nearness: 0.5, foot: 970 });
-  paintWater({ ...easel, sunX: x }, 960);
-  paintFall(easel, x, 532, 720, 130);
-  paintFall(easel, x + 16, 715, 965, 190);
-  paintWoodedCliff(easel, 0, x - 105, 505, 975, 0.58);
-  paintWoodedCliff(easel, WIDTH, x + 125, 490, 980, 0.62);
-  paintWoodedCliff(easel, 0, x - 380, 610, 1060, 0.82);
-  paintWoodedCliff(easel, WIDTH, x + 420, 660, 1080, 0.86);
+  paintRanges(easel, 420, 480, 3, 46, 0.3);
   paintLand(easel, {
-    skyline: dipping(rolling(easel, 1040, 34, 110), x, 420, 190),
-    nearness: 1,
-    cover: { plant: grass, height: 60 },
+    skyline: rolling(easel, 505, 6),
+    nearness: 0.42,
+    foot: 560,
+    cover: { plant: spruce, height: 80 },
   });
+  paintLand(easel, { skyline: rolling(easel, 535, 2), nearness: 0.74, foot: 970 });
+  paintWater({ ...easel, sunX: x }, 950);
+  pen.fillStyle = wash(easel, 950, HEIGHT, [fade(palette.land[2], 0.55), fade(palette.land[3], 0.45)]);
+  pen.fillRect(0, 950, WIDTH, HEIGHT);
+  paintWoodedCliff(easel, 0, x - 150, 520, 958, 0.58);
+  paintWoodedCliff(easel, WIDTH, x + 165, 505, 962, 0.62);
+  paintFall(easel, x + 18, 725, 965, 215);
+  paintFall(easel, x, 530, 730, 150);
+  paintWoodedCliff(easel, 0, x - 390, 640, 1060, 0.84);
+  paintWoodedCliff(easel, WIDTH, x + 420, 700, 1080, 0.88);
+  pen.fillStyle = landColour(palette, 0.88);
+  for (const [across, y, size] of [
+    [-215, 1022, 62],
+    [-140, 1030, 34],
+    [255, 1058, 74],
+  ]) {
+    fillShape(
+      easel,
+      [
+        [-1, 0],
+        [-0.7, -0.5],
+        [-0.1, -0.72],
+        [0.6, -0.48],
+        [1, 0],
+      ].map(([dx, dy]) => [x + across + dx * size, y + dy * size]),
+    );
+  }
+  const bank = dipping(rolling(easel, 1040, 30, 130), x, 420, 190);
+  paintLand(easel, { skyline: bank, nearness: 1, cover: { plant: grass, height: 60 } });
 }
 
 function paintPath(easel: Easel, top: number, nearness: number) {

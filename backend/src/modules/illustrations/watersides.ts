@@ -49,21 +49,34 @@ export function camp(easel: Easel) {
 }
 
 export function river(easel: Easel) {
-  const x = easel.sunX;
+  const { pen, chance, palette, sunX } = easel;
   paintSky(easel, 520);
   paintRanges(easel, 520, 640, 3, 62, 0.3);
-  paintLand(easel, { skyline: rolling(easel, 715, 5), nearness: 0.48, cover: { plant: mixedWood, height: 30 } });
-  paintStream(easel, ribbon(easel, x, 722, 820, 240));
-  for (const [y, nearness, height, reach] of [
-    [690, 0.6, 52, 420],
-    [810, 0.78, 84, 620],
-  ]) {
-    const skyline = dipping(rolling(easel, y, 26), x, reach, 640);
-    paintLand(easel, { skyline, nearness, cover: { plant: mixedWood, height } });
+  paintLand(easel, { skyline: rolling(easel, 715, 4), nearness: 0.44, cover: { plant: mixedWood, height: 26 } });
+  const banks = ribbon(easel, sunX, 720, 900, 240);
+  paintStream(easel, banks);
+  // Rows of woods on both banks, each nearer and taller than the last.
+  for (const [row, y] of [748, 790, 850, 935, 1050].entries()) {
+    const height = 36 + row ** 1.7 * 20;
+    const colour = landColour(palette, 0.48 + row * 0.095);
+    const atWater = banks.filter(([, bankY]) => bankY > y - 6 && bankY < y + 20 + row * 24).map(([x]) => x);
+    for (const [side, bankX] of [
+      [-20, Math.min(...atWater) - height * 0.2],
+      [WIDTH + 20, Math.max(...atWater) + height * 0.2],
+    ]) {
+      const fromWater = (x: number, reach: number) => Math.min(1, Math.abs(x - bankX) / reach);
+      const shade = steps(side, bankX, 8).map((x): Point => [x, y + (14 + row * 16) * fromWater(x, height * 4) ** 0.6]);
+      pen.fillStyle = colour;
+      fillShape(easel, [[side, y - 3], [bankX, y - 3], ...shade.reverse()]);
+      for (const x of steps(side, bankX, height * 0.17)) {
+        const size = height * (0.4 + 0.6 * fromWater(x, height * 2)) * chance.between(0.7, 1.1);
+        spruce(easel, x, y - size * 0.02 + size * 0.12 * fromWater(x, height), size);
+      }
+    }
   }
-  const bank = dipping(rolling(easel, 1060, 20), x, 560, 260);
+  const bank = dipping(rolling(easel, 1080, 20), sunX, 560, 240);
   paintLand(easel, { skyline: bank, nearness: 1, cover: { plant: grass, height: 70 } });
-  paintFrame(easel, easel.palette.snow ? spruce : easel.chance.pick([oak, spruce]), bank, 470);
+  paintFrame(easel, spruce, bank, 560);
 }
 
 export function bay(easel: Easel) {
@@ -80,9 +93,15 @@ export function shore(easel: Easel) {
   const { pen, palette } = easel;
   paintSky(easel, 640);
   paintWater(easel, 640);
-  pen.fillStyle = wash(easel, 640, 900, [fade(mix(palette.sky[0], '#1E7F8C', 0.5), 0.55), fade('#3FA7A8', 0.12)]);
+  // The sea's own colour shows by day, and gives way to the sky's as the sun drops.
+  const sea = (colour: string, opacity: number) => fade(mix(palette.sky[0], colour, palette.sunHeight * 0.7), opacity);
+  pen.fillStyle = wash(easel, 640, 900, [
+    sea('#0F5F7A', 0.45 + palette.sunHeight * 0.4),
+    sea('#2FA8A8', palette.sunHeight * 0.5),
+  ]);
   pen.fillRect(0, 640, WIDTH, HEIGHT - 640);
-  const sand = mix('#E9CFA0', palette.land[palette.night ? 1 : 0], palette.night ? 0.8 : 0.4);
+  paintFigure(easel, 'sailboat', easel.sunX + easel.chance.between(-60, 60), 700, 105, true);
+  const sand = mix('#EFCF9A', palette.land[palette.night ? 1 : 0], palette.night ? 0.8 : 0.22);
   const foam = (opacity: number) => fade(palette.sun, opacity);
   const bands: [y: number, top: string, bottom: string][] = [
     [770, foam(0.45), foam(0)],

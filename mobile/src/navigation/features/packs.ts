@@ -1,4 +1,6 @@
 // Maps saved for use with no signal.
+import { PacksScreen } from '../../screens/PacksScreen';
+import { startPacks } from '../../services/packs/startPacks';
 import type { AppFeature } from '../feature';
 
 declare global {
@@ -7,4 +9,4 @@ declare global {
   }
 }
 
-export const packsFeature: AppFeature = { screens: {} };
+export const packsFeature: AppFeature = { screens: { Packs: PacksScreen }, start: startPacks };

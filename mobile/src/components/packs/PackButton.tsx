@@ -1,0 +1,62 @@
+// A park's offline maps in one control: Download at first, then progress, then what is saved.
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../hooks/useOnline';
+import { usePark } from '../../hooks/usePark';
+import { useWords } from '../../hooks/useWords';
+import { dotted } from '../../i18n/wording';
+import { downloadPack } from '../../services/packs/downloads';
+import { useAppSelector } from '../../store/appStore';
+import { selectPackStatus } from '../../store/packs';
+import { space } from '../../theme';
+import { ActionButton, ItemRow, Panel, Txt } from '../common';
+import { DeletePackButton } from './DeletePackButton';
+import { PackControls } from './PackControls';
+import { PACK_LOOKS, packDetails } from './packLook';
+
+export function PackButton({ parkId }: { parkId: string }) {
+  const words = useWords();
+  const { t, say } = words;
+  const online = useOnline();
+  const park = usePark(parkId);
+  const status = useAppSelector(state => selectPackStatus(state, parkId));
+  const { state, published } = status;
+  const name = park ? say.prose(park.name) : t('packs.unlisted');
+
+  if (state === 'none') {
+    return (
+      <View style={styles.offer}>
+        <ActionButton
+          label={dotted(t('packs.download'), published ? say.bytes(published.sizeBytes) : '')}
+          kind="outline"
+          icon="download"
+          disabled={!online || !published}
+          onPress={() => downloadPack(parkId)}
+        />
+        {(!online || !published) && (
+          <Txt variant="detail" centred>
+            {online ? t('packs.unpublished') : t('common.needsConnection')}
+          </Txt>
+        )}
+      </View>
+    );
+  }
+  const { icon, colour } = PACK_LOOKS[state];
+  return (
+    <Panel style={[styles.panel, state === 'ready' && styles.ready]}>
+      <ItemRow
+        icon={icon}
+        iconColor={colour}
+        title={t(`packs.states.${state}`)}
+        details={packDetails(status, words)}
+        trailing={status.transfer ? undefined : <DeletePackButton parkId={parkId} name={name} />}
+      />
+      <PackControls status={status} name={name} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: space.tight },
+  panel: { paddingTop: space.tight },
+  ready: { paddingBottom: space.tight },
+});

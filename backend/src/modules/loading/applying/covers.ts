@@ -2,7 +2,6 @@
 import type { Park, Photo } from '@guide/core/model';
 import type { Context } from '../../../context';
 import { editContent, findEntry, listEntries, type Draft } from '../../content';
-import { COVER_CAPTION, drawCover } from '../../illustrations/drawCover';
 import { storePicture } from '../../pictures';
 import { idFrom } from '../layers/featureIds';
 
@@ -13,6 +12,7 @@ export const canBeCover = ({ kind = 'photo' }: Partial<Pick<Photo, 'kind'>>): bo
   kind === 'photo' || kind === 'illustration';
 
 export async function drawnCover(context: Context, park: Pick<Park, 'id' | 'categories'>): Promise<Draft<'photos'>> {
+  const { COVER_CAPTION, drawCover } = await import('../../illustrations/drawCover');
   const picture = await storePicture(context, await drawCover(park));
   return { id: coverIdOf(park.id), parkId: park.id, kind: 'illustration', caption: COVER_CAPTION, ...picture };
 }

@@ -32,6 +32,8 @@ export type Values = Record<string, unknown>;
 /** What a row is checked against. */
 export interface RowSetting extends TimeSetting {
   parks: readonly Park[];
+  /** When a form was posted. */
+  now?: number;
   /** The trails that a closure may name. */
   trails?: readonly Trail[];
   /** Trail ids by the id that the agency's own file gives them. */

@@ -51,7 +51,7 @@ export const EVENT_SHAPE: RecordShape = {
     { key: 'description', label: 'Description', type: 'paragraphs', bilingual: true },
     { key: 'place', label: 'Where to meet', type: 'line', bilingual: true },
     STARTS,
-    ENDS,
+    { ...ENDS, hint: 'An event with no times lasts all day.' },
     { key: 'allDay', label: 'All day', type: 'flag' },
   ],
   settle(values, { timeZone }) {

@@ -1,0 +1,23 @@
+// Codes, counts and times as editors read them.
+
+/** boat_ramp as "Boat ramp". */
+export const labelOf = (code: string): string => code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');
+
+export const figure = (value: number): string => Math.round(value).toLocaleString('en-US');
+
+export const counted = (count: number, one: string, many = `${one}s`): string =>
+  `${figure(count)} ${count === 1 ? one : many}`;
+
+/** A moment in the zone, which it names; or a plain date. */
+export function whenText(time: string | number, timeZone: string): string {
+  const day = { month: 'short', day: 'numeric', year: 'numeric' } as const;
+  return typeof time === 'string' && time.length === 10
+    ? new Date(time).toLocaleDateString('en-US', { ...day, timeZone: 'UTC' })
+    : new Date(time).toLocaleString('en-US', {
+        ...day,
+        hour: 'numeric',
+        minute: '2-digit',
+        timeZone,
+        timeZoneName: 'short',
+      });
+}

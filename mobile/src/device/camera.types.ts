@@ -13,4 +13,6 @@ export interface Camera {
   takePhoto(): Promise<PhotoChoice>;
   /** Needs no permission. */
   pickPhotos(limit: number): Promise<PhotoChoice>;
+  /** A photo taken since then that never arrived, because Android killed the app while the camera was open. */
+  strandedPhoto(sinceMs: number): Promise<OutsideFile | null>;
 }

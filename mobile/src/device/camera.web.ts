@@ -10,4 +10,5 @@ async function choose(limit: number, attributes: Record<string, string>): Promis
 export const camera: Camera = {
   takePhoto: () => choose(1, { capture: 'environment' }),
   pickPhotos: limit => choose(limit, limit > 1 ? { multiple: '' } : {}),
+  strandedPhoto: async () => null,
 };

@@ -1,5 +1,7 @@
+import fs from 'node:fs';
 import { Platform } from 'react-native';
 import { resetState } from '../../test/native/state';
+import { folder } from '../../test/native/storage';
 import { phone } from '../../test/phone';
 import { calendar } from './calendar';
 import { camera } from './camera';
@@ -75,6 +77,16 @@ test('a refused permission is an outcome, and the library still works without th
   ]);
   phone.willPick({ name: 'fern.jpg', bytes: Buffer.from('fern') });
   expect(await camera.pickPhotos(1)).toMatchObject({ outcome: 'picked' });
+});
+
+test('on Android, a photo taken while the app was killed is found again', async () => {
+  const capture = (name, text) => fs.writeFileSync(`${folder('Caches')}/rn_image_picker_lib_temp_${name}.jpg`, text);
+  capture('taken', 'fern');
+  capture('never-taken', '');
+  expect(await camera.strandedPhoto(Date.now() - 60_000)).toEqual(
+    IOS ? null : expect.objectContaining({ sizeBytes: 4 }),
+  );
+  expect(await camera.strandedPhoto(Date.now() + 60_000)).toBeNull();
 });
 
 test('cancelling is never an error', async () => {

@@ -14,6 +14,11 @@ process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 jest.useFakeTimers({ advanceTimers: 5, doNotFake: ['nextTick', 'setImmediate', 'clearImmediate', 'queueMicrotask'] });
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false, navigator: { product: 'ReactNative' } });
 
+// Hermes has none of these.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale']) {
+  Reflect.deleteProperty(Intl, name);
+}
+
 const constants = NativeModules.PlatformConstants.getConstants();
 NativeModules.PlatformConstants.getConstants = () => ({
   ...constants,

@@ -6,7 +6,7 @@ import { buildNetwork } from './network';
 import { routeOfTrail } from './walkingOrder';
 
 /** A trail whose ends are this close brings a walker back to the start. */
-const LOOP_GAP_M = 50;
+export const LOOP_GAP_M = 50;
 const SHORTEST_LOOP_M = 200;
 
 /** Its place is where the walk along it starts. */

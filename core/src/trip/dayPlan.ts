@@ -51,6 +51,8 @@ export interface DayPlan {
   sun: SunDay | null;
   stops: PlannedStop[];
   advisories: Advisory[];
+  /** The planned segments that are closed that day. */
+  closed: Trail[];
   /** Every leg and walk, in order. */
   routes: TrailRoute[];
   distanceM: number;
@@ -101,7 +103,7 @@ export function planDay(
     const unplaced = { stop, leg: null, walk: null, startByMs: null, startsLate: false };
     if (stop.points.length === 0) return unplaced;
     const network = setting.networks.get(stop.parkId ?? '');
-    const unmapped = { planned: null, route: null, closed: [] };
+    const unmapped: PlannedWalk = { planned: null, route: null, closed: [], shape: 'oneWay' };
     const walk = isWalk(stop) ? (network ? planWalk(network, stop, options) : unmapped) : null;
     const byCar = stop.byCar || previous?.parkId !== stop.parkId;
     const leg = previous && legTo({ ...stop, byCar }, previous.at, network, { ...options, use: stop.use });
@@ -132,6 +134,7 @@ export function planDay(
   const startByMs = startBy(minutes);
   return {
     ...{ day, date, timeZone, sun, stops, advisories, routes, minutes, startByMs },
+    closed: [...new Set(stops.flatMap(({ leg, walk }) => [...(leg?.closed ?? []), ...(walk?.closed ?? [])]))],
     distanceM: routes.reduce((sum, route) => sum + route.distanceM, 0),
     climbM: climbs.length > 0 ? climbs.reduce((sum, climb) => sum + climb) : null,
     outlastsLight: minutes > 0 && (sun?.polar === 'night' || (startByMs ?? Infinity) < (sun?.sunriseMs ?? -Infinity)),

@@ -85,9 +85,9 @@ export function copyOfTrip(trip: Trip, name: string, startDate: string, newId: (
 }
 
 /** Trips that are under way or still to come, soonest first. */
-export const tripsAhead = (trips: readonly Trip[], today: string): Trip[] =>
+export const tripsAhead = (trips: readonly Trip[], todayAt: (trip: Trip) => string): Trip[] =>
   trips
-    .filter(trip => trip.endDate >= today)
+    .filter(trip => trip.endDate >= todayAt(trip))
     .sort((a, b) => daysFrom(b.startDate, a.startDate) || daysFrom(b.endDate, a.endDate));
 
 /** The day of the plan that applies today: the first before the trip, and the last after it. */

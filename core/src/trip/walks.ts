@@ -2,6 +2,7 @@
 import { metresBetween, toLatLng } from '../geo';
 import { TRAIL_USES, WALK_POINTS_MAX, type LatLng, type Trail, type TripStop } from '../model';
 import {
+  LOOP_GAP_M,
   routeOfTrail,
   routeThrough,
   summariseTrail,
@@ -28,10 +29,17 @@ export function routeOfWalk(network: TrailNetwork, walk: WalkShape, options: Rou
   return { ...route, startOffM: out.startOffM, endOffM: out.startOffM };
 }
 
+export type RouteShape = 'loop' | 'thereAndBack' | 'oneWay';
+
+export function shapeOf({ stretches, line }: TrailRoute): RouteShape {
+  if (JSON.stringify(reversedStretches(stretches)) === JSON.stringify(stretches)) return 'thereAndBack';
+  return metresBetween(toLatLng(line[0]), toLatLng(line[line.length - 1])) <= LOOP_GAP_M ? 'loop' : 'oneWay';
+}
+
 /** Null for a route too winding to save. */
 export function walkOfRoute(network: TrailNetwork, route: TrailRoute, use: TripStop['use']): WalkShape | null {
-  const half = route.stretches.slice(0, route.stretches.length / 2);
-  const thereAndBack = JSON.stringify([...half, ...reversedStretches(half)]) === JSON.stringify(route.stretches);
+  const half = route.stretches.slice(0, Math.ceil(route.stretches.length / 2));
+  const thereAndBack = shapeOf(route) === 'thereAndBack';
   const points = viaPointsOf(network, thereAndBack ? routeAlong(network, half) : route, { use });
   return points.length <= WALK_POINTS_MAX ? { points, thereAndBack, use } : null;
 }
@@ -60,6 +68,7 @@ export interface PlannedWalk {
   route: TrailRoute | null;
   /** The planned segments that are closed. */
   closed: Trail[];
+  shape: RouteShape;
 }
 
 export const closedOn = (network: TrailNetwork, route: TrailRoute | null, { closedIds }: RouteOptions): Trail[] =>
@@ -69,5 +78,5 @@ export function planWalk(network: TrailNetwork, walk: WalkShape, options: RouteO
   const planned = routeOfWalk(network, walk, { pace: options.pace });
   const closed = closedOn(network, planned, options);
   const route = planned && closed.length > 0 ? wayRound(network, planned, { ...options, use: walk.use }) : planned;
-  return { planned, route, closed };
+  return { planned, route, closed, shape: route ? shapeOf(route) : 'oneWay' };
 }

@@ -1,0 +1,33 @@
+// The ways in which a plan leaves the app.
+import { CALENDAR_MIME, GPX_MIME, safeFileName, writeCalendar, writeGpx } from '@guide/core/formats';
+import type { Trip } from '@guide/core/model';
+import type { DayPlan } from '@guide/core/trip';
+import { calendar } from '../../device/calendar';
+import { links } from '../../device/links';
+import { t } from '../../i18n';
+import { toast } from '../prompts';
+import { wording } from '../settings';
+import { shareOut } from '../sharing/shareOut';
+import { planCalendarEntry, planGpx, planText } from './planText';
+
+type Days = readonly DayPlan[];
+
+export const sharePlanText = (trip: Trip, days: Days) =>
+  shareOut({ title: trip.name, text: planText(trip, days, wording.get()) });
+
+const shareFile = (trip: Trip, extension: string, mimeType: string, text: string) =>
+  shareOut({ title: trip.name, files: [{ name: safeFileName(trip.name, extension), mimeType, text }] });
+
+export const sharePlanCalendar = (trip: Trip, days: Days) =>
+  shareFile(trip, 'ics', CALENDAR_MIME, writeCalendar([planCalendarEntry(trip, days, wording.get())], Date.now()));
+
+export const sharePlanGpx = (trip: Trip, days: Days) =>
+  shareFile(trip, 'gpx', GPX_MIME, writeGpx(planGpx(trip, days, wording.get())));
+
+export async function addPlanToCalendar(trip: Trip, days: Days): Promise<void> {
+  const { note, location, ...entry } = planCalendarEntry(trip, days, wording.get());
+  const outcome = await calendar.add({ ...entry, notes: note, place: location });
+  if (outcome === 'added') toast(t('trips.leave.added'));
+  if (outcome === 'denied')
+    toast(t('trips.leave.denied'), { label: t('common.openSettings'), onPress: () => void links.openSettings() });
+}

@@ -14,3 +14,4 @@ export {
   type Tag,
 } from './tags';
 export type { Wish } from './wishes';
+export { foldedWords, phraseKey } from './words';

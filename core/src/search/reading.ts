@@ -6,7 +6,7 @@ import { FILLERS } from './placeWords';
 import { findMisspeltRuns, findRuns } from './runTogether';
 import { isInStateName } from './states';
 import { facetOf, needsEvery } from './tags';
-import { misspeltWish, readWishes, SURE, type WishSpan } from './wishes';
+import { misspeltWish, onlyWishMeant, readWishes, SURE, type WishSpan } from './wishes';
 import { isNumeral } from './words';
 
 export interface QueryWord {
@@ -132,16 +132,22 @@ export function readQuery(index: PlaceIndex, texts: readonly string[]): Reading 
   creditTypedApart(index, words, false);
   for (const span of spans) creditSpan(words, span);
   const alone = isAlone(words);
-  words.forEach((word, at) => {
-    if (!word.required || word.span || !word.evidence.isEmpty) return;
+  for (const [at, word] of words.entries()) {
+    if (!word.required || word.span || !word.evidence.isEmpty) continue;
     // "camping wit" is on its way to "camping with".
     word.required = !(at === last && at > 0 && FILLER_STARTS.has(word.text));
-    if (!word.required) return;
+    if (!word.required) continue;
+    const meant = onlyWishMeant(index.lexicon, word.text);
+    if (meant)
+      return readQuery(
+        index,
+        texts.map(text => (text === word.text ? meant : text)),
+      );
     creditSlips(index, word, at === last, alone, false);
     const span = misspeltWish(index.lexicon, texts, at);
     if (span) spans.push(span);
     if (span) creditSpan(words, span);
-  });
+  }
   return { words, spans: spans.filter(span => words[span.from].span === span) };
 }
 

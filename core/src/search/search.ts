@@ -68,8 +68,11 @@ function inOrder(
 
 function reasonsOf(index: PlaceIndex, words: QueryWord[], place: number): Reason[] {
   const reasons = new Map<string, Reason>();
-  for (const { evidence, required } of words) {
-    const own = evidence.reasonFor(place);
+  const describes = onlyWishes(words);
+  for (const { evidence, required, span } of words) {
+    // Asked for a lake, Heron Lake is listed as a lake, though it was its name that scored.
+    const offered = describes && span?.wishes.find(wish => wish.kind === 'tag' && tagFilter(index, [wish.tag])(place));
+    const own: Reason | undefined = offered ? { kind: 'wish', wish: offered } : evidence.reasonFor(place);
     const reason = own ?? evidence.reasonFor(index.places[place].parent);
     if (!required || !reason) continue;
     const told: Reason = own || reason.kind === 'wish' ? reason : { kind: 'parkName' };

@@ -15,6 +15,14 @@ test('a phrase becomes chips, and each knows the query without it', () => {
   ]);
 });
 
+test('a misspelt wish is a chip and a reason like any other', () => {
+  const { understood, destinations, reasonsFor } = ask('campng near lake');
+  const wishes = [tag('activity:camping'), tag('category:lake')];
+  expect(understood.flatMap(phrase => phrase.wishes)).toEqual(wishes);
+  expect(destinations[0].name.en).toBe('Deep Creek Lake State Park');
+  expect(reasonsFor(destinations[0])).toEqual(wishes.map(wish => ({ kind: 'wish', wish })));
+});
+
 test('the words of a name make no chips', () => {
   for (const name of ['swallow falls', 'deep creek lake state park', 'canyon loop']) expect(wishesOf(name)).toEqual([]);
 });

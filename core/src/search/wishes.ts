@@ -1,5 +1,5 @@
 // Finds the words of a query that ask for something, such as "easy", "boat ramp" or "no dogs", rather than name it.
-import type { Guess, Lexicon } from './lexicon';
+import { QUALITY, type Guess, type Lexicon } from './lexicon';
 import { readMeasures } from './measures';
 import { FILLERS } from './placeWords';
 import { facetOf, type Tag } from './tags';
@@ -70,6 +70,15 @@ export function misspeltWish(lexicon: Lexicon, words: readonly string[], at: num
     if (span) return span;
   }
   return undefined;
+}
+
+/** "camping" for "campng": a wish one slip away, when no name is as near. */
+export function onlyWishMeant(lexicon: Lexicon, text: string): string | undefined {
+  if (text.length < 5 || lexicon.get(text)) return undefined;
+  const near = lexicon.corrections(text, false).filter(({ term }) => term.tags.length + term.names.length > 0);
+  const [best] = near.sort((a, b) => b.quality - a.quality);
+  const isClear = near.every(({ term }) => term.tags.length > 0 && term.tags[0] === best.term.tags[0]);
+  return isClear && best?.quality >= QUALITY.oneSlip && best.term.text[0] === text[0] ? best.term.text : undefined;
 }
 
 /** Applies a "no" or a "near" that stands before the span. */

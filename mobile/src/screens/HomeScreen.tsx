@@ -8,6 +8,7 @@ import { LastUpdated } from '../components/home/LastUpdated';
 import { NoParksYet } from '../components/home/NoParksYet';
 import { ParkShelves } from '../components/home/ParkShelves';
 import { UpcomingEvents } from '../components/park/UpcomingEvents';
+import { NextTripCard } from '../components/trip/NextTripCard';
 import { useNearbyOrigin } from '../hooks/useNearbyOrigin';
 import { useOnline } from '../hooks/useOnline';
 import { useWords } from '../hooks/useWords';
@@ -45,6 +46,7 @@ export function HomeScreen() {
   return (
     <Page hero={<FeaturedCarousel parks={featured} origin={origin} />} refresh={{ refreshing, onRefresh }}>
       <AdvisoryBanner />
+      <NextTripCard />
       {!online && <LastUpdated />}
       <ParkShelves origin={origin} />
       <UpcomingEvents />

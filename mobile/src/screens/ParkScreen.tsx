@@ -4,6 +4,7 @@ import { AdvisoryCard } from '../components/bulletins/AdvisoryCard';
 import { ReserveButton } from '../components/bulletins/ReserveButton';
 import { WeatherCard } from '../components/bulletins/WeatherCard';
 import { ActionButton, ButtonRow, Notice, Page, Txt } from '../components/common';
+import { PackButton } from '../components/packs/PackButton';
 import { CodePills } from '../components/park/CodePills';
 import { ContentPending } from '../components/park/ContentPending';
 import { FavouriteButton } from '../components/park/FavouriteButton';
@@ -16,11 +17,14 @@ import { ShareLinkButton } from '../components/sharing/ShareLinkButton';
 import { useAdvisoriesInForce, usePark } from '../hooks/usePark';
 import { useWords } from '../hooks/useWords';
 import { driveTo } from '../services/parkContact';
+import { useAppSelector } from '../store/appStore';
+import { selectGuideInfo } from '../store/catalogSelectors';
 
 export function ParkScreen({ route }: ScreenProps<'Park'>) {
   const { t, say } = useWords();
   const navigation = useNavigation();
   const { parkId } = route.params;
+  const guide = useAppSelector(selectGuideInfo);
   const park = usePark(parkId);
   const advisories = useAdvisoriesInForce().filter(advisory => advisory.parkId === null || advisory.parkId === parkId);
   if (!park) return <ContentPending />;
@@ -33,11 +37,12 @@ export function ParkScreen({ route }: ScreenProps<'Park'>) {
     </>
   );
   return (
-    <Page key={parkId} hero={<ParkHero park={park} />} actions={actions}>
+    <Page key={parkId} title={name} hero={<ParkHero park={park} />} actions={actions}>
       {advisories.map(advisory => (
         <AdvisoryCard key={advisory.id} advisory={advisory} />
       ))}
       {summary ? <Txt>{summary}</Txt> : null}
+      {guide.sample && !park.sample && <Txt variant="small">{t('parks.park.unverified')}</Txt>}
       <ButtonRow>
         <ActionButton
           icon="calendar-plus"
@@ -60,12 +65,19 @@ export function ParkScreen({ route }: ScreenProps<'Park'>) {
           onPress={() => driveTo(park, name)}
         />
       </ButtonRow>
+      <PackButton parkId={parkId} />
       <WeatherCard parkId={parkId} />
       <CodePills title={t('parks.park.activities')} group="activity" codes={park.activities} />
       <ParkTrails parkId={parkId} />
       <ParkMaps park={park} />
       <UpcomingEvents parkId={parkId} />
       <ParkFacts park={park} />
+      <ActionButton
+        kind="quiet"
+        icon="compare-horizontal"
+        label={t('parks.park.compare')}
+        onPress={() => navigation.navigate('Compare', { parkIds: parkId })}
+      />
       {park.sample && <Notice text={t('parks.park.sample')} />}
     </Page>
   );

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { AdvisoryCard } from '../components/bulletins/AdvisoryCard';
 import { ButtonRow, Group, ItemCard, Page, ParkCover, Pill, PillRow, Txt } from '../components/common';
+import { FollowButton } from '../components/guidance/FollowButton';
 import { ContentPending } from '../components/park/ContentPending';
 import { parkKind } from '../components/park/parkLabels';
 import { ShareLinkButton } from '../components/sharing/ShareLinkButton';
@@ -46,6 +47,7 @@ export function TrailScreen({ route: { params } }: ScreenProps<'Trail'>) {
       </PillRow>
       <TrailFigures trail={trail} route={route} />
       <ButtonRow>
+        {route && !closure && <FollowButton walk={{ ...route, name: trail.name, parkId: park.id }} />}
         <AddToTripButton stop={{ kind: 'trail', id: trail.id }} />
       </ButtonRow>
       <Group title={t('parks.trail.uses')}>

@@ -27,8 +27,8 @@ function FeaturedPark({ park, origin }: { park: Park; origin: LatLng | null }) {
   return (
     <Tap onPress={() => navigation.navigate('Park', { parkId: park.id })} style={styles.slide}>
       <ParkCover parkId={park.id} width={800} label={say.prose(park.name)} style={styles.cover}>
-        <Shade from={0.42} strength={1} />
-        <Txt variant="label" role="none" numberOfLines={1}>
+        <Shade from={0.3} strength={1} />
+        <Txt variant="label" tone="text" role="none" numberOfLines={1}>
           {dotted(
             t(park.featured ? 'parks.home.featured' : 'parks.home.explore'),
             park.sample && t('common.samplePark'),

@@ -45,8 +45,8 @@ export function ParkMaps({ park }: { park: Park }) {
       {printed.map(photo => (
         <ItemCard
           key={photo.id}
-          title={t(`parks.gallery.${photo.kind}`)}
-          details={say.prose(photo.caption)}
+          title={say.prose(photo.caption) || t(`parks.gallery.${photo.kind}`)}
+          details={t('parks.park.printedMap')}
           leading={<Picture picture={photo} width={320} style={styles.thumbnail} />}
           onPress={() => navigation.navigate('Gallery', { parkId: park.id, photoId: photo.id })}
         />
@@ -58,7 +58,7 @@ export function ParkMaps({ park }: { park: Park }) {
             key={campground.id}
             icon="tent"
             title={say.facilityName(campground)}
-            details={t('parks.gallery.campground_map')}
+            details={t('parks.park.openOnMap')}
             onPress={() => navigation.navigate('Map', { facilityId: campground.id })}
           />
         ))}

@@ -15,6 +15,9 @@ export function FilterChips({ search }: { search: DestinationSearch }) {
   const understood = outcome?.understood ?? [];
   const typedNear = understood.find(({ wishes }) => wishes[0].kind === 'nearMe');
 
+  // A plain "near me" lights the chip that is already there.
+  const phrases = understood.filter(({ wishes: [wish] }) => wish.kind !== 'nearMe' || wish.radiusM !== null);
+
   const toggleNearMe = () => {
     if (outcome?.nearMe)
       return change({ nearMe: false, point: null, picking: false, text: typedNear?.textWithout ?? form.text });
@@ -53,19 +56,11 @@ export function FilterChips({ search }: { search: DestinationSearch }) {
         />
         {(Object.keys(FILTER_FACETS) as FilterName[]).map(filterChip)}
       </PillRow>
-      {understood.length > 0 && (
+      {phrases.length > 0 && (
         <PillRow scrolls>
-          {understood.map(({ wishes, textWithout }, at) => {
+          {phrases.map(({ wishes, textWithout }, at) => {
             const name = wishes.map(wish => wishLabel(wish, say)).join(t('search.wish.or'));
-            return (
-              <Pill
-                key={at}
-                label={name}
-                spoken={t('search.removeChip', { name })}
-                trailingIcon="close"
-                onPress={() => change({ text: textWithout })}
-              />
-            );
+            return <Pill key={at} label={name} on trailingIcon="close" onPress={() => change({ text: textWithout })} />;
           })}
         </PillRow>
       )}

@@ -1,11 +1,12 @@
 // Results as cards: parks in one section and trails and sites in another, the best match's section first.
 import { destinationKey, type Destination, type SearchOutcome, type SearchRequest } from '@guide/core/search';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { space } from '../../theme';
-import { Txt } from '../common';
+import { ActionButton, Txt } from '../common';
 import { mainActivities } from '../park/parkLabels';
 import { destinationDetails, destinationName } from './destinationLabels';
 import { ResultCard } from './ResultCard';
@@ -21,6 +22,26 @@ function inSections(destinations: Destination[]): Row[] {
   return destinations[0].kind === 'park'
     ? parks.concat({ kind: 'heading', title: 'search.trailsAndSites' }, others)
     : others.concat({ kind: 'heading', title: 'search.parks' }, parks);
+}
+
+const COMPARED = 3;
+
+function CompareButton({ destinations }: { destinations: Destination[] }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const ids = destinations
+    .filter(({ kind }) => kind === 'park')
+    .slice(0, COMPARED)
+    .map(({ id }) => id);
+  if (ids.length < 2) return null;
+  return (
+    <ActionButton
+      kind="quiet"
+      icon="compare-horizontal"
+      label={t('search.compare', { count: ids.length })}
+      onPress={() => navigation.navigate('Compare', { parkIds: ids.join(',') })}
+    />
+  );
 }
 
 interface ResultListProps {
@@ -71,6 +92,7 @@ export function ResultList({ request, outcome, header, empty, onOpen }: ResultLi
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       ListHeaderComponent={header}
+      ListFooterComponent={<CompareButton destinations={outcome.destinations} />}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
     />

@@ -2,12 +2,12 @@
 import { bboxOf, padBbox, toPosition } from '@guide/core/geo';
 import type { LatLng } from '@guide/core/model';
 import { destinationKey, type Destination } from '@guide/core/search';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DestinationSearch } from '../../hooks/useDestinationSearch';
 import { useWords } from '../../hooks/useWords';
 import type { Wording } from '../../i18n/wording';
-import { driveTo } from '../../services/parkContact';
 import { useAppSelector } from '../../store/appStore';
 import { selectParks } from '../../store/catalogSelectors';
 import { FACILITY_LOOKS, mapInk, radius, space } from '../../theme';
@@ -38,6 +38,7 @@ function cameraOver(places: readonly LatLng[]): SceneCamera {
 
 export function ResultMap({ search, onOpen }: { search: DestinationSearch; onOpen(destination: Destination): void }) {
   const { t, say } = useWords();
+  const navigation = useNavigation();
   const alertFor = useDestinationAlert();
   const parks = useAppSelector(selectParks);
   const [selectedKey, setSelectedKey] = useState<string>();
@@ -111,8 +112,8 @@ export function ResultMap({ search, onOpen }: { search: DestinationSearch; onOpe
             <ButtonRow>
               <ActionButton
                 kind="outline"
-                label={t('parks.park.directions')}
-                onPress={() => driveTo(selected, destinationName(selected, say))}
+                label={t('parks.park.plan')}
+                onPress={() => navigation.navigate('PlanTrip', { parkId: selected.park.id })}
               />
               <ActionButton label={t('search.open')} onPress={() => onOpen(selected)} />
             </ButtonRow>

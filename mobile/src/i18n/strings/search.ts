@@ -19,7 +19,7 @@ export const search = {
   siteCount_other: ['{{count}} sites', '{{count}} sitios'],
   showResults: ['Show {{results}}', 'Ver {{results}}'],
   open: ['View details', 'Ver detalles'],
-  removeChip: ['Remove {{name}}', 'Quitar {{name}}'],
+  compare: ['Compare the first {{count}} parks', 'Comparar los primeros {{count}} parques'],
   ignored: ['Nothing matches “{{words}}”, so it was left out.', 'Nada coincide con «{{words}}», así que se omitió.'],
   none: {
     title: ['No parks match', 'Ningún parque coincide'],

@@ -1,4 +1,8 @@
 // Guidance and the compass.
+import { WayBanner } from '../../components/guidance/WayBanner';
+import { CompassScreen } from '../../screens/CompassScreen';
+import { watchOutings } from '../../services/guidance/outingWatch';
+import { restoreGuidance } from '../../services/guide';
 import type { AppFeature } from '../feature';
 
 declare global {
@@ -8,4 +12,11 @@ declare global {
   }
 }
 
-export const guidanceFeature: AppFeature = { screens: {} };
+export const guidanceFeature: AppFeature = {
+  screens: { Compass: CompassScreen },
+  Banner: WayBanner,
+  start() {
+    watchOutings();
+    return restoreGuidance();
+  },
+};

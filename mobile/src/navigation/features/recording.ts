@@ -1,4 +1,7 @@
 // Recording tracks, and their pages.
+import { RecordingHost } from '../../components/recording/RecordingHost';
+import { TrackScreen } from '../../screens/TrackScreen';
+import { restoreRecording, tendRecording } from '../../services/recorder';
 import type { AppFeature } from '../feature';
 
 declare global {
@@ -7,4 +10,11 @@ declare global {
   }
 }
 
-export const recordingFeature: AppFeature = { screens: {} };
+export const recordingFeature: AppFeature = {
+  screens: { Track: TrackScreen },
+  Host: RecordingHost,
+  start() {
+    tendRecording();
+    return restoreRecording();
+  },
+};

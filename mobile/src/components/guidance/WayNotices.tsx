@@ -1,0 +1,40 @@
+// Whatever the visitor must know about the way: why it is a straight line, a closure, a late arrival, a way to mend it.
+import { MINUTE_MS } from '@guide/core/time';
+import { useWords } from '../../hooks/useWords';
+import type { PlannedWay } from '../../services/guidance/state';
+import { planAgain, turnWalkRound } from '../../services/guide';
+import { ActionButton, Notice } from '../common';
+import { useLightLeft } from './useLightLeft';
+import type { WayLeft } from './useWayLeft';
+
+export function WayNotices({ way, left }: { way: PlannedWay; left: WayLeft }) {
+  const { t } = useWords();
+  const light = useLightLeft();
+  const { goal, reason, usesClosed, walk } = way;
+  const { step, minutes, away } = left;
+  if (step === 'arrived') return null;
+
+  const astray = step === 'offRoute' || step === 'wrongWay';
+  const late = !away && light !== null && !light.dark && minutes !== null && minutes * MINUTE_MS > light.leftMs;
+  const onFoot = { label: t('guidance.walkOnFoot'), onPress: () => planAgain(false) };
+  return (
+    <>
+      {reason && reason !== 'closeBy' && (
+        <Notice
+          tone="warning"
+          text={t(`guidance.reason.${reason}`)}
+          action={reason === 'notPermitted' ? onFoot : undefined}
+        />
+      )}
+      {usesClosed && <Notice tone="error" text={t('guidance.usesClosed')} />}
+      {late && <Notice tone="warning" icon="weather-sunset-down" text={t('guidance.light.late')} />}
+      {!!walk?.gaps?.length && <Notice text={t('guidance.hasGaps')} />}
+      {astray && goal.kind === 'place' && (
+        <ActionButton icon="routes" label={t('guidance.routeAgain')} onPress={() => planAgain()} />
+      )}
+      {step === 'wrongWay' && goal.kind === 'walk' && !goal.homeward && (
+        <ActionButton icon="swap-vertical" label={t('guidance.reverse')} onPress={turnWalkRound} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+// The one-tap goals: the car, the way that the visitor came, and the nearest facility.
+import { walkBackAlong } from '@guide/core/guidance';
+import type { Facility, FacilityType, LatLng, TracePoint } from '@guide/core/model';
+import { t } from '../../i18n';
+import { parkNear } from '../parkNear';
+import { VisitorError } from '../prompts';
+import { wording } from '../settings';
+import type { WayGoal } from './state';
+
+export const NEEDS = {
+  restroom: ['restroom'],
+  water: ['water'],
+  trailhead: ['trailhead', 'parking'],
+} satisfies Record<string, FacilityType[]>;
+export type VisitorNeed = keyof typeof NEEDS;
+
+export const carGoal = ({ lat, lng }: LatLng): WayGoal => ({
+  kind: 'place',
+  targets: [{ name: t('guidance.car.name'), lat, lng }],
+  homeward: true,
+});
+
+export function retraceGoal(points: readonly TracePoint[]): WayGoal {
+  const walk = walkBackAlong(points);
+  if (!walk) throw new VisitorError(t('guidance.retrace.atStart'));
+  return { kind: 'walk', name: t('guidance.retrace.name'), walk, facing: true, homeward: true };
+}
+
+/** In the park around a place. */
+export function facilitiesFor(need: VisitorNeed, place: LatLng, facilities: readonly Facility[]): Facility[] {
+  const parkId = parkNear(place)?.id;
+  const types: FacilityType[] = NEEDS[need];
+  return facilities.filter(facility => facility.parkId === parkId && types.includes(facility.type));
+}
+
+export const nearestGoal = (facilities: readonly Facility[]): WayGoal => ({
+  kind: 'place',
+  targets: facilities.map(facility => ({
+    name: wording.get().facilityName(facility),
+    lat: facility.lat,
+    lng: facility.lng,
+  })),
+});

@@ -1,0 +1,70 @@
+// Works out the way to a goal from the park's lines and closures, on the phone.
+import { metresBetween, toLatLng } from '@guide/core/geo';
+import { planWay, walkSeenFrom, type Walk } from '@guide/core/guidance';
+import { advisoriesInForce, closedTrailIdsOf, type LatLng } from '@guide/core/model';
+import { nearestOnTrail, routeBetween, routeToNearest, type RouteOptions, type TrailRoute } from '@guide/core/trails';
+import { catalog } from '../catalog';
+import { loadParkNetwork } from '../parkLines';
+import { parkNear } from '../parkNear';
+import { wording } from '../settings';
+import type { PlannedWay, WayGoal } from './state';
+
+/** Further than this from a place, and off its park's trails, the visitor has not arrived yet. */
+export const AWAY_M = 5000;
+/** A car park this close to a place is no start for a walk to it. */
+const BESIDE_M = 150;
+
+export const closedNow = () => closedTrailIdsOf(advisoriesInForce(catalog.get().advisories, Date.now()));
+
+export const optionsNow = (byBike: boolean): RouteOptions => ({
+  closedIds: closedNow(),
+  use: byBike ? 'bike' : 'hike',
+});
+
+export async function networkNear(place: LatLng) {
+  const park = parkNear(place);
+  return park ? loadParkNetwork(park.id) : null;
+}
+
+const walkOf = ({ line, cues, segmentIds }: TrailRoute): Walk => ({ line, cues, segmentIds });
+
+export function takesClosedTrail(walk: Walk | null): boolean {
+  const closed = closedNow();
+  return walk?.segmentIds?.some(id => closed.has(id)) ?? false;
+}
+
+/** The walk to a place from the nearest trailhead or car park. */
+async function fromTrailhead(target: LatLng, options: RouteOptions) {
+  const parkId = parkNear(target)?.id;
+  const network = await networkNear(target);
+  const starts = catalog
+    .get()
+    .facilities.filter(
+      place =>
+        place.parkId === parkId &&
+        ['trailhead', 'parking'].includes(place.type) &&
+        metresBetween(place, target) > BESIDE_M,
+    );
+  const start = network && routeToNearest(network, target, starts, options)?.place;
+  const route = network && start && routeBetween(network, start, target, options);
+  return route ? { walk: walkOf(route), startName: wording.get().facilityName(start) } : null;
+}
+
+export async function planGoal(goal: WayGoal, from: LatLng | null, byBike: boolean): Promise<PlannedWay> {
+  const plain = { goal, byBike, walk: null, reason: null, startName: null, usesClosed: false };
+  if (goal.kind === 'walk') {
+    const walk = from && !goal.facing ? walkSeenFrom(goal.walk, from) : goal.walk;
+    const target = { name: goal.name, ...toLatLng(walk.line[walk.line.length - 1]) };
+    const settled = { ...goal, walk, facing: goal.facing || (from !== null && metresBetween(from, target) < AWAY_M) };
+    return { ...plain, goal: settled, walk, target, usesClosed: takesClosedTrail(walk) };
+  }
+
+  const options = optionsNow(byBike);
+  const network = (from && (await networkNear(from))) ?? (await networkNear(goal.targets[0]));
+  const plan = from && planWay(network, from, goal.targets, options);
+  const target = plan?.place ?? goal.targets[0];
+  if (plan?.route) return { ...plain, target, walk: walkOf(plan.route), usesClosed: takesClosedTrail(plan.route) };
+  const away = !from || (metresBetween(from, target) > AWAY_M && !(network && nearestOnTrail(network, from)));
+  const start = away && !goal.homeward && (await fromTrailhead(target, options));
+  return start ? { ...plain, target, ...start } : { ...plain, target, reason: plan?.reason ?? null };
+}

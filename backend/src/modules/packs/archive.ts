@@ -24,7 +24,7 @@ const INDEXES_KEPT = 32;
 
 export const sha256Of = (bytes: Uint8Array | string) => createHash('sha256').update(bytes).digest('hex');
 
-export function startArchive({ files }: Context, prefix: string, bytesMax = PACK_BYTES_MAX) {
+export function startArchive({ files }: Context, prefix: string) {
   const index: ArchiveIndex = { tiles: {}, elevation: null };
   const stored = new Map<string, ArchiveEntry>();
   let part = { number: 0, size: 0, pieces: [] as Uint8Array[] };
@@ -39,7 +39,7 @@ export function startArchive({ files }: Context, prefix: string, bytesMax = PACK
   /** Identical tiles are stored once, but each counts toward the size, since a phone keeps each. */
   async function add(bytes: Uint8Array): Promise<ArchiveEntry> {
     sizeBytes += bytes.length;
-    if (sizeBytes > bytesMax) throw tooLarge('Split the park into smaller areas.');
+    if (sizeBytes > PACK_BYTES_MAX) throw tooLarge('Split the park into smaller areas.');
     const sha256 = sha256Of(bytes);
     const known = stored.get(sha256);
     if (known) return known;

@@ -1,7 +1,7 @@
 // What can be done with a pack that is on its way or out of date: its progress, and Pause, Resume, Cancel or Update.
 import { useOnline } from '../../hooks/useOnline';
 import { useWords } from '../../hooks/useWords';
-import { cancelDownload, downloadPack, pauseDownload } from '../../services/packs/downloads';
+import { abandonDownload, downloadPack, pauseDownload } from '../../services/packs/downloads';
 import type { PackStatus } from '../../services/packs/packStatus';
 import { ActionButton, ButtonRow, Meter, Txt } from '../common';
 import { PACK_LOOKS } from './packLook';
@@ -30,7 +30,7 @@ export function PackControls({ status, name }: { status: PackStatus; name: strin
       )}
       <ButtonRow>
         {transfer && (
-          <ActionButton {...labelled(t('common.cancel'))} kind="outline" onPress={() => cancelDownload(parkId)} />
+          <ActionButton {...labelled(t('common.cancel'))} kind="outline" onPress={() => abandonDownload(parkId)} />
         )}
         {state === 'downloading' ? (
           <ActionButton

@@ -134,14 +134,14 @@ export async function pauseDownload(parkId: string): Promise<void> {
 }
 
 /** Leaves no partial files. A version that was already saved stays. */
-export async function cancelDownload(parkId: string): Promise<void> {
+export async function abandonDownload(parkId: string): Promise<void> {
   await pauseDownload(parkId);
   const unfinished = findTransfer(parkId);
   if (unfinished) await dropTransfer(unfinished.pack);
 }
 
 export async function deletePack(parkId: string): Promise<void> {
-  await cancelDownload(parkId);
+  await abandonDownload(parkId);
   const saved = savedPacks.get().find(ofPark(parkId));
   if (!saved) return;
   const forget = () => savedPacks.set(withoutPark(savedPacks.get(), parkId));

@@ -52,6 +52,6 @@ export function renderTile(scene: Scene, tile: TileId): Promise<Buffer> {
 
   const { data } = pen.getImageData(0, 0, TILE_PX, TILE_PX);
   const faded = fadeEdges(data, scene, frame);
-  const picture = sharp(data, { raw: { width: TILE_PX, height: TILE_PX, channels: 4 } });
+  const picture = sharp(Buffer.from(data.buffer), { raw: { width: TILE_PX, height: TILE_PX, channels: 4 } });
   return (faded ? picture : picture.removeAlpha()).webp({ quality: 78, effort: 2 }).toBuffer();
 }

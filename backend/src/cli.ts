@@ -6,7 +6,9 @@ import { dataCommand, printProgress, withContext } from './commands/support';
 import type { Flags } from './config';
 import { addEditorCommands } from './console';
 import { codeOf, messageOf } from './errors';
+import { loadContentFolder } from './modules/loading';
 import { addPackCommand } from './modules/packs';
+import { addRecoveryCommands } from './modules/recovery';
 import { addSnapshotCommand } from './modules/snapshot';
 
 const program = new Command('state-park-guide').description("A state's park guide: server, console and tools");
@@ -14,13 +16,13 @@ const program = new Command('state-park-guide').description("A state's park guid
 addServeCommand(program);
 dataCommand(program, 'load <dir>', 'add or update content from a content folder').action(
   async (dir: string, flags: Flags) => {
-    const { loadContentFolder } = await import('./modules/loading');
     await withContext(flags, context => loadContentFolder(context, resolve(dir), printProgress));
   },
 );
 addPackCommand(program);
 addEditorCommands(program);
 addSnapshotCommand(program);
+addRecoveryCommands(program);
 
 try {
   await program.parseAsync();

@@ -4,16 +4,50 @@ import type { TestServer } from './testServer';
 
 export const PASSWORD = 'correct horse battery';
 
-type Server = Pick<TestServer, 'app'>;
+/** A server in this process, or the address of one in another. */
+type Server = Pick<TestServer, 'app'> | { url: string };
+
+interface Call {
+  method: string;
+  url: string;
+  headers: Record<string, string>;
+  payload: unknown;
+  remoteAddress?: string;
+}
+
+async function send(server: Server, call: Call) {
+  if ('app' in server) {
+    const reply = await server.app.inject(call as never);
+    return { status: reply.statusCode, headers: reply.headers, bytes: reply.rawPayload };
+  }
+  const { method, url, headers, payload } = call;
+  const isForm = payload instanceof FormData;
+  const reply = await fetch(server.url + url, {
+    method,
+    headers: isForm ? headers : { ...headers, 'content-type': 'application/json' },
+    body: isForm ? payload : JSON.stringify(payload),
+  });
+  return {
+    status: reply.status,
+    headers: Object.fromEntries(reply.headers),
+    bytes: Buffer.from(await reply.arrayBuffer()),
+  };
+}
 
 /** Makes requests such as `call('PUT /shares', body)`, with a token if one is given. */
-export function callerOn({ app }: Server, accessToken?: string, remoteAddress?: string) {
+export function callerOn(server: Server, accessToken?: string, remoteAddress?: string) {
   return async (route: string, payload?: unknown) => {
     const [method, url] = route.split(' ');
-    const headers = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
-    const reply = await app.inject({ method, url, headers, payload, remoteAddress } as never);
-    const isJson = String(reply.headers['content-type']).includes('json');
-    return { status: reply.statusCode, body: isJson ? reply.json() : reply.rawPayload, headers: reply.headers };
+    const token = accessToken ? { authorization: `Bearer ${accessToken}` } : undefined;
+    const { status, headers, bytes } = await send(server, {
+      method,
+      url,
+      headers: { ...token },
+      payload,
+      remoteAddress,
+    });
+    const isJson = String(headers['content-type']).includes('json');
+    return { status, headers, body: isJson ? JSON.parse(String(bytes)) : bytes };
   };
 }
 

@@ -23,7 +23,12 @@ function postgresDialect(connectionString: string, max: number, log: Logger) {
   return new PostgresDialect({ pool });
 }
 
-export const openSqlite = (file: string): Db => new Kysely({ dialect: sqliteDialect(file) });
+const openSqlite = (file: string): Db => new Kysely({ dialect: sqliteDialect(file) });
+
+export function withSqlite<Result>(file: string, work: (db: Db) => Promise<Result>) {
+  const db = openSqlite(file);
+  return work(db).finally(() => db.destroy());
+}
 
 export const openDatabase = ({ databaseUrl, databasePool, dataDir }: Config, log: Logger): Db =>
   databaseUrl

@@ -18,6 +18,8 @@ export const randomToken = (bytes = 32) => randomBytes(bytes).toString('base64ur
 /** A random secret, made on first use and the same for every instance from then on. */
 export async function sharedSecret(db: Db, purpose: string): Promise<string> {
   const name = `secret:${purpose}`;
+  const known = await readSetting(db, name);
+  if (known) return known;
   const { value } = await db
     .insertInto('settings')
     .values({ name, value: randomToken() })

@@ -1,0 +1,29 @@
+// A backup is a folder: guide.db (always SQLite), files/, and backup.json, which is written last.
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import * as v from 'valibot';
+
+export const MANIFEST_FILE = 'backup.json';
+export const DATABASE_FILE = 'guide.db';
+export const FILES_FOLDER = 'files';
+export const FILES_AT_ONCE = 8;
+
+export const ManifestSchema = v.object({
+  takenAt: v.string(),
+  /** SHA-256 of the database, and of each file by its key. */
+  database: v.string(),
+  files: v.record(v.string(), v.string()),
+});
+export type Manifest = v.InferOutput<typeof ManifestSchema>;
+
+export const digestOf = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
+
+export async function digestOfFile(path: string) {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(path), hash);
+  return hash.digest('hex');
+}
+
+/** `a/b/c` lies in `a/` and `a/b/`. */
+export const foldersOf = (key: string) => [...key.matchAll(/\//g)].map(({ index }) => key.slice(0, index + 1));

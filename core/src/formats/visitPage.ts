@@ -25,13 +25,13 @@ export interface VisitPage<Picture> {
 }
 
 const STYLE = `
-*{box-sizing:border-box}body{margin:0;background:#1A1E16;color:#E8DFD0;font:17px/1.5 system-ui,-apple-system,Roboto,sans-serif;overflow-wrap:anywhere}
+*{box-sizing:border-box}body{margin:0;background:#1A1E16;color:#E8DFD0;font:17px/1.5 -apple-system,Roboto,"Segoe UI",sans-serif;overflow-wrap:anywhere}
 main{max-width:820px;margin:auto;padding:32px 16px}h1{margin:0;color:#C4A882;font-size:clamp(28px,6vw,46px);line-height:1.15}
 h2{margin:32px 0 10px;color:#C4A882;font-size:14px;letter-spacing:.09em;text-transform:uppercase}h3{margin:0;font-size:19px}
 p{margin:6px 0;white-space:pre-line}a{color:#8FC1E3}img,svg{display:block;width:100%}.quiet,dt,footer{color:#B9AE9F}
 section,article{margin:16px 0;background:#2A2F22;border:1px solid #3D3428;border-radius:12px;overflow:hidden}
-dl{display:flex;flex-wrap:wrap;gap:10px 32px;margin:0;padding:16px}dl div{display:flex;flex-direction:column-reverse}
-dt{font-size:12px;letter-spacing:.07em;text-transform:uppercase}dd{margin:0;color:#C4A882;font-size:26px;font-weight:700;line-height:1.2}
+dl{display:flex;flex-wrap:wrap;gap:10px clamp(18px,5vw,48px);margin:0;padding:16px}dl div{display:flex;flex-direction:column-reverse}
+dt{font-size:12px;letter-spacing:.07em;text-transform:uppercase}dd{margin:0;color:#C4A882;font-size:clamp(21px,5vw,30px);font-weight:700;line-height:1.2}
 ul{display:flex;flex-wrap:wrap;gap:8px;margin:0;padding:0;list-style:none}li{padding:4px 14px;border:1px solid #9C8A6E;border-radius:99px}
 article div{padding:14px 16px}article img{max-height:85vh;object-fit:contain;background:#12150F}img+img{margin-top:3px}
 b{display:inline-block;min-width:28px;margin-right:8px;border-radius:99px;background:#4A6741;color:#fff;font-size:15px;line-height:28px;text-align:center}

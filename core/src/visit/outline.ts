@@ -30,7 +30,9 @@ export function* outlining(tracks: readonly (readonly TracePoint[])[]): Work<Tra
 export function evenHeights(outline: readonly TracePoint[], count = 120): number[] {
   const samples = trackProfile(outline, outline.length);
   const lengthM = samples[samples.length - 1]?.atM;
-  if (!lengthM || samples.length < 2) return [];
+  // Where heights are mostly missing, the line would show level ground that may not be there.
+  const measured = outline.filter(point => point.alt !== null).length;
+  if (!lengthM || measured < Math.max(2, outline.length * 0.8)) return [];
   let next = 1;
   return Array.from({ length: count }, (_, index) => {
     const atM = (lengthM * index) / (count - 1);

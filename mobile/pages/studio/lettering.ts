@@ -31,6 +31,13 @@ export function wrap(pen: Pen, text: string, width: number): string[] {
   return line ? [...lines, line] : lines;
 }
 
+/** Joins the words of each dot-separated detail that fits a line, so that a date is not broken in two. */
+export const keepDetailsWhole = (pen: Pen, text: string, width: number) =>
+  text
+    .split(' · ')
+    .map(detail => (widthOf(pen, detail) <= width ? detail.replace(/ /g, '\u00A0') : detail))
+    .join(' · ');
+
 export interface Paragraph {
   lines: string[];
   size: number;

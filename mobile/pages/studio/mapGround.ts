@@ -43,24 +43,26 @@ async function drawTiles(pen: Pen, view: MapView, pack: PosterTiles, load: LoadI
 
 /** A grid and the real boundary, since invented contours would mislead. */
 function drawChart(pen: Pen, frame: Frame, view: MapView, rings: Position[][]) {
-  fill(pen, frame, fade(pen, frame.y, frame.y + frame.height, ['#EEF0DF', '#DAE1C2']));
+  fill(pen, frame, fade(pen, frame.y, frame.y + frame.height, ['#1F3027', '#2C4231']));
   const boundary = pathThrough(rings, view);
-  pen.fillStyle = 'rgba(134, 168, 96, 0.3)';
+  pen.fillStyle = 'rgba(110, 150, 88, 0.26)';
   pen.fill(boundary, 'evenodd');
-  stroke(pen, boundary, 'rgba(74, 103, 65, 0.4)', 2.5);
+  stroke(pen, boundary, 'rgba(163, 186, 142, 0.35)', 2.5);
   const grid = new Path2D();
   for (let x = (frame.width / 2) % GRID_PX; x < frame.width; x += GRID_PX)
     grid.rect(frame.x + x, frame.y, 1.5, frame.height);
   for (let y = (frame.height / 2) % GRID_PX; y < frame.height; y += GRID_PX)
     grid.rect(frame.x, frame.y + y, frame.width, 1.5);
-  pen.fillStyle = 'rgba(74, 103, 65, 0.1)';
+  pen.fillStyle = 'rgba(163, 186, 142, 0.08)';
   pen.fill(grid);
 }
 
+/** Says whether it drew terrain, which is light, or the chart, which is dark. */
 export async function drawGround(pen: Pen, frame: Frame, view: MapView, map: PosterMap, load: LoadImage) {
   const packs = map.packs.filter(pack => bboxesOverlap(pack.bbox, view.bbox));
   fill(pen, frame, TERRAIN_GROUND);
   let hasTerrain = false;
   for (const pack of packs) if (await drawTiles(pen, view, pack, load)) hasTerrain = true;
   if (!hasTerrain) drawChart(pen, frame, view, map.rings);
+  return hasTerrain;
 }

@@ -2,7 +2,7 @@
 import { reliefOf } from '@guide/core/formats';
 import type { PictureShape, Poster } from '../../src/services/studio/studioProtocol';
 import { palette } from '../../src/theme/palette';
-import { fitParagraph, setFont, widthOf, write, writeParagraph } from './lettering';
+import { fitParagraph, keepDetailsWhole, setFont, widthOf, write, writeParagraph } from './lettering';
 import { drawGlyph } from './marks';
 import { fade, fill, type Frame, type Pen } from './surface';
 
@@ -30,7 +30,7 @@ const LOOKS = {
     figure: 66,
     ridge: 110,
     brand: 90,
-    foot: 130,
+    foot: 80,
   },
   wide: {
     pad: 60,
@@ -40,7 +40,7 @@ const LOOKS = {
     text: 32,
     noteLines: 3,
     figure: 68,
-    ridge: 110,
+    ridge: 170,
     brand: 96,
     foot: 0,
   },
@@ -74,7 +74,7 @@ function drawFigures(pen: Pen, figures: Poster['figures'], frame: Frame, size: n
   });
 }
 
-function drawFoot(pen: Pen, { profile, brand }: Poster, frame: Frame, look: Look) {
+function drawFoot(pen: Pen, { profile, brand }: Poster, frame: Frame, look: Look, overPhoto: boolean) {
   const bottom = frame.y + frame.height;
   const base = bottom - look.foot - look.brand;
   if (profile.length > 1) {
@@ -89,7 +89,7 @@ function drawFoot(pen: Pen, { profile, brand }: Poster, frame: Frame, look: Look
     pen.fill(slope);
     Object.assign(pen, { strokeStyle: palette.accent, lineWidth: 3 });
     pen.stroke(ridge);
-  } else fill(pen, { ...frame, y: base, height: bottom - base }, '#33452D');
+  } else if (!overPhoto) fill(pen, { ...frame, y: base, height: bottom - base }, '#33452D');
 
   const middle = base + look.brand / 2 + 2;
   const name = fitParagraph(pen, brand, {
@@ -112,7 +112,12 @@ export function layOutPanel(pen: Pen, poster: Poster, shape: PictureShape, panel
     linesMax: look.titleLines,
     weight: 700,
   });
-  const subtitle = fitParagraph(pen, poster.subtitle, { width, sizes: [look.text], linesMax: 2 });
+  setFont(pen, look.text);
+  const subtitle = fitParagraph(pen, keepDetailsWhole(pen, poster.subtitle, width), {
+    width,
+    sizes: [look.text, look.text - 5],
+    linesMax: 3,
+  });
   const noteLines = look.noteLines || (poster.profile.length ? 0 : 2);
   const note = fitParagraph(pen, noteLines ? poster.note : '', { width, sizes: [look.text], linesMax: noteLines });
   const asGrid = shape === 'wide';
@@ -122,18 +127,21 @@ export function layOutPanel(pen: Pen, poster: Poster, shape: PictureShape, panel
   const subtitleTop = look.top + title.height + 8;
   const noteTop = subtitleTop + subtitle.height + (note.height && 18);
   const wordsEnd = noteTop + note.height;
-  const footHeight = look.foot + look.brand + (poster.profile.length > 1 ? look.ridge + 10 : 30);
+  const footHeight = look.foot + look.brand + (poster.profile.length > 1 ? look.ridge + 10 : 22);
   const figuresHeight = rows && rows * rowHeight + look.top * 0.55;
 
-  function draw(frame: Frame) {
+  const height = Math.round(wordsEnd + figuresHeight + footHeight);
+
+  function draw(frame: Frame, overPhoto = false) {
     const x = frame.x + look.pad;
-    fill(pen, frame, fade(pen, frame.y, frame.y + frame.height, [palette.card, palette.page]));
-    writeParagraph(pen, title, x, frame.y + look.top, palette.heading);
-    writeParagraph(pen, subtitle, x, frame.y + subtitleTop, palette.secondary);
-    writeParagraph(pen, note, x, frame.y + noteTop, palette.text);
-    const y = frame.y + frame.height - footHeight - rows * rowHeight;
+    const top = frame.y + (frame.height - height) / 2;
+    if (!overPhoto) fill(pen, frame, fade(pen, frame.y, frame.y + frame.height, [palette.card, palette.page]));
+    writeParagraph(pen, title, x, top + look.top, overPhoto ? palette.onFill : palette.heading);
+    writeParagraph(pen, subtitle, x, top + subtitleTop, overPhoto ? palette.text : palette.secondary);
+    writeParagraph(pen, note, x, top + noteTop, palette.text);
+    const y = top + height - footHeight - rows * rowHeight;
     if (rows) drawFigures(pen, poster.figures, { x, y, width, height: rowHeight }, look.figure, asGrid);
-    drawFoot(pen, poster, frame, look);
+    drawFoot(pen, poster, frame, look, overPhoto);
   }
-  return { height: Math.round(wordsEnd + figuresHeight + footHeight), draw };
+  return { height, draw };
 }

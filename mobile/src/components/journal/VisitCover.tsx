@@ -30,7 +30,7 @@ export function VisitCover({ waypoints, parkId, large, children }: VisitCoverPro
         ))}
         {paths.length === 0 && <ParkCover parkId={parkId} width={800} style={styles.photo} />}
       </View>
-      <Shade from={0.2} strength={large ? 1 : 0.95} />
+      <Shade from={0.1} strength={large ? 1 : 0.95} />
       {children}
     </View>
   );

@@ -36,7 +36,7 @@ export function VisitRecap({ visit }: { visit: Visit }) {
   const [editor, chooser] = [useSheet(), useSheet()];
   const { title, subtitle, edits, waypoints, totals } = useVisitHeading(visit);
   const trackIds = visit.tracks.map(track => track.id).join();
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- a saved track's points never change
+  // A saved track's points never change.
   const { value: recap, error, loading, retry } = useLoaded(() => loadRecap(visit.tracks), [trackIds]);
   const figures = figureItems(totals.distanceM > 0 ? totals : null, totals.photos, say);
   const openMap = () =>

@@ -1,6 +1,6 @@
 // What a GPX file holds, before it is kept.
+import { walkAlongTrack } from '@guide/core/guidance';
 import type { TracePoint } from '@guide/core/model';
-import { trackLines } from '@guide/core/track';
 import type { Received } from '@guide/core/visit';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -19,8 +19,8 @@ const LISTED_MAX = 20;
 
 function ReceivedTrack({ track, outline }: { track: Received['tracks'][number]; outline?: TracePoint[] }) {
   const { say } = useWords();
-  const { name, parkId, points } = track;
-  const walk = useMemo(() => ({ name, parkId, line: trackLines(points).flat() }), [name, parkId, points]);
+  const { name, points } = track;
+  const walk = useMemo(() => walkAlongTrack(points), [points]);
   return (
     <Panel>
       <ItemRow
@@ -30,7 +30,7 @@ function ReceivedTrack({ track, outline }: { track: Received['tracks'][number]; 
       />
       <Figures items={figureItems(track, 0, say)} />
       {outline && <OutlineChart outline={outline} />}
-      {track.distanceM > 0 && <FollowButton walk={walk} />}
+      {walk && <FollowButton kind="outline" walk={{ name, ...walk }} />}
     </Panel>
   );
 }
@@ -55,9 +55,10 @@ export function GpxPreview({ name, received, outline }: { name: string; received
     count > LISTED_MAX && <Txt variant="detail">{t('sharing.receive.more', { count: count - LISTED_MAX })}</Txt>;
   return (
     <Page
-      title={name}
+      title={t('sharing.receive.title')}
       footer={isNew && <ActionButton icon="tray-arrow-down" label={t('sharing.receive.keep')} onPress={keep} />}
     >
+      <Txt variant="detail">{name}</Txt>
       {!isNew && <Notice tone="good" text={t('sharing.receive.alreadyKept')} />}
       <RouteMap outline={outline} waypoints={waypoints} label={t('sharing.receive.map')} />
       {tracks.slice(0, LISTED_MAX).map(track => (

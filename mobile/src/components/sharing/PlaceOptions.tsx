@@ -38,6 +38,14 @@ export function PlaceOptions({ subject, shown, choices, onChange }: PlaceOptions
   const trimState = !trimEnds ? 'off' : shown?.tracks.length ? 'on' : 'nothingLeft';
   return (
     <>
+      {shown?.hasPrivateEnds && (
+        <CheckRow
+          label={t('sharing.trim.label')}
+          details={t(`sharing.trim.${trimState}`, { distance: say.distance(PRIVATE_END_M) })}
+          checked={trimEnds}
+          onChange={on => onChange({ trimEnds: on })}
+        />
+      )}
       {subject.waypoints.length > 0 && (
         <Group title={t('sharing.place.photos')}>
           <PrivacyOptions
@@ -63,14 +71,6 @@ export function PlaceOptions({ subject, shown, choices, onChange }: PlaceOptions
             onChange={ids => onChange({ leftOutIds: ids })}
           />
         </Group>
-      )}
-      {shown?.hasPrivateEnds && (
-        <CheckRow
-          label={t('sharing.trim.label')}
-          details={t(`sharing.trim.${trimState}`, { distance: say.height(PRIVATE_END_M) })}
-          checked={trimEnds}
-          onChange={on => onChange({ trimEnds: on })}
-        />
       )}
     </>
   );

@@ -1,4 +1,6 @@
 // The My Trips journal.
+import { MyTripsScreen } from '../../screens/MyTripsScreen';
+import { VisitScreen } from '../../screens/VisitScreen';
 import type { AppFeature } from '../feature';
 
 declare global {
@@ -8,4 +10,4 @@ declare global {
   }
 }
 
-export const journalFeature: AppFeature = { screens: {} };
+export const journalFeature: AppFeature = { screens: { MyTrips: MyTripsScreen, Visit: VisitScreen } };

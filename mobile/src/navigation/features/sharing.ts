@@ -1,7 +1,9 @@
 // Sharing, and receiving files.
-import { StudioHost } from '../../components/sharing/StudioHost';
+import { SharingHost } from '../../components/sharing/SharingHost';
 import { WaitingSharesStrip } from '../../components/sharing/WaitingSharesStrip';
+import { ImportScreen } from '../../screens/ImportScreen';
 import { ShareScreen } from '../../screens/ShareScreen';
+import { listenForFiles } from '../../services/sharing/receiveFile';
 import { watchWaitingShares } from '../../services/sharing/waitingShares';
 import type { AppFeature } from '../feature';
 
@@ -13,8 +15,8 @@ declare global {
 }
 
 export const sharingFeature: AppFeature = {
-  screens: { Share: ShareScreen },
-  start: watchWaitingShares,
+  screens: { Share: ShareScreen, Import: ImportScreen },
+  start: async () => void (await Promise.all([watchWaitingShares(), listenForFiles()])),
   Banner: WaitingSharesStrip,
-  Host: StudioHost,
+  Host: SharingHost,
 };

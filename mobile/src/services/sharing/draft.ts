@@ -7,6 +7,7 @@ import { catalog } from '../catalog';
 import { connection } from '../connection';
 import { inSlices, stretchOf, type OnProgress } from '../inSlices';
 import { trailsWalked, withPoints } from '../journal/recap';
+import { packFolder } from '../packs/packFolders';
 import { savedPacks } from '../packs/savedPacks';
 import { loadParkSegments } from '../parkLines';
 import { serverAddress } from '../serverClient';
@@ -43,7 +44,7 @@ function tilesOf(parkId: string): PosterTiles[] {
   if (!pack) return [];
   const { id, version, bbox, minZoom, maxZoom } = pack;
   const url = saved ? undefined : serverAddress(`/packs/${id}/tiles/{tile}?v=${version}`);
-  return [{ folder: `${saved ? '' : 'tmp/'}maps/${id}/${version}`, url, bbox, minZoom, maxZoom }];
+  return [{ folder: `${saved ? '' : 'tmp/'}${packFolder(pack)}`, url, bbox, minZoom, maxZoom }];
 }
 
 export async function draftShare(subject: Subject, choices: DraftChoices, onProgress?: OnProgress): Promise<Draft> {

@@ -167,3 +167,14 @@ export function* indexInSteps(sources: SearchSources): Work<PlaceIndex> {
 }
 
 export const indexPlaces = (sources: SearchSources): PlaceIndex => finish(indexInSteps(sources));
+
+/** Whether some place has just this name, give or take a "State Park" or "Trail" after it. */
+export function isWholeName({ lexicon, places }: PlaceIndex, typed: readonly string[]): boolean {
+  return (lexicon.get(typed[0])?.names ?? []).some(at => {
+    const words = at % NAME_WORDS_MAX === 0 ? places[at / NAME_WORDS_MAX].words : [];
+    return (
+      words.length >= typed.length &&
+      words.every((word, position) => (position < typed.length ? word === typed[position] : DESIGNATIONS.has(word)))
+    );
+  });
+}

@@ -53,7 +53,7 @@ function answersAll(
 
 /** Gives each word of the query its own word of the name, and adds up their points. */
 function tallyWords(words: QueryWord[], place: number, parent: number, leastForName: number) {
-  const tally = { points: 0, claimed: 0, spelledOut: 0, mentioned: false };
+  const tally = { points: 0, claimed: 0, spelledOut: 0, fillersSpelledOut: 0, mentioned: false };
   let previous = 0;
   for (let i = 0; i < words.length; i++) {
     const { evidence, required } = words[i];
@@ -67,7 +67,7 @@ function tallyWords(words: QueryWord[], place: number, parent: number, leastForN
       const next = free & (previous << 1);
       const taken = evidence.runs.has(place) ? free : next || free & -free;
       if (next) tally.points += BONUS.inOrder;
-      if (required && points >= POINTS.name * SURE) tally.spelledOut++;
+      if (points >= POINTS.name * SURE) tally[required ? 'spelledOut' : 'fillersSpelledOut']++;
       tally.claimed |= taken;
       previous = 1 << (31 - Math.clz32(taken));
     }
@@ -98,7 +98,7 @@ export function scorePlaces({ places, parkCount }: PlaceIndex, reading: Reading,
   for (let place = 0; place < end; place++) {
     const entry = places[place];
     if (!answersAll(needed, place, entry, place < parkCount || trailsOnly)) continue;
-    const { points, claimed, spelledOut, mentioned } = tallyWords(
+    const { points, claimed, spelledOut, fillersSpelledOut, mentioned } = tallyWords(
       words,
       place,
       entry.parent,
@@ -111,8 +111,9 @@ export function scorePlaces({ places, parkCount }: PlaceIndex, reading: Reading,
     if (kind === 'park') score += BONUS.park + askedPark + (park.featured ? BONUS.featured : 0);
     else if (kind === 'trail' && trailsFirst) score += BONUS.askedTrail;
     else if (kind === 'site' && wishedTags.includes(entry.tags[0])) score += BONUS.askedSite;
-    // "Canyon Loop" is made of wishes, and is still a name.
-    if (spelledOut > 1 && spelledOut === needed.length && nameShare > 0.9) score += BONUS.namedOutright;
+    // "Canyon Loop" and "Great Falls" are made of wishes and fillers, and are still names.
+    const isNamed = spelledOut === needed.length && spelledOut + fillersSpelledOut > 1 && nameShare > 0.9;
+    if (isNamed) score += BONUS.namedOutright + askedPark / 2;
     scored.push({ place, score, nameShare, mentioned });
   }
   return scored;

@@ -1,7 +1,7 @@
 // Reads a query against the index: for each word, every place that it could mean and how well.
 import { Evidence } from './evidence';
 import { QUALITY, type Guess } from './lexicon';
-import type { PlaceIndex } from './placeIndex';
+import { isWholeName, type PlaceIndex } from './placeIndex';
 import { FILLERS } from './placeWords';
 import { findMisspeltRuns, findRuns } from './runTogether';
 import { isInStateName } from './states';
@@ -118,11 +118,17 @@ function creditSpan(words: QueryWord[], span: WishSpan) {
 
 /** Takes words as typed where they mean something, and looks for slips in the others. */
 export function readQuery(index: PlaceIndex, texts: readonly string[]): Reading {
-  const spans = readWishes(index.lexicon, texts);
+  const wishSpans = readWishes(index.lexicon, texts);
+  // These readings would hide the place that is really called "No Dogs Ridge", "Nearby Pond" or "Best Day".
+  const hidesNames =
+    wishSpans.some(span => isNearMe(span) || span.wishes[0].kind === 'without') ||
+    texts.every(text => FILLERS.has(text));
+  const isLiteral = hidesNames && isWholeName(index, texts);
+  const spans = isLiteral ? [] : wishSpans;
   const last = texts.length - 1;
   const words = texts.map((text, at): QueryWord => {
     const span = spans.find(({ from, to }) => at >= from && at < to);
-    const isFiller = FILLERS.has(text) || isInStateName(index.stateNames, texts, at);
+    const isFiller = !isLiteral && (FILLERS.has(text) || isInStateName(index.stateNames, texts, at));
     const required = span && (span.quality >= SURE || !isFiller) ? !isNearMe(span) : !isFiller;
     return { text, evidence: new Evidence(index), required, span };
   });

@@ -42,6 +42,23 @@ describe('names', () => {
     }
   });
 
+  test.each(['park', 'trail', 'site'])('a %s whose name reads like a request is still found by it', kind => {
+    const awkward =
+      `Great Falls, Ten Mile Creek, 7 Mile Beach, Long Lake, Point No Point, No Dogs Ridge, Lake of the Woods, Top of the World
+      Hard Labor Creek, Camp Hero, Near Point, Close Cove, Easy Pass, Best Day, The Gorge, Sin Nombre, La Playa, Horse Canyon Falls
+      Lake Maryland, Mile Rock, Nearby Pond, Beach to Bay, Look See, Route 66, Lake 22, Three Mile`
+        .split(/,|\n/)
+        .map(name => name.trim());
+    const { parks, trails, facilities } = readLabelled('maryland').sources;
+    awkward.forEach((name, at) => {
+      if (kind === 'park') parks.push(makePark(`a${at}`, `${name} State Park`));
+      else if (kind === 'trail') trails.push(makeTrail(`a${at}`, `${name} Trail`, parks[0]));
+      else facilities.push(makeSite(`a${at}`, name, parks[0], 'other'));
+    });
+    const crowded = indexPlaces({ parks, trails, facilities, state: 'MD' });
+    expect(awkward.map(name => names(name, {}, crowded)[0]?.replace(/ (State Park|Trail)$/, ''))).toEqual(awkward);
+  });
+
   test('one slip anywhere in a full name is forgiven', () => {
     const letter = fc.constantFrom('', ...'aeiklnrstx');
     fc.assert(

@@ -68,7 +68,7 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
             onPress={() => turnTo(page - 1)}
           />
         )}
-        <ScrollView focusable contentContainerStyle={styles.words}>
+        <ScrollView focusable style={styles.caption} contentContainerStyle={styles.words}>
           {caption ? <Txt centred>{caption}</Txt> : null}
           <Txt variant="small" centred>
             {dotted(
@@ -99,5 +99,6 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   foot: { height: 120, flexDirection: 'row', alignItems: 'center', padding: space.tight },
+  caption: { maxHeight: '100%' },
   words: { gap: space.tight, padding: space.tight },
 });

@@ -10,9 +10,10 @@ import { dotted } from '../../i18n/wording';
 import { useAppSelector } from '../../store/appStore';
 import { selectParkTrails } from '../../store/catalogSelectors';
 import { space } from '../../theme';
-import { ParkCover, Shade, Tap, Txt } from '../common';
+import { ParkCover, Tap, Txt } from '../common';
 import { PageDots, Pager } from '../park/Pager';
 import { mainActivities } from '../park/parkLabels';
+import { PictureCaption } from '../park/PictureCaption';
 import { SearchPill } from '../search/SearchPill';
 
 function FeaturedPark({ park, origin }: { park: Park; origin: LatLng | null }) {
@@ -27,21 +28,19 @@ function FeaturedPark({ park, origin }: { park: Park; origin: LatLng | null }) {
   return (
     <Tap onPress={() => navigation.navigate('Park', { parkId: park.id })} style={styles.slide}>
       <ParkCover parkId={park.id} width={800} label={say.prose(park.name)} style={styles.cover}>
-        <Shade from={0.3} strength={1} />
-        <Txt variant="label" tone="text" role="none" numberOfLines={1}>
-          {dotted(
-            t(park.featured ? 'parks.home.featured' : 'parks.home.explore'),
-            park.sample && t('common.samplePark'),
-          )}
-        </Txt>
-        <Txt variant="display" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-          {say.prose(park.name)}
-        </Txt>
-        {details ? (
-          <Txt variant="detail" tone="onFill" numberOfLines={2}>
-            {details}
+        <PictureCaption style={styles.caption}>
+          <Txt variant="label" tone="text" role="none">
+            {t(park.sample ? 'common.samplePark' : park.featured ? 'parks.home.featured' : 'parks.home.explore')}
           </Txt>
-        ) : null}
+          <Txt variant="display" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            {say.prose(park.name)}
+          </Txt>
+          {details ? (
+            <Txt variant="detail" tone="onFill" numberOfLines={2}>
+              {details}
+            </Txt>
+          ) : null}
+        </PictureCaption>
       </ParkCover>
     </Tap>
   );
@@ -75,7 +74,8 @@ export function FeaturedCarousel({ parks, origin }: { parks: Park[]; origin: Lat
 const styles = StyleSheet.create({
   carousel: { marginBottom: -space.gap },
   slide: { flex: 1 },
-  cover: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: space.gutter, paddingBottom: 42, gap: 2 },
+  cover: { flex: 1, justifyContent: 'flex-end' },
+  caption: { paddingBottom: 42 },
   search: { position: 'absolute', left: space.gutter, right: space.gutter },
   dots: { position: 'absolute', left: space.gutter, bottom: 0 },
 });

@@ -12,9 +12,10 @@ import { isScenery } from '../../services/pictureCache';
 import { useAppSelector } from '../../store/appStore';
 import { selectParkPhotos } from '../../store/catalogSelectors';
 import { palette, radius, space } from '../../theme';
-import { Glyph, Picture, Shade, Tap, Txt } from '../common';
+import { Glyph, Picture, Tap, Txt } from '../common';
 import { Pager } from './Pager';
 import { parkKind } from './parkLabels';
+import { PictureCaption } from './PictureCaption';
 
 export function ParkHero({ park }: { park: Park }) {
   const { t, say } = useWords();
@@ -45,8 +46,7 @@ export function ParkHero({ park }: { park: Park }) {
           )}
         />
       )}
-      <Shade from={0.4} strength={1} />
-      <View style={[styles.words, { paddingTop: top + 72 }]}>
+      <PictureCaption style={{ marginTop: top }}>
         {photos.length > 0 && (
           <View style={styles.badge}>
             <Glyph name="image-multiple-outline" size={14} />
@@ -61,7 +61,7 @@ export function ParkHero({ park }: { park: Park }) {
         <Txt variant="detail" tone="text">
           {dotted(parkKind(park, say), park.town, say.code('region', park.region), away)}
         </Txt>
-      </View>
+      </PictureCaption>
     </View>
   );
 }
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', backgroundColor: palette.raised },
   fill: { flex: 1 },
   shrinks: { flexShrink: 1 },
-  words: { paddingHorizontal: space.gutter, gap: space.tight, pointerEvents: 'none' },
+
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

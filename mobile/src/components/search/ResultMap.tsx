@@ -4,7 +4,7 @@ import type { LatLng } from '@guide/core/model';
 import { destinationKey, type Destination } from '@guide/core/search';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DestinationSearch } from '../../hooks/useDestinationSearch';
 import { useWords } from '../../hooks/useWords';
 import type { Wording } from '../../i18n/wording';
@@ -21,7 +21,8 @@ import { destinationDetails, destinationName } from './destinationLabels';
 import { reasonsLabel } from './searchLabels';
 import { useDestinationAlert } from './useDestinationAlert';
 
-const MARGIN_M = 1200;
+/** A park is shown in its county, and a trail or site in its park. */
+const MARGINS_M = { park: 15_000, inPark: 600 };
 const INSETS = { left: 44, right: 44, top: 44, bottom: 56 };
 
 function pinOf(destination: Destination, say: Wording): ScenePin {
@@ -32,13 +33,14 @@ function pinOf(destination: Destination, say: Wording): ScenePin {
   return { id, lat: destination.lat, lng: destination.lng, icon, color: ink, label, spoken: label };
 }
 
-function cameraOver(places: readonly LatLng[]): SceneCamera {
-  return { bbox: padBbox(bboxOf(places.map(toPosition)) ?? [0, 0, 0, 0], MARGIN_M) };
+function cameraOver(places: readonly LatLng[], marginM: number): SceneCamera {
+  return { bbox: padBbox(bboxOf(places.map(toPosition)) ?? [0, 0, 0, 0], marginM) };
 }
 
 export function ResultMap({ search, onOpen }: { search: DestinationSearch; onOpen(destination: Destination): void }) {
   const { t, say } = useWords();
   const navigation = useNavigation();
+  const isRoomy = useWindowDimensions().width >= 360;
   const alertFor = useDestinationAlert();
   const parks = useAppSelector(selectParks);
   const [selectedKey, setSelectedKey] = useState<string>();
@@ -48,8 +50,10 @@ export function ResultMap({ search, onOpen }: { search: DestinationSearch; onOpe
   const find = (key?: string) => destinations?.find(destination => destinationKey(destination) === key);
   const selected = picking ? undefined : find(selectedKey);
 
+  const framed = picking || !destinations ? parks : destinations;
+  const hasPark = destinations?.some(({ kind }) => kind === 'park');
   // Compared by value, so that the map stays where the visitor left it when the same results come in another order.
-  const frame = JSON.stringify(cameraOver(picking || !destinations ? parks : destinations));
+  const frame = JSON.stringify(cameraOver(framed, framed === parks || hasPark ? MARGINS_M.park : MARGINS_M.inPark));
   const camera = useMemo((): SceneCamera => JSON.parse(frame), [frame]);
   const results = useMemo(
     (): SceneLayer => ({
@@ -100,12 +104,12 @@ export function ResultMap({ search, onOpen }: { search: DestinationSearch; onOpe
         </View>
       )}
       {selected && outcome && (
-        <View style={[styles.floating, styles.bottom]}>
+        <ScrollView style={[styles.floating, styles.bottom]}>
           <PlaceCard
             title={destinationName(selected, say)}
             details={destinationDetails(selected, request.origin, say)}
             highlight={reasonsLabel(outcome.reasonsFor(selected), say)}
-            leading={<ParkCover parkId={selected.park.id} width={320} style={styles.cover} />}
+            leading={isRoomy && <ParkCover parkId={selected.park.id} width={320} style={styles.cover} />}
             onClose={() => setSelectedKey(undefined)}
           >
             {alert ? <AlertMark text={alert} /> : null}
@@ -118,7 +122,7 @@ export function ResultMap({ search, onOpen }: { search: DestinationSearch; onOpe
               <ActionButton label={t('search.open')} onPress={() => onOpen(selected)} />
             </ButtonRow>
           </PlaceCard>
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -128,6 +132,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   floating: { position: 'absolute', left: space.mapInset, right: space.mapInset },
   top: { top: space.mapInset },
-  bottom: { bottom: space.section },
+  bottom: { bottom: space.section, maxHeight: '88%' },
   cover: { width: 56, height: 56, borderRadius: radius.button },
 });

@@ -63,7 +63,7 @@ test('places, lines and closed segments are picked on the map', async ({ another
   for (const x of [100, 150, 200]) await editor.map().click({ position: { x, y: 300 } });
   await editor.press('Remove the last point');
   await editor.map().focus();
-  await editor.press('Use the map’s centre');
+  await editor.press('Use the map’s center');
   await expect(editor.field('Line')).toHaveValue(/^(.+\n){2}.+$/);
   await editor.checkPage('console-trail');
   await editor.press('Save');
@@ -76,7 +76,6 @@ test('places, lines and closed segments are picked on the map', async ({ another
   const spur = trails.find(({ name }) => name === 'Aardvark Spur')!;
   expect(spur.geometry.coordinates.at(-1)).toHaveLength(3);
 
-  // The spur ends at the map's centre, or on the trail that runs there.
   await editor.open('/closures/new?park=heron-lake');
   await editor.tick('Aardvark Spur');
   await editor.checkPage('console-closure');

@@ -68,7 +68,8 @@ function pickPath(picker) {
     if (!nearest) return place;
     const near = map.layerPointToLatLng(nearest);
     const vertices = lines.flatMap(line => line.drawn.getLatLngs());
-    return vertices.reduce((best, vertex) => (vertex.distanceTo(near) < best.distanceTo(near) ? vertex : best));
+    const corner = vertices.reduce((best, vertex) => (vertex.distanceTo(near) < best.distanceTo(near) ? vertex : best));
+    return map.latLngToLayerPoint(corner).distanceTo(nearest) <= 2 * SNAP_PX ? corner : near;
   }
 
   input.addEventListener('input', show, { signal });

@@ -3,12 +3,13 @@ import { bboxesOverlap, parkBbox } from '@guide/core/geo';
 import { PACK_BYTES_MAX, type MapPack, type Park } from '@guide/core/model';
 import { badInput, notFound } from '../../errors';
 import { findEntry, type ContentEdit } from '../../modules/content';
+import { startBuildInTurn } from '../../modules/loading/applying/packBuilds';
 import { allRecords } from '../../modules/loading/applying/records';
 import { isInputFault } from '../../modules/loading/faults';
 import { PARK_FIELD } from '../../modules/loading/fields/placeShapes';
 import { redrape } from '../../modules/loading/layers/trails';
 import { ELEVATION_BYTES_MAX, MEGABYTE } from '../../modules/loading/limits';
-import { packBuildStatus, removePack, startPackBuild, type PackBuildStatus } from '../../modules/packs';
+import { packBuildStatus, removePack, type PackBuildStatus } from '../../modules/packs';
 import { logChange } from '../changeLog';
 import type { Upload } from '../postedForm';
 import { consoleUrl, html, type Html } from '../views/html';
@@ -66,7 +67,7 @@ export const packs: Entity<MapPack> = {
       const title = `Map of ${park.name.en}${upload ? ` from ${upload.name}` : ''}`;
       await logChange(edit.tx, visit, { action: 'built', section: 'packs', recordId: park.id, title });
     };
-    await startPackBuild(visit.context, park.id, { elevation, alongside });
+    await startBuildInTurn(visit.context, park.id, { elevation, alongside });
     return visit.reply.redirect(buildUrl(park.id), 303);
   },
 

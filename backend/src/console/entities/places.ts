@@ -37,7 +37,7 @@ export const parks: Entity<Park> = {
   ],
   deleteWarning: 'Its photos, trails, facilities, map pack, advisories, events and weather go with it.',
   panel: park =>
-    html`<div class="row">
+    html`<div class="tasks">
       ${PARK_LINKS.map(([path, label]) => html`<a class="button" href="${consoleUrl(path, { park: park.id })}">${label}</a>`)}
     </div>`,
 

@@ -21,7 +21,7 @@ const ROLE_LABELS: Record<SourceRole, string> = {
   id: 'Lasting id',
   difficulty: 'Difficulty',
   uses: 'Uses',
-  blaze: 'Blaze colour',
+  blaze: 'Blaze color',
   typeFrom: 'Each one’s type',
 };
 

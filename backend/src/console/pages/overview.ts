@@ -29,7 +29,7 @@ export async function sendOverview(visit: Visit) {
   return sendPage(
     visit,
     'Overview',
-    html`<div class="row">
+    html`<div class="tasks">
         <a class="button primary" href="/console/closures/new">Post a closure</a>
         ${TASKS.map(([path, label]) => html`<a class="button" href="${consoleUrl(path)}">${label}</a>`)}
       </div>

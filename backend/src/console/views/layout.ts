@@ -33,6 +33,7 @@ function send(reply: FastifyReply, title: string, body: Content) {
         <link rel="icon" href="data:," />
         <link rel="stylesheet" href="/console/assets/leaflet.css" />
         <link rel="stylesheet" href="/console/assets/console.css" />
+        <link rel="stylesheet" href="/console/assets/lists.css" />
         <link rel="stylesheet" href="/console/assets/forms.css" />
         <script type="module" src="/console/assets/console.js"></script>
       </head>

@@ -35,7 +35,7 @@ export function mapView(setting: MapSetting): Html {
       data-map="${JSON.stringify({ ...setting, ground: TERRAIN_GROUND })}"
     ></div>
     <div class="row">
-      ${(picks === 'place' || picks === 'path') && html`<button type="button" data-map-centre>Use the map’s centre</button>`}
+      ${(picks === 'place' || picks === 'path') && html`<button type="button" data-map-centre>Use the map’s center</button>`}
       ${picks === 'path' && html`<button type="button" data-map-undo>Remove the last point</button>`}
     </div>
   </div>`;

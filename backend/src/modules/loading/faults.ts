@@ -22,4 +22,5 @@ export const withinAsync = <T>(where: string, work: () => Promise<T>): Promise<T
   work().catch(error => Promise.reject(placed(where, error)));
 
 /** A value as a message shows it: in quotes, and never a whole paragraph. */
-export const quoted = (text: string): string => `“${text.length > 60 ? `${text.slice(0, 60)}…` : text}”`;
+export const quoted = (text: string): string =>
+  `“${text.slice(0, 60).replace(/\s+/g, ' ')}${text.length > 60 ? '…' : ''}”`;

@@ -73,7 +73,7 @@ export const TRAIL_SHAPE: RecordShape = {
       hint: 'Leave blank to estimate it from length and climb.',
     },
     { key: 'uses', label: 'Uses', type: 'codes', choices: TRAIL_USES, hint: 'With none, routes go on foot only.' },
-    { key: 'blaze', label: 'Blaze colour', type: 'line' },
+    { key: 'blaze', label: 'Blaze color', type: 'line' },
     { key: 'path', label: 'Line', type: 'path', required: true, hint: 'Latitude, longitude; one point a row.' },
   ],
   settle(values, { park }) {

@@ -4,10 +4,14 @@ import { addDays, DAY_MS, dateIn, HOUR_MS, instantIn, MINUTE_MS } from '@guide/c
 import * as v from 'valibot';
 import { InputFault, quoted } from '../faults';
 
+type DateOrder = 'monthFirst' | 'dayFirst';
+
 export interface TimeSetting {
   timeZone: string;
   /** The moment that `+3d` counts from. Only sample content has one. */
   relativeTo?: number;
+  /** How to read 7/4/2027, where the rest of the file shows it. */
+  dateOrder?: DateOrder;
 }
 
 const UNIT_MS = { m: MINUTE_MS, h: HOUR_MS, d: DAY_MS };
@@ -17,14 +21,24 @@ const CLOCK =
 
 const twoDigits = (value: number | string) => String(value).padStart(2, '0');
 
-function yearMonthDay(text: string): (string | number)[] | undefined {
+const YEAR_LAST = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4})\b/;
+
+/** A spreadsheet rewrites every date in one order, which any day past the 12th gives away. */
+export function dateOrderOf(texts: readonly string[]): DateOrder | undefined {
+  const dates = texts.map(text => YEAR_LAST.exec(text)?.map(Number) ?? []);
+  const [dayFirst, monthFirst] = [1, 2].map(part => dates.some(date => date[part] > 12));
+  return dayFirst === monthFirst ? undefined : dayFirst ? 'dayFirst' : 'monthFirst';
+}
+
+function yearMonthDay(text: string, order: DateOrder | undefined): (string | number)[] | undefined {
   const iso = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
   if (iso) return iso.slice(1);
 
-  const [, first, second, year] = (/^(\d\d?)[-/.](\d\d?)[-/.](\d{4})$/.exec(text) ?? []).map(Number);
-  if (year) {
-    if (first > 12) return [year, second, first];
-    if (second > 12 || first === second) return [year, first, second];
+  const [whole, first, second, year] = YEAR_LAST.exec(text) ?? [];
+  if (whole === text) {
+    const known = dateOrderOf([text]) ?? order;
+    if (known === 'dayFirst') return [year, second, first];
+    if (known || Number(first) === Number(second)) return [year, first, second];
     throw new InputFault(`${quoted(text)} could be month first or day first. Write it year first, as 2027-07-04.`);
   }
 
@@ -48,7 +62,7 @@ function splitClock(text: string) {
 export const isRelativeTime = (text: string): boolean => /^(now$|[+-] ?\d+ ?[mhd]\b)/i.test(text);
 
 /** A plain date where only a day is written, and otherwise an instant. */
-export function readTime(written: string, { timeZone, relativeTo }: TimeSetting): string {
+export function readTime(written: string, { timeZone, relativeTo, dateOrder }: TimeSetting): string {
   const { day, clock, offset } = splitClock(written.toLowerCase().replace(/\s+/g, ' '));
   const unreadable = new InputFault(`${quoted(written)} is not a date or time. Write it as 2027-07-04 14:00.`);
   const iso = (timeMs: number) => new Date(timeMs).toISOString();
@@ -63,7 +77,7 @@ export function readTime(written: string, { timeZone, relativeTo }: TimeSetting)
     return iso(instantIn(addDays(dateIn(relativeTo, timeZone), Number(amount)), clock, timeZone));
   }
 
-  const date = yearMonthDay(day)?.map(twoDigits).join('-');
+  const date = yearMonthDay(day, dateOrder)?.map(twoDigits).join('-');
   if (!v.is(PlainDateSchema, date) || !/^(19|2\d)/.test(date)) throw unreadable;
   if (!clock) return date;
   const timeMs = offset

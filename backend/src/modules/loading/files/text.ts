@@ -21,7 +21,7 @@ export function jsonOf(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new InputFault(`is not valid JSON (${messageOf(error)}).`);
+    throw new InputFault(`is not valid JSON (${oneLine(messageOf(error))}).`);
   }
 }
 

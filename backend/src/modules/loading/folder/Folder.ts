@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { PICTURE_BYTES_MAX } from '../../pictures';
 import { InputFault, quoted, withinAsync } from '../faults';
 import type { Field, RecordShape, RowSetting } from '../fields/field';
+import { dateOrderOf } from '../fields/times';
 import { bytesOnDisk, checkOnDisk, pathInside, sizeOnDisk } from '../files/disk';
 import { jsonOf } from '../files/text';
 import { TABLE_BYTES_MAX } from '../limits';
@@ -73,7 +74,10 @@ export class Folder {
         if (header && !Object.values(choices).includes(header))
           this.notes.push(`${name}: column ${quoted(header)} is not used.`);
       }
-      return interpret(cellsOfRows(table, choices).map(row => readRow({ fields, settle }, row, setting)));
+      const dateOrder = dateOrderOf(table.rows.flatMap(({ cells }) => cells));
+      return interpret(
+        cellsOfRows(table, choices).map(row => readRow({ fields, settle }, row, { ...setting, dateOrder })),
+      );
     });
   }
 }

@@ -1,7 +1,7 @@
 // The one form that every kind of GIS file is read into.
 import type { Position } from '@guide/core/model';
 import type { Geometry } from 'geojson';
-import { InputFault, within } from '../faults';
+import { InputFault, quoted, within } from '../faults';
 import { oneLine } from '../files/text';
 
 export interface GisFeature {
@@ -60,16 +60,17 @@ function addShapes(feature: GisFeature, geometry: Geometry | null | undefined, t
     return;
   }
   const type = String(geometry.type);
+  if (!/^(Multi)?(Point|LineString|Polygon)$/.test(type)) throw new InputFault(`has the unknown type ${quoted(type)}.`);
   for (const part of type.startsWith('Multi') ? listOf(geometry.coordinates) : [geometry.coordinates]) {
     if (listOf(part).length === 0) continue;
     if (type.endsWith('Point')) feature.points.push(positionOf(part, toDegrees));
     else if (type.endsWith('LineString')) {
       const line = lineOf(part);
       if (line.length > 1) feature.lines.push(line);
-    } else if (type.endsWith('Polygon')) {
+    } else {
       const [outer, ...holes] = listOf(part).map(lineOf);
       if (outer.length > 2) feature.areas.push([outer, ...holes.filter(hole => hole.length > 2)].map(closed));
-    } else throw new InputFault(`has a shape of the unknown type ${type}.`);
+    }
   }
 }
 
@@ -96,3 +97,6 @@ export function featureOf(
 export const attributeNamesOf = (features: readonly GisFeature[]): string[] => [
   ...new Set(features.flatMap(feature => [...feature.attributes.keys()])),
 ];
+
+export const positionsOf = ({ points, lines, areas }: GisFeature): Position[] =>
+  points.concat(...lines, ...areas.map(([outer]) => outer));

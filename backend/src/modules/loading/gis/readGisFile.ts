@@ -7,7 +7,7 @@ import { messageOf } from '../../../errors';
 import { InputFault, quoted } from '../faults';
 import { isZip, unzipped } from '../files/archive';
 import { jsonOf, utf8Text, valueKey } from '../files/text';
-import { featureOf, type GisFeature, type GisLayer } from './features';
+import { featureOf, positionsOf, type GisFeature, type GisLayer } from './features';
 import { projectionNamed } from './projections';
 import { readShapefiles } from './shapefile';
 
@@ -68,7 +68,9 @@ export async function readGisFile(bytes: Uint8Array): Promise<GisLayer[]> {
     if (/\.(kml|gpx|geojson)$/i.test(path)) layers.push({ name: basename(path), features: await readText(entry) });
   }
   if (layers.length === 0) throw new InputFault('is a zip with no .shp or .kml file in it.');
-  return layers;
+  // A KMZ's main file may only link to the one with the shapes.
+  const drawn = layers.filter(({ features }) => features.some(feature => positionsOf(feature).length > 0));
+  return drawn.length > 0 ? drawn : layers;
 }
 
 export function featuresOfLayer(layers: readonly GisLayer[], name: string | undefined): GisFeature[] {

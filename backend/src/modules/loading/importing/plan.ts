@@ -2,10 +2,11 @@
 import type { Facility, Park, Trail } from '@guide/core/model';
 import type { Context } from '../../../context';
 import { editContent, type ContentEdit } from '../../content';
-import { refreshPack, startPackBuild } from '../../packs';
+import { refreshPack } from '../../packs';
 import type { WaterFeature } from '../../packs/render/scene';
 import { replaceTrails } from '../applying/closures';
 import { furnishParks } from '../applying/newParks';
+import { startBuildInTurn } from '../applying/packBuilds';
 
 export interface ImportPlan {
   parks: Park[];
@@ -64,7 +65,7 @@ export async function applyImport(
   preview: ImportOutcome,
   alongside: (edit: ContentEdit) => Promise<void>,
 ) {
-  if (plan.water) await startPackBuild(context, plan.water.parkId, { water: plan.water.features });
+  if (plan.water) await startBuildInTurn(context, plan.water.parkId, { water: plan.water.features });
   const furnish = await furnishParks(
     context,
     plan.parks.filter(park => preview.addedIds.has(park.id)),

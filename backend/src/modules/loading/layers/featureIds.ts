@@ -29,6 +29,19 @@ const shiftM = (a: Position[], b: Position[]) => {
   return Math.max(...from(a, b), ...from(b, a));
 };
 
+/** A cell's side is over `SAME_PLACE_M` as far north as land goes, so a match lies in one of nine cells. */
+const CELLS_PER_DEGREE = 500;
+
+function indexByPlace(known: [id: string, identity: Identity][]) {
+  const cellOf = ({ marks: [[lng, lat]] }: Identity, east = 0, north = 0) =>
+    `${Math.floor(lng * CELLS_PER_DEGREE) + east},${Math.floor(lat * CELLS_PER_DEGREE) + north}`;
+  const cells = new Map<string, typeof known>();
+  for (const entry of known) cells.set(cellOf(entry[1]), [...(cells.get(cellOf(entry[1])) ?? []), entry]);
+  const steps = [-1, 0, 1];
+  return (identity: Identity) =>
+    steps.flatMap(east => steps.flatMap(north => cells.get(cellOf(identity, east, north)) ?? []));
+}
+
 function freshIds(prefix: string, parkId: string, identities: readonly Identity[]): string[] {
   const agencyKey = ({ sort, agencyId }: Identity) => `${sort}/${agencyId}`;
   const sharers = new Map<string, number>();
@@ -55,13 +68,13 @@ export function lastingIds(
 ): string[] {
   const ids = freshIds(prefix, parkId, identities);
   const present = new Set(ids);
-  const orphans = [...known].filter(([id]) => !present.has(id));
+  const orphansNear = indexByPlace([...known].filter(([id]) => !present.has(id)));
 
   const pairs: { at: number; id: string; cost: number }[] = [];
   identities.forEach((identity, at) => {
     if (known.has(ids[at])) return;
-    for (const [id, old] of orphans) {
-      if (old.sort !== identity.sort || Math.abs(old.marks[0][1] - identity.marks[0][1]) > 0.0003) continue;
+    for (const [id, old] of orphansNear(identity)) {
+      if (old.sort !== identity.sort) continue;
       const shift = shiftM(old.marks, identity.marks);
       const isRenamed = valueKey(old.name) !== valueKey(identity.name);
       // Campsites stand close together, so a new name counts as the old feature only on the very same spot.

@@ -1,11 +1,12 @@
 // A layer's source: which features of a file to take, and which attribute is which.
-import { toLatLng } from '@guide/core/geo';
-import { FACILITY_TYPES, type LatLng } from '@guide/core/model';
+import { bboxOf } from '@guide/core/geo';
+import { FACILITY_TYPES, type Bbox, type LatLng } from '@guide/core/model';
 import * as v from 'valibot';
-import { InputFault, quoted, within } from '../faults';
+import { InputFault, quoted } from '../faults';
 import { faultInParkPlace } from '../fields/places';
+import { readCode } from '../fields/values';
 import { valueKey } from '../files/text';
-import { attributeNamesOf, type GisFeature } from '../gis/features';
+import { attributeNamesOf, positionsOf, type GisFeature } from '../gis/features';
 import { LAYER_SHAPES_MAX } from '../limits';
 
 export const LAYER_NAMES = ['trails', 'roads', 'facilities', 'boundary', 'water'] as const;
@@ -39,7 +40,13 @@ export const LayerSourceSchema = v.strictObject({
   difficulty: attribute,
   uses: attribute,
   blaze: attribute,
-  type: v.optional(v.picklist(FACILITY_TYPES)),
+  type: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform(text => readCode(text, FACILITY_TYPES)),
+      v.picklist(FACILITY_TYPES),
+    ),
+  ),
   typeFrom: attribute,
 });
 export type LayerSource = v.InferOutput<typeof LayerSourceSchema>;
@@ -108,12 +115,10 @@ export function takeFeatures(
   }
 
   return taken.map(feature => {
-    within(`feature ${feature.number}`, () => {
-      for (const position of [feature.points, feature.lines.flat(), feature.areas.flat(2)].flat()) {
-        const fault = faultInParkPlace(toLatLng(position), park);
-        if (fault) throw new InputFault(fault);
-      }
-    });
+    const [west, south, east, north] = bboxOf(positionsOf(feature)) as Bbox;
+    const fault =
+      faultInParkPlace({ lat: south, lng: west }, park) ?? faultInParkPlace({ lat: north, lng: east }, park);
+    if (fault) throw new InputFault(`feature ${feature.number}: ${fault}`);
     const roles = Object.fromEntries(readers.map(([role, read]) => [role, read(feature)]));
     return {
       ...feature,

@@ -47,7 +47,7 @@ export function PackButton({ parkId }: { parkId: string }) {
         icon={icon}
         iconColor={colour}
         title={t(`packs.states.${state}`)}
-        details={packDetails(status, words)}
+        details={dotted(packDetails(status, words), state === 'ready' ? t('packs.worksOffline') : '')}
         trailing={status.transfer ? undefined : <DeletePackButton parkId={parkId} name={name} />}
       />
       <PackControls status={status} name={name} />

@@ -22,5 +22,5 @@ export function packDetails(
     return dotted(t('packs.progress', { percent: Math.floor(transfer.progress * 100), size }), fallback);
   }
   const size = say.bytes((saved ?? published)?.sizeBytes ?? 0);
-  return dotted(size, state === 'ready' ? t('packs.worksOffline') : fallback);
+  return dotted(size, state === 'ready' ? '' : fallback);
 }

@@ -6,11 +6,13 @@ import { CancelledError, DiskFullError } from '../../device/errors';
 import { files } from '../../device/files';
 import { serverAddress, serverClient } from '../serverClient';
 import { GRID_FILE, packFolder, versionFolders } from './packFolders';
-import { PICTURE_BYTES, savePackPicture, unsavedPictures } from './packPictures';
+import { savePackPicture, unsavedPictures } from './packPictures';
 import { DownloadStopped } from './transfers';
 
 /** As many connections as a browser or a phone opens to one server. */
 const AT_ONCE = 6;
+/** Pictures come last and their sizes are not known ahead, so they get this much of the progress bar. */
+const PICTURES_SHARE = 0.15;
 
 interface PackFile {
   name: string;
@@ -61,9 +63,11 @@ async function obtain(manifest: PackManifest, file: PackFile, folders: string[],
 /** Rejects with the first failure, once nothing is writing any more. */
 export async function fetchPack(manifest: PackManifest, signal: AbortSignal, onProgress: (share: number) => void) {
   const folders = await versionFolders(manifest.id);
+  const pictures = unsavedPictures(manifest.parkId);
+  const pictureBytes = (manifest.sizeBytes * PICTURES_SHARE) / pictures.length;
   const jobs = [
     ...filesOf(manifest).map(file => ({ bytes: file.bytes, run: () => obtain(manifest, file, folders, signal) })),
-    ...unsavedPictures(manifest.parkId).map(url => ({ bytes: PICTURE_BYTES, run: () => savePackPicture(url) })),
+    ...pictures.map(url => ({ bytes: pictureBytes, run: () => savePackPicture(url) })),
   ];
   const totalBytes = jobs.reduce((sum, { bytes }) => sum + bytes, 0);
   const failures: unknown[] = [];

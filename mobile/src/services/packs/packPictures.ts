@@ -7,7 +7,7 @@ import { savedPacks } from './savedPacks';
 
 const WIDTH = 1600;
 /** The server does not say a picture's size ahead, so totals count each as this much. */
-export const PICTURE_BYTES = 150_000;
+const PICTURE_BYTES = 150_000;
 
 export const unsavedPictures = (parkId: string): string[] =>
   catalog

@@ -13,6 +13,7 @@ export interface Georeference {
 }
 
 const PIXEL_IS_POINT = 2;
+const WEB_MERCATOR = { GTModelTypeGeoKey: 1, ProjectedCSTypeGeoKey: 3857 };
 const NO_POSITION = 'The elevation file does not say where it lies. Export it as a GeoTIFF with a coordinate system.';
 
 /** Map x and y as `a * column + b * row + c`, counted from the first pixel's corner. */
@@ -29,7 +30,9 @@ function readAffine(image: GeoTIFFImage): number[] {
 export function readGeoreference(image: GeoTIFFImage): Georeference {
   const keys = image.getGeoKeys();
   if (!keys?.GTModelTypeGeoKey) throw new PackError(NO_POSITION);
-  const { proj4: definition, conversionParameters: units, errors } = toProj4(keys);
+  // ArcGIS names Web Mercator only in a note.
+  const stated = /Mercator_Auxiliary_Sphere/.test(keys.PCSCitationGeoKey) ? WEB_MERCATOR : keys;
+  const { proj4: definition, conversionParameters: units, errors } = toProj4(stated);
   if (errors.CRSNotSupported ?? errors.conversionNotSupported ?? errors.coordinateTransformationNotSupported) {
     throw new PackError("The elevation file's coordinate system is not supported. Export it in WGS 84 or NAD83.");
   }

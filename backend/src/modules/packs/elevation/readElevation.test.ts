@@ -30,6 +30,15 @@ it('reads heights, and none outside the file or where it has no data', async () 
 it.each([
   ['UTM', UTM_18, { ProjectedCSTypeGeoKey: 32618 }],
   ['Web Mercator', 'EPSG:3857', { ProjectedCSTypeGeoKey: 3857 }],
+  [
+    'Web Mercator as ArcGIS names it',
+    'EPSG:3857',
+    {
+      GTModelTypeGeoKey: 32767,
+      ProjectedCSTypeGeoKey: 32767,
+      PCSCitationGeoKey: 'WGS_1984_Web_Mercator_Auxiliary_Sphere',
+    },
+  ],
   ['a state plane in feet', MARYLAND_FEET, { ProjectedCSTypeGeoKey: 2248 }],
   [
     'a state plane that also names its unit',
@@ -66,8 +75,9 @@ function claimingSide(side) {
 it.each([
   ['text', () => Buffer.from('id,name\n'), 'not a GeoTIFF'],
   ['a file cut short', () => hillFile().subarray(0, 900), 'damaged'],
-  ['a photo', () => plainTiff(8, 'srgb'), 'colour picture'],
-  ['a TIFF with no position', () => plainTiff(8, 'b-w'), 'does not say where'],
+  ['a photo', () => plainTiff(8, 'srgb'), 'is a picture'],
+  ['hill shading', () => plainTiff(8, 'b-w'), 'is a picture'],
+  ['a TIFF with no position', () => plainTiff(8, 'grey16'), 'does not say where'],
   ['NAD27', () => slopeIn(UTM_18, { ProjectedCSTypeGeoKey: 26718, GeogCitationGeoKey: 'NAD27' }), 'NAD27'],
   ['too many pixels', () => claimingSide(90_000), '90000 × 90000 pixels'],
   ['no heights', () => hillFile(() => NaN), 'holds no heights'],

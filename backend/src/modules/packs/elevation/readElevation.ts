@@ -56,8 +56,14 @@ async function decode(source: Uint8Array): Promise<Elevation> {
       `The elevation file has ${width} × ${height} pixels, and the limit is ${limit}. Clip it to the park or use larger cells.`,
     );
   }
-  if (image.getSamplesPerPixel() >= 3) {
-    throw new PackError('The elevation file is a colour picture. It needs a single band of heights.');
+  if (image.getSamplesPerPixel() >= 3 || image.getBitsPerSample() <= 8) {
+    throw new PackError(
+      'The elevation file is a picture, such as a photo or hill shading. It needs a band of heights.',
+    );
+  }
+  // The library undoes this packing in the wrong byte order, and would give nonsense.
+  if (!image.littleEndian && image.getFileDirectory().getValue('Predictor') === 2) {
+    throw new PackError('The elevation file is big-endian with a predictor. Export it without one.');
   }
   const { pixelOf, placeOf, metresPerUnit } = readGeoreference(image);
   const outline = [0, 0.5, 1].flatMap(x => [0, 0.5, 1].map(y => placeOf(x * width - 0.5, y * height - 0.5)));
@@ -87,6 +93,9 @@ export async function readElevation(source: Uint8Array): Promise<Elevation> {
     return await decode(source);
   } catch (cause) {
     if (cause instanceof PackError) throw cause;
-    throw new PackError('The elevation file is not a GeoTIFF, or it is damaged.', cause);
+    throw new PackError(
+      'The elevation file is not a GeoTIFF, is damaged, or has a rare compression such as LZMA.',
+      cause,
+    );
   }
 }

@@ -6,6 +6,12 @@ const box = ({ page }: Visitor) => page.getByRole('searchbox').filter({ visible:
 const chip = ({ page }: Visitor, name: string | RegExp) =>
   page.getByRole('checkbox', { name }).filter({ visible: true });
 
+const firstCluster = (visitor: Visitor) =>
+  visitor
+    .map()
+    .getByRole('button', { name: /^\d+ places/ })
+    .first();
+
 async function openSearch(visitor: Visitor) {
   await visitor.open();
   await expect(visitor.text(/^Last updated/)).toBeAttached();
@@ -44,12 +50,7 @@ test('filter counts are what the list then shows, and pins open a card', async (
   await expect(visitor.text(`${count} of ${parks.length} parks`)).toBeVisible();
 
   await visitor.page.getByRole('radio', { name: 'Map' }).click();
-  await expect(
-    visitor
-      .map()
-      .getByRole('button', { name: /^\d+ places/ })
-      .first(),
-  ).toBeVisible();
+  await expect(firstCluster(visitor)).toBeVisible();
   await box(visitor).fill('assateag');
   await visitor.map().getByRole('button', { name: 'Assateague State Park' }).click();
   await visitor.tap('View details');
@@ -60,12 +61,7 @@ test('with location refused, a point on the map stands in for it', async ({ visi
   await openSearch(visitor);
   await chip(visitor, 'Near me').click();
   await expect(visitor.text('Tap the map where you will start from.')).toBeVisible();
-  await expect(
-    visitor
-      .map()
-      .getByRole('button', { name: /^\d+ places/ })
-      .first(),
-  ).toBeVisible();
+  await expect(firstCluster(visitor)).toBeVisible();
   await visitor
     .map()
     .locator('body')

@@ -1,6 +1,6 @@
 // Every word that search knows, on MiniSearch's radix tree, and the known words that a typed one may stand for.
 import SearchableMap from 'minisearch/SearchableMap';
-import { slipsBetween, soundOf } from './spelling';
+import { isWithinSlips, soundOf } from './spelling';
 import type { Tag } from './tags';
 import { isNumeral } from './words';
 
@@ -96,8 +96,19 @@ export class Lexicon {
 
   /** Words one slip away, or that sound the same. An `unfinished` word is also compared with the beginnings of longer ones. */
   corrections(text: string, unfinished: boolean): Guess[] {
+    const guesses = this.wholeCorrections(text);
+    if (!unfinished || text.length < 5 || isNumeral(text)) return guesses;
+    return this.remember(`${text}?`, () => {
+      const begun = this.completions(text.slice(0, 2)).filter(
+        ({ term }) => term.text.length > text.length && isWithinSlips(text, term.text, 1, true),
+      );
+      return guesses.concat(begun.map(({ term }) => ({ term, quality: QUALITY.start })));
+    });
+  }
+
+  private wholeCorrections(text: string): Guess[] {
     if (text.length < 2 || isNumeral(text)) return [];
-    return this.remember(`${text}${unfinished ? '?' : '!'}`, () => {
+    return this.remember(`${text}!`, () => {
       const found = new Map<Term, number>();
       const offer = (term: Term | undefined, quality: number) => {
         // Two letters are one slip from nearly any other two.
@@ -110,12 +121,6 @@ export class Lexicon {
         offer(this.terms.get(swapped), QUALITY.oneSlip + 0.04);
       }
       if (text.length > 3) this.sounds.get(soundOf(text))?.forEach(term => offer(term, QUALITY.sound));
-      if (unfinished && text.length > 4) {
-        for (const term of this.tree.atPrefix(text.slice(0, 2)).values()) {
-          const isLonger = term.text.length > text.length;
-          if (isLonger && slipsBetween(text, term.text, 1).start <= 1) offer(term, QUALITY.start);
-        }
-      }
       return Array.from(found, ([term, quality]) => ({ term, quality }));
     });
   }
@@ -131,9 +136,8 @@ export class Lexicon {
       }
       // Either of the first two letters may be the word's own first; past eight letters neither need be.
       for (const initial of new Set([text[0], text[1]])) {
-        for (const term of this.tree.atPrefix(initial).values()) {
-          const lengthFits = Math.abs(term.text.length - text.length) <= 2 && term.text.length > 4;
-          if (lengthFits && term.names.length > 0 && slipsBetween(text, term.text, 2).whole <= 2) terms.add(term);
+        for (const { term } of this.completions(initial)) {
+          if (term.text.length > 4 && term.names.length > 0 && isWithinSlips(text, term.text, 2)) terms.add(term);
         }
       }
       if (text.length > 8) for (const [term] of this.tree.fuzzyGet(text, 2).values()) terms.add(term);

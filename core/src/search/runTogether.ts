@@ -2,7 +2,7 @@
 import { NAME_WORDS_MAX, QUALITY, type Term } from './lexicon';
 import type { PlaceIndex } from './placeIndex';
 import { LAND_INITIALS } from './placeWords';
-import { slipsBetween } from './spelling';
+import { isWithinSlips } from './spelling';
 
 /** Told of each match: the place, a bit for each word of its name that was used, and how good a match it is. */
 type OnRun = (place: number, bits: number, quality: number) => void;
@@ -24,8 +24,7 @@ function followRuns(index: PlaceIndex, anchor: Term, rest: string, step: 1 | -1,
     for (let next = position + step; words[next] && run.length < rest.length; next += step) {
       run = step === 1 ? run + words[next] : words[next] + run;
       bits |= 1 << next;
-      const isNear = forgiving && Math.abs(run.length - rest.length) <= 1 && slipsBetween(rest, run, 1).whole <= 1;
-      if (isNear) onRun(place, bits, QUALITY.oneSlip - 0.02);
+      if (forgiving && isWithinSlips(rest, run, 1)) onRun(place, bits, QUALITY.oneSlip - 0.02);
     }
     if (!forgiving && run.startsWith(rest)) onRun(place, bits, run === rest ? QUALITY.same : 0.7);
   }

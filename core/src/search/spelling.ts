@@ -1,34 +1,19 @@
 // How far a typed word is from a known one, by keystrokes and by ear.
 
 /**
- * The edits from `typed` to the whole of `word`, and to its nearest beginning; anything past `limit` is Infinity.
- * Two swapped letters are one edit. The search library counts them as two, and compares whole words only.
+ * Whether at most `slips` edits turn `typed` into `word`, or if `unfinished` into a beginning of it. Two swapped letters
+ * are one edit. The search library counts them as two, and compares whole words only.
  */
-export function slipsBetween(typed: string, word: string, limit: number): { whole: number; start: number } {
-  let twoBack: number[] = [];
-  let previous: number[] = [];
-  for (let j = 0; j <= word.length; j++) previous.push(j);
-  let best = 0;
-  for (let i = 1; i <= typed.length; i++) {
-    const row = [i];
-    best = i;
-    for (let j = 1; j <= word.length; j++) {
-      let edits = limit + 1;
-      if (j >= i - limit && j <= i + limit) {
-        edits = previous[j - 1];
-        if (typed[i - 1] !== word[j - 1]) {
-          const swapped = i > 1 && j > 1 && typed[i - 1] === word[j - 2] && typed[i - 2] === word[j - 1];
-          edits = 1 + Math.min(swapped ? twoBack[j - 2] : edits, previous[j], row[j - 1]);
-        }
-        if (edits < best) best = edits;
-      }
-      row.push(edits);
-    }
-    if (best > limit) return { whole: Infinity, start: Infinity };
-    twoBack = previous;
-    previous = row;
-  }
-  return { whole: previous[word.length] > limit ? Infinity : previous[word.length], start: best };
+export function isWithinSlips(typed: string, word: string, slips: number, unfinished = false): boolean {
+  if (typed.length - word.length > slips || (!unfinished && word.length - typed.length > slips)) return false;
+  let at = 0;
+  while (at < typed.length && typed[at] === word[at]) at++;
+  if (at === typed.length) return true;
+  if (slips === 0) return false;
+  const fitsAfter = (typedSkip: number, wordSkip: number) =>
+    isWithinSlips(typed.slice(at + typedSkip), word.slice(at + wordSkip), slips - 1, unfinished);
+  const isSwap = typed[at] === word[at + 1] && typed[at + 1] === word[at];
+  return fitsAfter(1, 1) || fitsAfter(1, 0) || fitsAfter(0, 1) || (isSwap && fitsAfter(2, 2));
 }
 
 const SOUNDS: [RegExp, string][] = [

@@ -1,7 +1,17 @@
 // Installs and builds what a checkout lacks. It imports no package until the packages are there.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
 import { basename, dirname, join } from 'node:path';
 
 export const root = join(import.meta.dirname, '../..');
@@ -16,6 +26,7 @@ export function runOrExit(command, args, options = {}) {
 }
 
 export function ensureInstalled() {
+  if (process.env.npm_lifecycle_event === 'prepare') return;
   // npm writes this file last, so an interrupted install runs again.
   const installed = statSync(join(root, 'node_modules/.package-lock.json'), { throwIfNoEntry: false });
   // npm writes the two lock files a moment apart.
@@ -79,7 +90,33 @@ export async function bundleServer(outdir) {
 export const ensureServerBuilt = () =>
   buildIfChanged('server', 'cli.mjs', ['backend/src', 'scripts/support'], () => bundleServer(dist));
 
-export const ensureBrowserAppBuilt = () =>
-  buildIfChanged('browser app', 'web/index.html', ['mobile/src', 'mobile/web', 'content', 'scripts'], () =>
+/**
+ * Gives the app the starter content's snapshot, unless `guide snapshot` has written one. It is loaded into a folder of
+ * its own, so that a build never touches the data folder or a database that the environment names.
+ */
+export async function ensureSnapshot() {
+  if (existsSync(join(root, 'mobile/src/generated/snapshot.json'))) return;
+  await ensureServerBuilt();
+  console.error("Making the app's bundled content");
+  const data = mkdtempSync(join(tmpdir(), 'guide-snapshot-'));
+  process.on('exit', () => rmSync(data, { recursive: true, force: true }));
+  const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^(DATABASE|S3)_/.test(name)));
+  for (const args of [['load', 'content'], ['snapshot']]) {
+    runOrExit(process.execPath, ['dist/cli.mjs', ...args, '--data', data], { env });
+  }
+}
+
+export async function ensureBrowserAppBuilt() {
+  await ensureSnapshot();
+  const sources = [
+    'mobile/src',
+    'mobile/src/generated/snapshot.json',
+    'mobile/pages',
+    'mobile/web',
+    'mobile/vite.config.mjs',
+    'scripts',
+  ];
+  await buildIfChanged('browser app', 'web/index.html', sources, () =>
     runOrExit(process.execPath, ['scripts/build-web.mjs', join(dist, 'web')]),
   );
+}

@@ -29,6 +29,9 @@ const MODULES: Routes[] = [
   browserAppRoutes,
 ];
 
+/** Starting a compressor costs more than the rest of a small request, such as a poll for friends' positions. */
+const COMPRESS_FROM_BYTES = 8000;
+
 /** HTTP clients often label a POST or DELETE that has no body as JSON, or as a form. */
 function allowEmptyBodies(app: Api) {
   app.addHook('onRequest', ({ headers }, _, done) => {
@@ -43,6 +46,7 @@ export async function buildApp(context: Context): Promise<Api> {
     loggerInstance: context.log as FastifyBaseLogger,
     // A log of requests would be a record of who looked at which park, and when.
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: logger => logger,
     trustProxy: context.config.trustedProxies ?? false,
     // Long enough for a large upload on a weak signal.
     requestTimeout: 15 * MINUTE_MS,
@@ -54,7 +58,12 @@ export async function buildApp(context: Context): Promise<Api> {
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(notFound('address')));
   allowEmptyBodies(app);
-  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'], customTypes: /^text\/|json/ });
+  await app.register(compress, {
+    globalDecompression: false,
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['br', 'gzip'],
+    customTypes: /^text\/|json/,
+  });
   await publishOpenApi(app);
   for (const routes of MODULES) app.register(async scope => routes(scope.withTypeProvider<ValibotTypes>(), context));
   await app.ready();

@@ -13,10 +13,17 @@ import { dataCommand, printProgress, withContext } from './support';
 
 /** How long requests under way may take to finish once the server is told to stop. */
 const GRACE_MS = 10_000;
+/** Node's 511 overflows when a crowd connects at once, and a dropped connection waits a second to try again. */
+const WAITING_CONNECTIONS_MAX = 4096;
 
 async function listen(app: Api, { config: { host, port } }: Context) {
   try {
-    return await app.listen({ host, port, listenTextResolver: address => `listening at ${address}` });
+    return await app.listen({
+      host,
+      port,
+      backlog: WAITING_CONNECTIONS_MAX,
+      listenTextResolver: address => `listening at ${address}`,
+    });
   } catch (error) {
     throw codeOf(error) === 'EADDRINUSE' ? badInput(`Port ${port} is in use. Choose another with --port`) : error;
   }

@@ -6,3 +6,4 @@ export * from './open';
 export * from './settings';
 export * from './tables';
 export * from './reusable';
+export * from './oncePerTurn';

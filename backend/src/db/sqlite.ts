@@ -17,6 +17,14 @@ import { codeOf } from '../errors';
 const BUSY_WAIT_MS = 30_000;
 const STATEMENTS_KEPT = 300;
 
+/**
+ * Marks a write that is soon replaced anyway. It survives a killed process but perhaps not a power cut, and in return
+ * it does not hold up the event loop while the disk flushes.
+ */
+export interface Fleeting {
+  fleeting?: boolean;
+}
+
 async function whenFree<Result>(work: () => Result): Promise<Result> {
   for (const giveUpAt = performance.now() + BUSY_WAIT_MS; ; await sleep(5)) {
     try {
@@ -57,12 +65,13 @@ class Session implements DatabaseConnection {
 
   constructor(private readonly driver: QueueingDriver) {}
 
-  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+  async executeQuery<Row>(query: CompiledQuery & Fleeting): Promise<QueryResult<Row>> {
     const { reader, writer } = this.driver;
     if (this.endTurn) return writer.run(query);
     if (query.query.kind === 'SelectQueryNode') return reader.run(query);
     const endTurn = await this.driver.takeTurn();
-    return writer.run<Row>(query).finally(endTurn);
+    // A write on any other connection would empty the reader's page cache.
+    return (query.fleeting ? reader : writer).run<Row>(query).finally(endTurn);
   }
 
   streamQuery(): never {
@@ -82,8 +91,9 @@ class QueueingDriver implements Driver {
 
   async init() {
     // secure_delete overwrites what is deleted, so that an erased account leaves no trace in the file.
-    const pragmas = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON'];
-    for (const pragma of pragmas) await whenFree(() => this.writer.database.pragma(pragma));
+    const pragmas = 'pragma journal_mode = WAL; pragma foreign_keys = ON; pragma secure_delete = ON';
+    await whenFree(() => this.writer.database.exec(`${pragmas}; pragma synchronous = FULL`));
+    await whenFree(() => this.reader.database.exec(`${pragmas}; pragma synchronous = NORMAL`));
   }
 
   takeTurn(): Promise<() => void> {
@@ -114,8 +124,7 @@ class QueueingDriver implements Driver {
 
   async destroy() {
     (await this.takeTurn())();
-    this.reader.database.close();
-    this.writer.database.close();
+    for (const { database } of [this.reader, this.writer]) database.close();
   }
 }
 

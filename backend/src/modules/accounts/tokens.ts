@@ -6,6 +6,8 @@ import { sharedSecret } from '../../db';
 import type { Context } from '../../context';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
+/** Checking a signature costs more than answering a poll, so a token is checked once. */
+const VERIFIED_TOKENS_KEPT = 50_000;
 
 export interface Session {
   id: string;
@@ -26,6 +28,18 @@ export async function openTokens({ db, now }: Context) {
     return `${claim}.${createHmac('sha256', refreshKey).update(claim).digest('base64url')}`;
   }
 
+  const verified = new Map<string, Session & { expiresAt: number }>();
+
+  async function verify(token: string) {
+    const options = { algorithms: ['HS256'], currentDate: new Date(now()) };
+    const { payload } = (await jwtVerify(token, accessKey, options).catch(() => null)) ?? {};
+    if (!payload) return null;
+    const claim = { id: String(payload.sid), userId: String(payload.sub), expiresAt: Number(payload.exp) * 1000 };
+    if (verified.size >= VERIFIED_TOKENS_KEPT) verified.clear();
+    verified.set(token, claim);
+    return claim;
+  }
+
   return {
     refreshToken,
 
@@ -44,11 +58,10 @@ export async function openTokens({ db, now }: Context) {
         .setExpirationTime(new Date(now() + ACCESS_TOKEN_MS))
         .sign(accessKey),
 
-    readAccessToken: (token: string): Promise<Session | null> =>
-      jwtVerify(token, accessKey, { algorithms: ['HS256'], currentDate: new Date(now()) }).then(
-        ({ payload }) => ({ id: String(payload.sid), userId: String(payload.sub) }),
-        () => null,
-      ),
+    async readAccessToken(token: string): Promise<Session | null> {
+      const claim = verified.get(token) ?? (await verify(token));
+      return claim && claim.expiresAt > now() ? claim : null;
+    },
   };
 }
 export type Tokens = Awaited<ReturnType<typeof openTokens>>;

@@ -1,22 +1,24 @@
 // What phones read: the content, its advisories, and whether the server is up.
+import { oncePerTurn } from '../../db';
 import { CursorQuery, JSON_TYPE, sendIfChanged, stampOf, type Routes } from '../../http';
 import { listContent } from './queries';
-import { pageOf, readHead, readPage } from './syncPages';
+import { readHead, readPage } from './syncPages';
 
 /** A proxy may reuse these replies briefly. A phone or browser always asks again. */
 const SHARED_BRIEFLY = 'public, max-age=0, s-maxage=30';
 
 export const contentRoutes: Routes = (api, context) => {
+  const currentHead = oncePerTurn(() => readHead(context));
+
   api.get('/health', { schema: { summary: 'Answers once the server and its database are ready' } }, async (_, reply) => {
-    await readHead(context);
+    await currentHead();
     return reply.header('cache-control', 'no-store').send({ status: 'ok' });
   });
 
   api.get('/sync', { schema: { summary: 'Content changed since a cursor', querystring: CursorQuery } }, async (request, reply) => {
     const since = stampOf(request.query);
-    const head = await readHead(context);
-    const latest = head.stamp ?? 0;
-    const page = since >= latest ? pageOf(head, [], latest) : await readPage(context, head, since);
+    const head = await currentHead();
+ const page = since >= head.latest ? head.unchangedPage : await readPage(context, head, since);
     return reply.type(JSON_TYPE).header('cache-control', SHARED_BRIEFLY).send(page);
   });
 

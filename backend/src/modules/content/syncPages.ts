@@ -22,7 +22,11 @@ const headQuery = reusable(db => {
 });
 
 /** Where the content's history stands. While it is the same, so is every page. */
-export const readHead = async ({ db }: Context) => (await headQuery(db, {}))[0] as Head;
+export async function readHead({ db }: Context) {
+  const [head] = (await headQuery(db, {})) as Head[];
+  const latest = head.stamp ?? 0;
+  return { ...head, latest, unchangedPage: pageOf(head, [], latest) };
+}
 
 interface Change {
   kind: ContentKind;
@@ -32,7 +36,7 @@ interface Change {
   body: string | null;
 }
 
-export function pageOf(head: Head, changes: Change[], until: number): string {
+function pageOf(head: Head, changes: Change[], until: number): string {
   const lists = Object.fromEntries(CONTENT_KINDS.map(kind => [kind, [] as string[]]));
   const deleted = [];
   for (const change of changes) {

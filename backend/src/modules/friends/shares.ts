@@ -20,14 +20,16 @@ export const startShare = ({ db, now }: Context, userId: string, groupId: string
     return { userId, groupId, expiresAt: isoOf(fresh.expires_at) };
   });
 
-const moveLiveShare = reusable((db, move: SharePosition & { userId: string; time: number }) =>
-  db
-    .updateTable('shares')
-    .set({ lat: move.lat, lng: move.lng, acc_m: move.accM, updated_at: move.time })
-    .where('group_id', '=', move.groupId)
-    .where('user_id', '=', move.userId)
-    .where('expires_at', '>', move.time)
-    .returning('expires_at'),
+const moveLiveShare = reusable(
+  (db, move: SharePosition & { userId: string; time: number }) =>
+    db
+      .updateTable('shares')
+      .set({ lat: move.lat, lng: move.lng, acc_m: move.accM, updated_at: move.time })
+      .where('group_id', '=', move.groupId)
+      .where('user_id', '=', move.userId)
+      .where('expires_at', '>', move.time)
+      .returning('expires_at'),
+  { fleeting: true },
 );
 
 export async function moveShare({ db, now }: Context, userId: string, position: SharePosition): Promise<ShareReceipt> {

@@ -122,7 +122,7 @@ test("a friend's GPX is previewed, kept once and followed, and a broken one name
 test('everything moves to a new phone, in Spanish', async ({ visitor, server, anotherVisitor }) => {
   await importArchive(
     visitor,
-    (await visitArchive({ ...longestWalk(await server.published()), sights: SIGHTS })).bytes,
+    (await visitArchive({ ...longestWalk(await server.published()), sights: SIGHTS, tripName: 'Fall weekend' })).bytes,
   );
   await visitor.tap('Import and export');
   await visitor.tap(/Export everything/);
@@ -132,7 +132,7 @@ test('everything moves to a new phone, in Spanish', async ({ visitor, server, an
 
   const fresh = await anotherVisitor({ locale: 'es-US' });
   await importArchive(fresh, archive.bytes);
-  await fresh.tap(/Un día en.*3 fotos/);
+  await fresh.tap(/Fall weekend.*3 fotos/);
   for (const { title } of SIGHTS) await expect(fresh.button(new RegExp(title))).toBeVisible();
 });
 
@@ -162,4 +162,27 @@ test('a position and a link say where, and the link opens the same screen', asyn
     `In ${park.name.en} (Sample park) · On ${trailName}`,
     `https://maps.google.com/?q=${coordinates}`,
   ]);
+});
+
+test('with no signal a picture has terrain from a saved pack, and a chart without one', async ({ visitor, server }) => {
+  const walk = longestWalk(await server.published());
+  const { bytes, track } = await visitArchive(walk);
+  await importArchive(visitor, bytes);
+
+  async function mapLightnessOffline() {
+    await visitor.setOffline(true);
+    await visitor.open(`/app/Share?kind=track&id=${track.id}`);
+    await visitor.tap(/^Share$/);
+    await visitor.tap('Open anyway');
+    const [picture] = (await visitor.nextShare()).files;
+    await visitor.setOffline(false);
+    const map = await sharp(picture.bytes).extract({ left: 0, top: 0, width: 1080, height: 500 }).toBuffer();
+    return (await sharp(map).stats()).channels[1].mean;
+  }
+
+  expect(await mapLightnessOffline()).toBeLessThan(110);
+  await visitor.open(`/park/${walk.parkId}`);
+  await visitor.tap(/^Download maps/);
+  await expect(visitor.text('Maps saved')).toBeVisible({ timeout: 90_000 });
+  expect(await mapLightnessOffline()).toBeGreaterThan(170);
 });

@@ -59,6 +59,8 @@ interface Planned {
   /** One waypoint each, spread along the walk. */
   sights?: Record<string, unknown>[];
   realPhotos?: boolean;
+  /** Makes the walk part of a two-day trip of this name. */
+  tripName?: string;
 }
 
 export async function visitArchive({
@@ -67,9 +69,21 @@ export async function visitArchive({
   name = 'Morning hike',
   sights = [],
   realPhotos = false,
+  tripName,
 }: Planned) {
   const startedAt = new Date(points[0].t!).toISOString();
-  const track = { id: randomUUID(), name, activity: 'hike', startedAt, parkId, ...trackFigures(points) };
+  const trips = tripName
+    ? [{ id: randomUUID(), name: tripName, parkIds: [parkId], startDate: '2026-10-17', endDate: '2026-10-18' }]
+    : [];
+  const track = {
+    tripId: trips[0]?.id,
+    id: randomUUID(),
+    name,
+    activity: 'hike',
+    startedAt,
+    parkId,
+    ...trackFigures(points),
+  };
   const waypoints = sights.map((sight, n) => {
     const { lat, lng, alt, t } = points[Math.floor((points.length * (n + 1)) / (sights.length + 1))];
     const photos = [{ id: randomUUID(), width: 800, height: 600 }];
@@ -93,7 +107,7 @@ export async function visitArchive({
     entries.push([`photos/${id}/${photos[0].id}.jpg`, photo]);
     entries.push([`photos/${id}/${photos[0].id}-thumb.jpg`, await sharp(photo).resize(480).toBuffer()]);
   }
-  const index = { format: ARCHIVE_FORMAT, exportedAt: startedAt, tracks: [track], waypoints, trips: [], values: {} };
+  const index = { format: ARCHIVE_FORMAT, exportedAt: startedAt, tracks: [track], waypoints, trips, values: {} };
   entries.push([ARCHIVE_INDEX, JSON.stringify({ ...index, photoFiles: entries.map(([path]) => path) })]);
   entries.push([archivedPointsName(track.id), finish(writingArchivedPoints(points))]);
   const zip = zipWriter(VISIT_START_MS);

@@ -7,15 +7,16 @@ import type { Frame } from './surface';
 
 /** Any closer, and a short walk would lose the land around it. */
 const METRES_A_PIXEL_MIN = 1.1;
-const MARGIN = 78;
+const MARGIN_MAX = 78;
 
 export function viewOf(map: PosterMap, frame: Frame) {
   const [west, south, east, north] = bboxOf([...map.lines.flat(), ...map.pins.map(toPosition)]) ?? [0, 0, 0, 0];
   const worldM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
+  const margin = Math.min(MARGIN_MAX, 0.17 * Math.min(frame.width, frame.height));
   /** The width of the whole world, in pixels. */
   const worldPx = Math.min(
-    (frame.width - 2 * MARGIN) / (worldX(east) - worldX(west)),
-    (frame.height - 2 * MARGIN) / (worldY(south) - worldY(north)),
+    (frame.width - 2 * margin) / (worldX(east) - worldX(west)),
+    (frame.height - 2 * margin) / (worldY(south) - worldY(north)),
     worldM / METRES_A_PIXEL_MIN,
   );
   const left = frame.x + frame.width / 2 - ((worldX(west) + worldX(east)) / 2) * worldPx;

@@ -9,7 +9,9 @@ import { drawNumber, drawPin } from './marks';
 import type { LoadImage } from './storedImages';
 import { clipTo, disc, fill, type Frame, type Pen } from './surface';
 
-const PIN_SPACING = 48;
+const END_SPACING = 48;
+/** Pins keep off the map's foot, where its credit is. */
+const CREDIT_PX = 28;
 const SCALE_PX_MAX = 150;
 
 const ON_TERRAIN = {
@@ -48,13 +50,13 @@ function drawLines(pen: Pen, view: MapView, map: PosterMap, inks: Inks) {
 }
 
 /** The nearest spot on a widening spiral that no other pin covers. */
-function freeSpot(wanted: Spot, taken: Spot[], frame: Frame): Spot {
+function freeSpot(wanted: Spot, taken: Spot[], frame: Frame, spacing: number): Spot {
   for (let step = 0; step < 60; step++) {
-    const reach = step === 0 ? 0 : PIN_SPACING * (1 + step / 24);
+    const reach = step === 0 ? 0 : spacing * (1 + step / 24);
     const spot: Spot = [wanted[0] + reach * Math.sin(step * 2.4 - 2.4), wanted[1] - reach * Math.cos(step * 2.4 - 2.4)];
     const [x, y] = [spot[0] - frame.x, spot[1] - frame.y];
-    const inside = Math.min(x, y, frame.width - x, frame.height - y) > PIN_SPACING / 2;
-    if (inside && taken.every(other => apart(other, spot) >= PIN_SPACING)) return spot;
+    const inside = Math.min(x, y, frame.width - x, frame.height - CREDIT_PX - y) > spacing / 2;
+    if (inside && taken.every(other => apart(other, spot) >= spacing)) return spot;
   }
   return wanted;
 }
@@ -62,11 +64,13 @@ function freeSpot(wanted: Spot, taken: Spot[], frame: Frame): Spot {
 function drawPins(pen: Pen, frame: Frame, view: MapView, map: PosterMap, inks: Inks) {
   const route = map.lines.flat();
   const ends = route.length ? [view.at(route[0]), view.at(route[route.length - 1])] : [];
-  if (ends.length && apart(ends[0], ends[1]) < PIN_SPACING) ends.pop();
+  if (ends.length && apart(ends[0], ends[1]) < END_SPACING) ends.pop();
   const taken = [...ends];
+  // Many full-size pins would hide the route.
+  const radius = map.pins.length > 6 ? 17 : 23;
   const placed = map.pins.map(pin => {
     const place = view.at(toPosition(pin));
-    const spot = freeSpot(place, taken, frame);
+    const spot = freeSpot(place, taken, frame, 2 * radius + 6);
     taken.push(spot);
     stroke(pen, new Path2D(`M${place}L${spot}`), inks.text, 3);
     disc(pen, ...place, 6, inks.text);
@@ -75,7 +79,7 @@ function drawPins(pen: Pen, frame: Frame, view: MapView, map: PosterMap, inks: I
   ends.forEach((end, index) => drawPin(pen, ...end, index === 0 ? 'start' : 'finish'));
   for (const { spot, number } of placed) {
     if (number === null) drawPin(pen, ...spot, 'spot', 30);
-    else drawNumber(pen, ...spot, number);
+    else drawNumber(pen, ...spot, number, radius);
   }
 }
 

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
 import { toast } from '../../services/prompts';
-import { inVisitorsWords } from '../../services/sharing/fileFaults';
-import { importArchive, type OpenArchive } from '../../services/sharing/importArchive';
+import type { OpenArchive } from '../../services/sharing/importArchive';
+import { restoreArchive } from '../../services/sharing/receiveFile';
 import { ActionButton, Figures, ItemRow, Notice, Page, Panel } from '../common';
 import { WorkMeter } from './WorkMeter';
 
@@ -16,8 +16,9 @@ export function ArchivePreview({ archive }: { archive: OpenArchive }) {
   const photos = waypoints.reduce((count, waypoint) => count + waypoint.photos.length, 0);
 
   async function restore() {
-    await run(onProgress => importArchive(archive, onProgress)).catch(error => Promise.reject(inVisitorsWords(error)));
+    await run(onProgress => restoreArchive(archive, onProgress));
     toast(t('sharing.archive.restored'));
+    if (!navigation.isFocused()) return;
     navigation.goBack();
     navigation.navigate('MyTrips', { section: 'journal' });
   }

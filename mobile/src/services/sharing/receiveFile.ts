@@ -11,10 +11,11 @@ import type { Incoming } from '../../device/links.types';
 import { newId } from '../../device/newId';
 import { catalog } from '../catalog';
 import { inSlices, stretchOf, type OnProgress } from '../inSlices';
+import { oneAtATime } from '../inTurn';
 import { observable } from '../observable';
 import { trackRecords, waypointRecords } from '../records';
 import { inVisitorsWords } from './fileFaults';
-import { openArchive, type OpenArchive } from './importArchive';
+import { importArchive, openArchive, type OpenArchive } from './importArchive';
 
 type Contents =
   { state: 'gpx'; received: Received; outline: TracePoint[] } | { state: 'archive'; archive: OpenArchive };
@@ -48,10 +49,16 @@ async function readContents(path: string, name: string, onProgress: OnProgress):
   return { state: 'gpx', received, outline: await inSlices(outlining(received.tracks.map(track => track.points))) };
 }
 
+/** Removing a file waits its turn behind an import, which goes on if its screen is left. */
+const inTurn = oneAtATime();
+
+export const restoreArchive = (archive: OpenArchive, onProgress: OnProgress): Promise<void> =>
+  inTurn(() => importArchive(archive, onProgress)).catch(error => Promise.reject(inVisitorsWords(error)));
+
 export async function dismissArrival(): Promise<void> {
   const path = arrival.get()?.path;
   arrival.set(null);
-  if (path) await files.remove(path);
+  if (path) await inTurn(() => files.remove(path));
 }
 
 /** Never throws: the outcome, good or bad, is put in `arrival`. */
@@ -62,7 +69,7 @@ export async function receiveFile({ uri, name, sizeBytes }: OutsideFile): Promis
   let shownPercent = 0;
   arrival.set({ ...file, state: 'reading', progress: 0 });
   try {
-    if (previous) await files.remove(previous);
+    if (previous) await inTurn(() => files.remove(previous));
     checkSize(name, sizeBytes ?? 0);
     await files.copyIn(uri, file.path);
     const contents = await readContents(file.path, name, progress => {

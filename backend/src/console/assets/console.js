@@ -32,6 +32,15 @@ function showTrouble(form, isTroubled) {
   form.prepend(note);
 }
 
+const isChanged = control =>
+  control.options
+    ? control.selectedIndex !==
+        Math.max(
+          0,
+          [...control.options].findIndex(option => option.defaultSelected),
+        ) && control.length > 0
+    : control.checked !== control.defaultChecked;
+
 /** Asks the server for the form as it now stands, and swaps in the parts that follow from the change. */
 function refreshOnChange(form) {
   const stale = new Set();
@@ -54,6 +63,9 @@ function refreshOnChange(form) {
     showTrouble(form, !page);
     form.ariaBusy = null;
   });
+  // On a slow link, a choice may be made before this script arrives.
+  for (const control of [...form.elements].filter(isChanged))
+    control.dispatchEvent(new Event('change', { bubbles: true }));
 }
 
 function refuseLargeFiles(input) {

@@ -1,4 +1,5 @@
 // Importing a file: upload it, choose and preview, then apply.
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { GuideError } from '../../errors';
 import { isInputFault } from '../../modules/loading/faults';
 import type { Cells } from '../../modules/loading/fields/field';
@@ -68,7 +69,10 @@ async function receiveUpload(visit: Visit) {
 
 async function previewOf(visit: Visit, file: ImportFile, cells: Cells) {
   try {
+    // A large file takes a second or so at each stage, and phones' requests go in between.
+    await letOthersRun();
     const plan = await planImport(visit, file, cells);
+    await letOthersRun();
     const outcome = await previewImport(visit.context, plan);
     const unstamped = JSON.stringify(plan, (key, value) => (key === 'updatedAt' ? undefined : value));
     return { plan, outcome, digest: idFrom('preview', unstamped, outcome.counts) };

@@ -77,6 +77,13 @@ test('a table of parks updates by name, leaves other columns be, and furnishes n
   expect((await preview('parks.csv', file, { column_name: 'Sitio' })).text).toContain('0 added 0 changed 2 unchanged');
 });
 
+test("an agency's own ids find parks by name, and tell namesakes apart", async () => {
+  const file = 'id,name,lat,lng\nK-1,Park a,40,-77\nK-2,Twin Lake,39,-76\nK-3,Twin Lake,38,-76';
+  await (await preview('parks.csv', file)).apply();
+  expect((await listContent(db, 'parks')).map(({ id }) => id).sort()).toEqual(['K-2', 'K-3', 'a']);
+  expect((await preview('parks.csv', file)).text).toContain('0 added 0 changed 3 unchanged');
+});
+
 test('one bad row stops a whole table of facilities', async () => {
   const good = 'park,type,name,lat,lng\nPark a,Parking Lot,North,40,-77\na,campsite,12,40.001,-77';
   const bad = await preview('sites.csv', `${good}\na,water,,-77,40`, { target: 'facilities' });

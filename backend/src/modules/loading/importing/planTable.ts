@@ -33,9 +33,13 @@ export function planParks(table: Table, columns: ColumnChoices, setting: RowSett
   const shape = TABLE_SHAPES.parks;
   const byId = new Map(setting.parks.map(park => [valueKey(park.id), park]));
   const byName = new Map(setting.parks.map(park => [parkIdFor(park.name.en), park]));
-  const rows = rowsOf(table, columns).map(({ number, cells }) => {
-    const slug = parkIdFor(cells.name ?? '');
-    const old = cells.id ? byId.get(valueKey(cells.id)) : (byName.get(slug) ?? byId.get(slug));
+  const named = rowsOf(table, columns).map(row => ({ ...row, slug: parkIdFor(row.cells.name ?? '') }));
+  const namesakes = new Map<string, number>();
+  for (const { slug } of named) namesakes.set(slug, (namesakes.get(slug) ?? 0) + 1);
+  const rows = named.map(({ number, cells, slug }) => {
+    // Namesakes in one file are told apart by their ids alone.
+    const sameName = cells.id && namesakes.get(slug) !== 1 ? undefined : byName.get(slug);
+    const old = cells.id ? (byId.get(valueKey(cells.id)) ?? sameName) : (sameName ?? byId.get(slug));
     const merged = {
       ...(old && writeCells(shape, old, setting.timeZone)),
       ...cells,

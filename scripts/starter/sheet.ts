@@ -2,7 +2,7 @@
 import { createCanvas, loadImage, type SKRSContext2D } from '@napi-rs/canvas';
 import { bboxOf } from '@guide/core/geo';
 import type { Bbox, FacilityType } from '@guide/core/model';
-import { TERRAIN_GROUND, tilesCovering, worldX, worldY } from '@guide/core/terrain';
+import { METRES_PER_FOOT, TERRAIN_GROUND, tilesCovering, worldX, worldY } from '@guide/core/terrain';
 import { readElevation } from '../../backend/src/modules/packs/elevation/readElevation';
 import { buildRelief } from '../../backend/src/modules/packs/render/relief';
 import { renderTile } from '../../backend/src/modules/packs/render/renderTile';
@@ -113,7 +113,7 @@ export async function startSheet(design: ParkDesign, scene: Scene, title: string
     pen.fillRect(0, 0, SIDE, TITLE_HEIGHT);
     write(sheet, title, 44, TITLE_HEIGHT / 2, 50, '#EADFC8');
     write(sheet, 'Sample park · Parque de muestra', SIDE - 44, TITLE_HEIGHT / 2, 28, '#C4A882', 'right');
-    const end = 44 + scaleFeet * 0.3048 * sheet.pxPerM;
+    const end = 44 + scaleFeet * METRES_PER_FOOT * sheet.pxPerM;
     trace(
       sheet,
       [

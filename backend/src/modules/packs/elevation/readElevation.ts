@@ -2,7 +2,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { bboxOf, haversineM } from '@guide/core/geo';
 import type { Bbox } from '@guide/core/model';
-import { blendHeight, type HeightField } from '@guide/core/terrain';
+import { blendHeight, METRES_PER_FOOT, type HeightField } from '@guide/core/terrain';
 import { fromArrayBuffer, type GeoTIFFImage } from 'geotiff';
 import { PackError } from '../PackError';
 import { readGeoreference, type Georeference } from './georeference';
@@ -13,7 +13,6 @@ const BAND_PIXELS = 250_000;
 /** Anything past these is a no-data mark that the file did not declare, such as -9999 or -32768. */
 const LOWEST_M = -500;
 const HIGHEST_M = 9000;
-const METRES_PER_FOOT = 0.3048;
 
 export interface Elevation extends HeightField, Pick<Georeference, 'pixelOf'> {
   /** The file that this was read from. */

@@ -1,8 +1,7 @@
 // Which contours a tile shows, and where their labels go.
-import { TILE_PX } from '@guide/core/terrain';
+import { METRES_PER_FOOT, TILE_PX } from '@guide/core/terrain';
 import { SURFACE_SIDE, surfaceIndex } from './surface';
 
-export const METRES_PER_FOOT = 0.3048;
 /** Every fifth contour is heavier, and carries the labels. */
 export const INDEX_EVERY = 5;
 /** Contours sit a hair below their height, or a plateau at exactly that height would be smeared with its line. */

@@ -1,13 +1,6 @@
 // Paints a tile's ground: a tint by height, hill shading and contour lines, all in one pass over its pixels.
-import { TILE_PX } from '@guide/core/terrain';
-import {
-  CONTOUR_LIFT_M,
-  contourIntervalFt,
-  INDEX_EVERY,
-  METRES_PER_FOOT,
-  placeLabels,
-  type ContourLabel,
-} from './contours';
+import { METRES_PER_FOOT, TILE_PX } from '@guide/core/terrain';
+import { CONTOUR_LIFT_M, contourIntervalFt, INDEX_EVERY, placeLabels, type ContourLabel } from './contours';
 import { labelGaps } from './lettering';
 import type { Relief } from './relief';
 import type { Frame } from './scene';
@@ -59,13 +52,15 @@ function shade(pixels: Uint8ClampedArray, relief: Relief, frame: Frame, interval
   const middleM = (relief.lowM + relief.highM) / 2;
   const tintPerM = 2 / Math.max(TINT_SPAN_MIN_M, relief.highM - relief.lowM);
   const linesPerM = 1 / intervalM;
+  // Unbundled, an import is a getter, which is too slow to call for each pixel.
+  const [side, stride, liftM, indexEvery] = [TILE_PX, SURFACE_SIDE, CONTOUR_LIFT_M, INDEX_EVERY];
 
-  for (let y = 0; y < TILE_PX; y++) {
-    for (let x = 0, i = surfaceIndex(0, y), px = y * TILE_PX; x < TILE_PX; x++, i++, px++) {
+  for (let y = 0; y < side; y++) {
+    for (let x = 0, i = surfaceIndex(0, y), px = y * side; x < side; x++, i++, px++) {
       const strength = clamp(coverage[i] * 2.1 - 1.05, 0, 1);
       const metres = surface[i];
       const east = (surface[i + 1] - surface[i - 1]) * 0.5;
-      const south = (surface[i + SURFACE_SIDE] - surface[i - SURFACE_SIDE]) * 0.5;
+      const south = (surface[i + stride] - surface[i - stride]) * 0.5;
       const rise = Math.sqrt(east * east + south * south);
 
       const tint = clamp((metres - middleM) * tintPerM, -1, 1) * strength;
@@ -75,25 +70,25 @@ function shade(pixels: Uint8ClampedArray, relief: Relief, frame: Frame, interval
 
       // Light from the north-west, with a little shade on every steep face so that none looks flat.
       const steepness = rise * steepen;
-      const light = (((east + south) * steepen * 0.5 - steepness * 0.16) * strength) / (1 + steepness * 0.7);
+      const light = (((east + south) * steepen * 0.5 - steepness * 0.16) * strength) / (1 + steepness * 1.6);
       if (light > 0) {
-        red += (SUNLIT[0] - red) * light * 1.5;
-        green += (SUNLIT[1] - green) * light * 1.5;
-        blue += (SUNLIT[2] - blue) * light * 1.5;
+        red += (SUNLIT[0] - red) * light * 1.9;
+        green += (SUNLIT[1] - green) * light * 1.9;
+        blue += (SUNLIT[2] - blue) * light * 1.9;
       } else {
-        red += (red - SHADOW[0]) * light * 1.1;
-        green += (green - SHADOW[1]) * light * 1.1;
-        blue += (blue - SHADOW[2]) * light * 1.1;
+        red += (red - SHADOW[0]) * light * 1.42;
+        green += (green - SHADOW[1]) * light * 1.42;
+        blue += (blue - SHADOW[2]) * light * 1.42;
       }
 
       // The height to the nearest contour, divided by the slope, is the distance to its line.
-      const lines = (metres + CONTOUR_LIFT_M) * linesPerM;
+      const lines = (metres + liftM) * linesPerM;
       const nearest = Math.floor(lines + 0.5);
       const offM = Math.abs(lines - nearest) * intervalM;
       if (offM < rise * 1.5 && gaps[px] === 0) {
         const offPx = offM / rise;
         const ink =
-          nearest % INDEX_EVERY === 0
+          nearest % indexEvery === 0
             ? clamp(1.4 - offPx, 0, 1) * 0.6
             : clamp(1.1 - offPx, 0, 1) * clamp((intervalM / rise - 2.5) * 0.14, 0, 0.42);
         red += (CONTOUR[0] - red) * ink * strength;

@@ -1,9 +1,8 @@
 import { bboxAround } from '@guide/core/geo';
-import { TILE_PX, tilesCovering, worldX, worldY } from '@guide/core/terrain';
+import { METRES_PER_FOOT, TILE_PX, tilesCovering, worldX, worldY } from '@guide/core/terrain';
 import sharp from 'sharp';
 import { cone, hillFile, northOfPin, PIN, squareAround } from '../../../../test/terrain';
 import { readElevation } from '../elevation/readElevation';
-import { METRES_PER_FOOT } from './contours';
 import { paintGround } from './ground';
 import { buildRelief } from './relief';
 import { renderTile } from './renderTile';

@@ -22,8 +22,8 @@ function fadeEdges(pixels: Uint8ClampedArray, { extent }: Scene, frame: Frame): 
   const across = ramp(frame.left, extent.left, extent.right);
   const down = ramp(frame.top, extent.top, extent.bottom);
   if (across.every(share => share === 1) && down.every(share => share === 1)) return false;
-  for (let y = 0; y < TILE_PX; y++) {
-    for (let x = 0; x < TILE_PX; x++) pixels[(y * TILE_PX + x) * 4 + 3] = 255 * Math.min(across[x], down[y]);
+  for (let y = 0, alpha = 3; y < down.length; y++) {
+    for (let x = 0; x < across.length; x++, alpha += 4) pixels[alpha] = 255 * Math.min(across[x], down[y]);
   }
   return true;
 }

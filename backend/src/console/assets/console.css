@@ -76,10 +76,9 @@ a {
 }
 
 header {
-  position: relative;
   display: flex;
-  flex-direction: column;
-  gap: 12px;
+  flex-wrap: wrap;
+  gap: 8px;
   padding: 12px 16px;
   background: var(--card);
   border-bottom: 1px solid var(--hairline);
@@ -87,7 +86,7 @@ header {
 .brand {
   display: grid;
   min-height: var(--target);
-  padding-right: 6.5em;
+  flex: 1 1 9em;
   color: var(--heading);
   font-weight: 700;
   text-decoration: none;
@@ -112,14 +111,10 @@ header nav li [aria-current] {
 header nav .hint {
   margin: 12px 0 8px;
 }
-header nav,
-.on-phone {
-  display: contents;
+header nav:has([open]) {
+  flex-basis: 100%;
 }
 .on-phone summary {
-  position: absolute;
-  top: 12px;
-  right: 16px;
   padding: 0 14px;
   border: 1px solid var(--outline);
   border-radius: 8px;
@@ -174,7 +169,7 @@ main.narrow {
 }
 .tasks {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(45%, 12em), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, clamp(8em, 45%, 12em)), 1fr));
   gap: 8px;
   text-align: center;
 }
@@ -209,6 +204,7 @@ main.narrow {
     min-height: 100vh;
   }
   header {
+    display: block;
     border-right: 1px solid var(--hairline);
     border-bottom: 0;
   }
@@ -216,7 +212,7 @@ main.narrow {
     padding: 24px 32px 48px;
   }
   .brand {
-    padding: 8px 12px;
+    padding: 8px 12px 16px;
   }
   .on-phone {
     display: none;

@@ -61,7 +61,7 @@ async function decode(source: Uint8Array): Promise<Elevation> {
     );
   }
   // The library undoes this packing in the wrong byte order, and would give nonsense.
-  if (!image.littleEndian && image.getFileDirectory().getValue('Predictor') === 2) {
+  if (!image.littleEndian && (await image.getFileDirectory().loadValue('Predictor')) === 2) {
     throw new PackError('The elevation file is big-endian with a predictor. Export it without one.');
   }
   const { pixelOf, placeOf, metresPerUnit } = readGeoreference(image);

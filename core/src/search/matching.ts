@@ -20,7 +20,7 @@ export function matchPlaces(index: PlaceIndex, reading: Reading, trailsOnly: boo
   let scored = scorePlaces(index, reading, trailsOnly);
   if (scored.some(({ mentioned }) => !mentioned)) return { scored, ignored: [] };
   const required = reading.words.filter(word => word.required);
-  if (scored.length > 0 && required.length === 1) return { scored, ignored: [] };
+  if (required.length === 0 || (scored.length > 0 && required.length === 1)) return { scored, ignored: [] };
   if (!onlyWishes(reading.words) || required.length > 1) {
     doubtEveryWord(index, reading);
     scored = scorePlaces(index, reading, trailsOnly);

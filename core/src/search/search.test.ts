@@ -134,6 +134,11 @@ describe('odd input', () => {
     expect(names('', {}, indexOfNames('Zion', 'Águila', 'Bay'))).toEqual(['Águila', 'Bay', 'Zion']);
   });
 
+  test.each(['', 'the', 'near me', 'camping'])('"%s" finds nothing before any park has arrived', query => {
+    expect(names(query, {}, indexOfNames())).toEqual([]);
+    expect(names(query, { tags: ['shape:loop'] }, indexOfNames())).toEqual([]);
+  });
+
   test('a query past the limit finds nothing', () => {
     expect(names('rocks'.padEnd(QUERY_LENGTH_MAX))).toContain('Rocks State Park');
     expect(names('rocks'.padEnd(QUERY_LENGTH_MAX + 1))).toEqual([]);

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { makePark } from '../../../core/src/search/test/labelled';
 import { launchApp } from '../../test/launchApp';
 import { phone } from '../../test/phone';
 import { useServer } from '../../test/server';
@@ -20,8 +21,21 @@ fire,pine,critical,2020-01-01T00:00:00Z,Park closed: fire`,
 const content = fs.mkdtempSync(path.join(os.tmpdir(), 'guide-content-'));
 for (const [name, text] of Object.entries(FILES)) fs.writeFileSync(path.join(content, name), text);
 
+// The build writes this file, from whichever content it was given.
+const mockSnapshot = {
+  guide: JSON.parse(FILES['guide.json']),
+  takenAt: '2020-01-01T00:00:00Z',
+  parks: [],
+  photos: [],
+  covers: {},
+};
+jest.mock('../generated/snapshot.json', () => mockSnapshot);
+
 useServer(content);
-beforeEach(() => phone.reset());
+beforeEach(() => {
+  mockSnapshot.parks = [];
+  return phone.reset();
+});
 afterAll(() => fs.rmSync(content, { recursive: true }));
 
 const PARK_NAME = /^(Cañón Verde|Saint Mary's|Mount Pine|Hickory)$/;
@@ -108,4 +122,21 @@ test('a park page calls, gives directions, and keeps a favourite with no account
   await phone.kill();
   await launchApp();
   expect(await screen.findByText('Your favorites', { includeHiddenElements: true })).toBeTruthy();
+});
+
+test('a first launch with no signal and no bundled parks says so, and fills in when a signal comes', async () => {
+  await phone.goOffline();
+  await launchApp();
+  await press('Search');
+  expect(await screen.findByText('No parks yet')).toBeTruthy();
+  await phone.goOnline();
+  expect(await screen.findByText('4 parks')).toBeTruthy();
+});
+
+test('a first launch with no signal searches the parks that ship in the app', async () => {
+  mockSnapshot.parks = [makePark('hickory', 'Hickory', { activities: ['camping'] }), makePark('pine', 'Mount Pine')];
+  await phone.goOffline();
+  await launchApp();
+  await searchFor('camping');
+  expect(listed()).toEqual(['Hickory']);
 });

@@ -1,6 +1,14 @@
 // Lets its child be pinched larger and dragged about, so that a printed map can be read.
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import {
+  Animated,
+  PanResponder,
+  Platform,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewStyle,
+} from 'react-native';
 
 const SCALE_MAX = 6;
 /** Where the zoom button goes. */
@@ -19,6 +27,9 @@ function gripOf({ nativeEvent: { touches, pageX, pageY } }: GestureResponderEven
     gap: Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY),
   };
 }
+
+/** Stops a browser from answering the pinch by zooming the whole page. */
+const ownGestures = (zoomed: boolean) => ({ touchAction: zoomed ? 'none' : 'pan-x' }) as ViewStyle;
 
 function zoomer() {
   const values = { scale: new Animated.Value(1), x: new Animated.Value(0), y: new Animated.Value(0) };
@@ -79,7 +90,7 @@ export function ZoomView({ zoomed, onZoomChange, children }: ZoomViewProps) {
     <View
       {...panHandlers}
       onLayout={({ nativeEvent: { layout } }) => Object.assign(now, { width: layout.width, height: layout.height })}
-      style={styles.frame}
+      style={[styles.frame, Platform.OS === 'web' && ownGestures(zoomed)]}
     >
       <Animated.View
         style={[

@@ -47,8 +47,8 @@ export const parks = {
       'Este parque es inventado y muestra lo que puede hacer la guía. No viajes a él.',
     ],
     unverified: [
-      'Sample content: these details are model-labelled and unverified.',
-      'Contenido de muestra: datos generados por un modelo y sin verificar.',
+      'Sample content: these details are unverified.',
+      'Contenido de muestra: estos datos no están verificados.',
     ],
     compare: ['Compare with other parks', 'Comparar con otros parques'],
     activities: ['Things to do', 'Qué hacer'],

@@ -1,12 +1,11 @@
 // Writes mobile/src/generated: each page of mobile/pages as one string of HTML, and the content snapshot if it is missing.
-import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { deflateRawSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
+import { ensureSnapshot, root } from './support/prepare.mjs';
 
-const root = join(import.meta.dirname, '..');
 const pages = join(root, 'mobile/pages');
 const generated = join(root, 'mobile/src/generated');
 
@@ -51,6 +50,4 @@ for (const name of readdirSync(pages).filter(entry => existsSync(join(pages, ent
     `export const ${name}Page: string = ${JSON.stringify(pageHtml(name))};\n`,
   );
 }
-if (!existsSync(join(generated, 'snapshot.json'))) {
-  execFileSync(process.execPath, [join(root, 'scripts/guide.mjs'), 'snapshot'], { stdio: 'inherit' });
-}
+await ensureSnapshot();

@@ -3,7 +3,7 @@
 export type Units = 'metric' | 'imperial';
 
 const METRES_PER_MILE = 1609.344;
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_FOOT = 0.3048;
 
 const grouped = (value: number) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 const brief = (value: number) => (value < 19.95 ? value.toFixed(1) : grouped(value));

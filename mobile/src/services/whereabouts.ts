@@ -6,7 +6,7 @@ import type { LocationStatus } from '../device/location.types';
 import { t } from '../i18n';
 import { observable } from './observable';
 import { persisted } from './persisted';
-import { askYesOrNo } from './prompts';
+import { askYesOrNo, toast } from './prompts';
 
 /** An older fix no longer says where the visitor is. */
 export const FRESH_FIX_MS = 30_000;
@@ -74,8 +74,10 @@ export async function requestLocation(): Promise<boolean> {
   return canLocate(locationStatus.get());
 }
 
-export const openLocationSettings = () =>
-  locationStatus.get() === 'off' ? links.openLocationSettings() : links.openSettings();
+export async function openLocationSettings(): Promise<void> {
+  const opened = await (locationStatus.get() === 'off' ? links.openLocationSettings() : links.openSettings());
+  if (!opened) toast(t('map.location.byHand'));
+}
 
 /** Gets permission, or explains `reason` and offers Settings. Resolves with whether fixes will come. */
 export async function needLocation(reason: string): Promise<boolean> {

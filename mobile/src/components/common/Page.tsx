@@ -1,6 +1,6 @@
 // The frame of a screen: safe area, title with Back, scrolling content and room for the keyboard.
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../hooks/useWords';
@@ -41,6 +41,9 @@ export function BackButton({ floating }: { floating?: boolean }) {
 export function Page({ title, actions, hero, footer, fixed, refresh, children }: PageProps) {
   const { top } = useSafeAreaInsets();
   const isFirst = useIsFirstScreen();
+  const [heroHeight, setHeroHeight] = useState(Infinity);
+  const [pastHero, setPastHero] = useState(false);
+  const barHeight = top + (isFirst && !actions ? 0 : TOUCH_SIZE + 2 * space.small);
   return (
     <View style={[styles.page, !hero && { paddingTop: top }]}>
       {!hero && title !== undefined && (
@@ -58,17 +61,27 @@ export function Page({ title, actions, hero, footer, fixed, refresh, children }:
         <ScrollView
           keyboardShouldPersistTaps="handled"
           focusable
+          scrollEventThrottle={50}
+          onScroll={
+            hero ? event => setPastHero(event.nativeEvent.contentOffset.y > heroHeight / 2 - barHeight / 2) : undefined
+          }
           refreshControl={
             refresh && <RefreshControl {...refresh} tintColor={palette.accent} progressViewOffset={top} />
           }
         >
-          {hero}
+          {hero && <View onLayout={event => setHeroHeight(event.nativeEvent.layout.height)}>{hero}</View>}
           <View style={[styles.content, !!hero && styles.underHero]}>{children}</View>
         </ScrollView>
       )}
+      {pastHero && <View style={[styles.bar, { height: barHeight }]} />}
       {hero && (
         <View style={[styles.overHero, { top: top + space.small }]}>
           <BackButton floating />
+          {pastHero && !isFirst && (
+            <Txt variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.grow}>
+              {title}
+            </Txt>
+          )}
           <View style={styles.heroActions}>{actions}</View>
         </View>
       )}
@@ -99,7 +112,10 @@ const styles = StyleSheet.create({
   headerAlone: { paddingLeft: space.gutter },
   content: { paddingHorizontal: space.gutter, paddingTop: space.tight, paddingBottom: 24, gap: space.gap },
   underHero: { paddingTop: space.card },
+  bar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: palette.page },
   overHero: {
+    alignItems: 'center',
+    gap: space.small,
     position: 'absolute',
     left: space.small,
     right: space.small,

@@ -58,7 +58,13 @@ export function PillRow({ scrolls, children }: { scrolls?: boolean; children: Re
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

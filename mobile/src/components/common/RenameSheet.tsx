@@ -30,6 +30,7 @@ export function RenameSheet({ visible, name, onSave, onClose }: RenameSheetProps
       visible={visible}
       title={t('common.rename')}
       onClose={onClose}
+      holdsTyping
       footer={<ActionButton label={t('common.save')} onPress={save} />}
     >
       <BoundField

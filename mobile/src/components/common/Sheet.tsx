@@ -14,12 +14,14 @@ interface SheetProps {
   visible: boolean;
   title: string;
   onClose(): void;
+  /** For a form: a stray tap outside does not close it. */
+  holdsTyping?: boolean;
   /** Stays in view while the children scroll. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, footer, children }: SheetProps) {
+export function Sheet({ visible, title, onClose, holdsTyping, footer, children }: SheetProps) {
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -31,7 +33,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
       <Modal
         isVisible
         coverScreen={false}
-        onBackdropPress={onClose}
+        onBackdropPress={() => holdsTyping || onClose()}
         onBackButtonPress={onClose}
         animationIn="fadeInUp"
         animationInTiming={140}

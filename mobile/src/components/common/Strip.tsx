@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, space, TOUCH_SIZE, type IconName } from '../../theme';
 import { Glyph } from './Glyph';
+import { GlyphButton } from './GlyphButton';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
@@ -16,34 +17,44 @@ interface StripProps {
   text: string;
   tone: keyof typeof TONES;
   onPress?: () => unknown;
+  /** A button at the right that ends the state. */
+  end?: { icon: IconName; label: string; onPress: () => unknown };
 }
 
-export function Strip({ icon, text, tone, onPress }: StripProps) {
+export function Strip({ icon, text, tone, onPress, end }: StripProps) {
   const { fill, ink } = TONES[tone];
   const content = (
     <>
       <Glyph name={icon} size={16} color={ink} />
-      <Txt variant={onPress ? 'detail' : 'small'} style={[styles.text, { color: ink }]}>
+      <Txt
+        variant={onPress ? 'detail' : 'small'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={[styles.text, { color: ink }]}
+      >
         {text}
       </Txt>
-      {onPress && <Glyph name="chevron-right" size={18} color={ink} />}
+      {onPress && !end && <Glyph name="chevron-right" size={18} color={ink} />}
     </>
   );
-  if (!onPress)
-    return (
-      <View role="status" style={[styles.strip, { backgroundColor: fill }]}>
-        {content}
-      </View>
-    );
   return (
-    <Tap onPress={onPress} style={[styles.strip, styles.target, { backgroundColor: fill }]}>
-      {content}
-    </Tap>
+    <View role="status" style={[styles.strip, { backgroundColor: fill }]}>
+      {onPress ? (
+        <Tap onPress={onPress} style={[styles.content, styles.target]}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {end && <GlyphButton {...end} color={ink} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
+  strip: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

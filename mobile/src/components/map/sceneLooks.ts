@@ -11,7 +11,7 @@ export const DOT_INKS: Record<SceneDot['look'], string> = {
   simulated: '#8B3FD1',
 };
 
-export function dashPattern({ dash, width }: SceneLine): number[] | undefined {
+export function dashPattern({ dash, width }: Pick<SceneLine, 'dash' | 'width'>): number[] | undefined {
   return dash && (dash === 'dashed' ? [width * 2.6, width * 1.6] : [0.1, width * 2]);
 }
 

@@ -1,4 +1,5 @@
 // The visitor's position as the map's dot, grey once the fix is old.
+import { courseOf } from '@guide/core/guidance';
 import type { Fix } from '@guide/core/model';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
@@ -8,11 +9,8 @@ import { holdLocation, isFresh } from '../../services/whereabouts';
 import { useAppSelector } from '../../store/appStore';
 import type { SceneDot } from './scene';
 
-/** Slower than this, a course over the ground is noise. */
-const COURSE_SPEED_MIN = 0.6;
-
-export function dotOf({ lat, lng, acc, heading, speed }: Fix, look: SceneDot['look']): SceneDot {
-  return { lat, lng, acc, look, heading: look !== 'old' && (speed ?? 0) >= COURSE_SPEED_MIN ? heading : null };
+export function dotOf(fix: Fix, look: SceneDot['look']): SceneDot {
+  return { lat: fix.lat, lng: fix.lng, acc: fix.acc, look, heading: look === 'old' ? null : courseOf(fix) };
 }
 
 export function useSceneDot(wanted: boolean): SceneDot | null {

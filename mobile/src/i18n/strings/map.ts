@@ -15,6 +15,10 @@ export const map = {
       'Solo se permite tu ubicación aproximada. Los senderos necesitan la precisa.',
     ],
     askBanner: ['See where you are, even with no signal.', 'Mira dónde estás, incluso sin señal.'],
+    byHand: [
+      'Allow location in the settings of this device or browser.',
+      'Permite la ubicación en los ajustes de este dispositivo o navegador.',
+    ],
     allow: ['Allow location', 'Permitir ubicación'],
     reason: [
       'The map needs your location to show where you are.',
@@ -24,7 +28,6 @@ export const map = {
   status: {
     searching: ['Finding your position…', 'Buscando tu posición…'],
     old: ['Last fix {{ago}}', 'Última posición {{ago}}'],
-    lost: ['Waiting for GPS', 'Esperando el GPS'],
     weak: ['Weak GPS', 'GPS débil'],
     saved: ['Offline map', 'Mapa sin conexión'],
     unsaved: ['Terrain not saved', 'Relieve no guardado'],

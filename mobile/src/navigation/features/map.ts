@@ -1,4 +1,5 @@
 // The Map tab.
+import { MapScreen } from '../../screens/MapScreen';
 import type { AppFeature } from '../feature';
 
-export const mapFeature: AppFeature = { screens: {} };
+export const mapFeature: AppFeature = { screens: { Map: MapScreen } };

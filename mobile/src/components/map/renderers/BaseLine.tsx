@@ -36,6 +36,7 @@ export const BaseLine = memo(function BaseLine({ maps: { Polyline }, line, layer
         strokeColor={line.color}
         strokeWidth={line.width}
         lineDashPattern={dashPattern(line)?.map(length => Math.max(length, line.width) * dashScale())}
+        lineCap={line.dash === 'dashed' ? 'butt' : 'round'}
         zIndex={zIndex + 1}
         tappable={line.tappable}
         onPress={({ nativeEvent: { coordinate } }) =>

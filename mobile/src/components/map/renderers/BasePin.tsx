@@ -11,6 +11,16 @@ import { pinSize } from '../sceneLooks';
 /** Google copies a marker's view on every frame while it is tracked, so it is tracked only until it has been drawn. */
 const DRAWING_MS = 600;
 
+/** True for a moment after `look` changes. */
+export function useStillDrawing(look: unknown): boolean {
+  const [drawn, setDrawn] = useState<unknown>();
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(look), DRAWING_MS);
+    return () => clearTimeout(timer);
+  }, [look]);
+  return drawn !== look;
+}
+
 export const CENTRED = { x: 0.5, y: 0.5 };
 
 interface BasePinProps {
@@ -22,11 +32,7 @@ interface BasePinProps {
 }
 
 export const BasePin = memo(function BasePin({ maps: { Marker }, pin, layerId, zIndex, onPress }: BasePinProps) {
-  const [drawn, setDrawn] = useState<ScenePin>();
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(pin), DRAWING_MS);
-    return () => clearTimeout(timer);
-  }, [pin]);
+  const drawing = useStillDrawing(pin);
   const size = pinSize(pin);
   const text = pin.count ?? pin.text;
   return (
@@ -34,7 +40,7 @@ export const BasePin = memo(function BasePin({ maps: { Marker }, pin, layerId, z
       coordinate={{ latitude: pin.lat, longitude: pin.lng }}
       anchor={CENTRED}
       zIndex={zIndex}
-      tracksViewChanges={drawn !== pin}
+      tracksViewChanges={drawing}
       accessibilityLabel={pin.spoken}
       stopPropagation
       onPress={() => onPress(pin.id, layerId)}

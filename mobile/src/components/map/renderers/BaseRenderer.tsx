@@ -9,7 +9,7 @@ import type { GoogleMaps } from '../../../device/googleMaps.types';
 import type { RendererProps, ScenePin, SceneView } from '../scene';
 import { DOT_INKS } from '../sceneLooks';
 import { BaseLine } from './BaseLine';
-import { BasePin, CENTRED } from './BasePin';
+import { BasePin, CENTRED, useStillDrawing } from './BasePin';
 
 const toCoordinate = ({ lat, lng }: LatLng) => ({ latitude: lat, longitude: lng });
 const toPlace = ({ latitude, longitude }: { latitude: number; longitude: number }) => ({
@@ -43,6 +43,7 @@ export function BaseRenderer({
   const [ready, setReady] = useState(false);
   const [view, setView] = useState<SceneView>();
   const { width } = useWindowDimensions();
+  const drawingDot = useStillDrawing(dot?.look);
   const handlers = useRef(on);
   useEffect(() => void (handlers.current = on));
   const pressPin = useCallback((id: string, layerId: string) => handlers.current.onPinPress?.(id, layerId), []);
@@ -128,6 +129,7 @@ export function BaseRenderer({
           anchor={CENTRED}
           zIndex={layers.length}
           tappable={false}
+          tracksViewChanges={drawingDot}
         >
           <View style={[styles.dot, { backgroundColor: DOT_INKS[dot.look] }]} />
         </maps.Marker>

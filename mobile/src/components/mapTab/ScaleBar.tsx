@@ -1,0 +1,49 @@
+// The map's scale, as a round length in the visitor's units.
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '@guide/core/geo';
+import { StyleSheet, Text, View } from 'react-native';
+import { useWords } from '../../hooks/useWords';
+import { METRES_PER_FOOT } from '../../i18n/measures';
+import { mapInk } from '../../theme';
+import type { SceneView } from '../map/scene';
+
+const WIDTH_MAX = 90;
+
+/** The largest of 1, 2 and 5 times a power of ten that is no more than `limit`. */
+function roundDown(limit: number): number {
+  const power = 10 ** Math.floor(Math.log10(limit));
+  return power * ([5, 2].find(step => step * power <= limit) ?? 1);
+}
+
+export function ScaleBar({ view }: { view: SceneView }) {
+  const { t, say } = useWords();
+  const metresPerPoint =
+    (2 * Math.PI * EARTH_RADIUS_M * Math.cos(view.center.lat * RADIANS_PER_DEGREE)) / (256 * 2 ** view.zoom);
+  const limitM = WIDTH_MAX * metresPerPoint;
+  const long = limitM >= say.longUnitM;
+  const unitM = long ? say.longUnitM : say.units === 'metric' ? 1 : METRES_PER_FOOT;
+  const count = roundDown(limitM / unitM);
+  const length = long ? `${count} ${say.longUnit}` : say.height(count * unitM);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('map.scale', { length })}
+      style={[styles.bar, { width: (count * unitM) / metresPerPoint }]}
+    >
+      <Text allowFontScaling={false} numberOfLines={1} style={styles.length}>
+        {length}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    height: 17,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: mapInk.casing,
+    backgroundColor: 'rgba(255, 255, 255, 0.6)',
+  },
+  length: { position: 'absolute', left: 3, width: 64, fontSize: 12, color: mapInk.casing },
+});

@@ -1,0 +1,3 @@
+export * from './photoTags';
+export * from './settling';
+export * from './sifting';

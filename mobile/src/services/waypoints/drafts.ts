@@ -1,0 +1,150 @@
+// Waypoints on their way to being saved. A draft and its photos are on disk from the start, so a killed app loses neither.
+import { TitleSchema, type Waypoint, type WaypointKind } from '@guide/core/model';
+import * as v from 'valibot';
+import { files } from '../../device/files';
+import type { OutsideFile } from '../../device/files.types';
+import { newId } from '../../device/newId';
+import { t } from '../../i18n';
+import { oneAtATime } from '../inTurn';
+import type { Unsaved } from '../ownedRecords';
+import { persisted } from '../persisted';
+import { waypointRecords } from '../records';
+import { wording } from '../settings';
+import { cleanPhoto } from '../studio/cleanPhoto';
+import { UnreadablePhotoError } from '../studio/studio';
+import { waypointFolder, waypointPhotoPath, waypointThumbPath } from '../waypointFiles';
+import { UNPLACED, type Placing } from './surroundings';
+
+export interface WaypointDraft {
+  /** Its title is blank until the visitor types one. */
+  waypoint: Unsaved<Waypoint>;
+  /** Photos that have been copied in, and still lack their clean copy. */
+  originals: string[];
+  /** `review` is on the capture screen. A `batch` saves itself. `extra` adds its photos to a saved waypoint. */
+  purpose: 'review' | 'batch' | 'extra';
+  /** How long before the shutter its fix was taken. Negative for one that came after. */
+  fixAgeMs?: number;
+  /** Where the camera was opened, in case the app is killed behind it. */
+  openedAt?: Placing;
+}
+
+export const waypointDrafts = persisted<WaypointDraft[]>('waypointDrafts', []);
+
+export const findDraft = (id: string) => waypointDrafts.get().find(draft => draft.waypoint.id === id);
+export const draftInReview = (drafts = waypointDrafts.get()) => drafts.find(draft => draft.purpose === 'review');
+export const hasPhotos = ({ waypoint, originals }: WaypointDraft) => waypoint.photos.length + originals.length > 0;
+export const originalPath = (id: string, photoId: string) => `${waypointFolder(id)}/${photoId}-original.jpg`;
+
+/** It names no place or hour, since a title goes into shares that hide those. */
+export const defaultTitle = (type: WaypointKind, createdAt: string) =>
+  t(`waypoints.defaultTitle.${type}`, { day: wording.get().monthDay(createdAt) });
+
+export function blankDraft(purpose: WaypointDraft['purpose'], id = newId()): WaypointDraft {
+  const rest = {
+    privacy: null,
+    trackId: null,
+    tripId: null,
+    photos: [],
+    photoUrl: null,
+    createdAt: new Date().toISOString(),
+  };
+  return { purpose, originals: [], waypoint: { id, title: '', type: 'other', note: '', ...UNPLACED, ...rest } };
+}
+
+const without = (id: string) => waypointDrafts.get().filter(draft => draft.waypoint.id !== id);
+
+export const addDraft = (draft: WaypointDraft) => waypointDrafts.set([...without(draft.waypoint.id), draft]);
+
+export const changeDraft = (id: string, change: (draft: WaypointDraft) => Partial<WaypointDraft>) =>
+  waypointDrafts.set(
+    waypointDrafts.get().map(draft => (draft.waypoint.id === id ? { ...draft, ...change(draft) } : draft)),
+  );
+
+export const editDraft = (id: string, change: Partial<Unsaved<Waypoint>>) =>
+  changeDraft(id, ({ waypoint }) => ({ waypoint: { ...waypoint, ...change } }));
+
+/** Copies a picked photo into the app's own storage at once, and gives its path. */
+export async function keepOriginal(id: string, photo: OutsideFile): Promise<string> {
+  const photoId = newId();
+  await files.copyIn(photo.uri, originalPath(id, photoId));
+  await changeDraft(id, ({ originals }) => ({ originals: [...originals, photoId] }));
+  return originalPath(id, photoId);
+}
+
+/** Photos are developed, and drafts saved and discarded, in turn. */
+const inTurn = oneAtATime();
+
+async function develop(id: string, photoId: string) {
+  const finish = async (photos: Waypoint['photos']) => {
+    await changeDraft(id, ({ waypoint, originals }) => ({
+      waypoint: { ...waypoint, photos: [...waypoint.photos, ...photos] },
+      originals: originals.filter(original => original !== photoId),
+    }));
+    await files.remove(originalPath(id, photoId));
+  };
+  try {
+    const paths = { photoPath: waypointPhotoPath(id, photoId), thumbPath: waypointThumbPath(id, photoId) };
+    await finish([{ id: photoId, ...(await cleanPhoto(originalPath(id, photoId), paths)) }]);
+  } catch (error) {
+    // After any other failure, such as a full disk, the original stays for another try.
+    if (error instanceof UnreadablePhotoError) await finish([]);
+    throw error;
+  }
+}
+
+async function developAll(id: string) {
+  const failures: unknown[] = [];
+  for (const photoId of findDraft(id)?.originals ?? []) await develop(id, photoId).catch(error => failures.push(error));
+  if (failures.length > 0) throw failures[0];
+}
+
+/** Makes the upright, metadata-free copy and the thumbnail of each original. */
+export const developDraft = (id: string) => inTurn(() => developAll(id));
+
+/** Safe to repeat: the app may have been killed between saving the waypoint and forgetting its draft. */
+export const saveDraft = (id: string): Promise<Waypoint | undefined> =>
+  inTurn(async () => {
+    await developAll(id);
+    const draft = findDraft(id);
+    if (!draft) return waypointRecords.find(id);
+    const { waypoint } = draft;
+    const typed = v.safeParse(TitleSchema, waypoint.title);
+    const saved =
+      draft.purpose === 'extra' || waypointRecords.find(id)
+        ? await waypointRecords.update(id, ({ photos }) => ({
+            photos: [...photos, ...waypoint.photos.filter(photo => !photos.some(kept => kept.id === photo.id))],
+          }))
+        : await waypointRecords.save({
+            ...waypoint,
+            title: typed.success ? typed.output : defaultTitle(waypoint.type, waypoint.createdAt),
+          });
+    await waypointDrafts.set(without(id));
+    return saved;
+  });
+
+export const discardDraft = (id: string) =>
+  inTurn(async () => {
+    await waypointDrafts.set(without(id));
+    if (!waypointRecords.find(id)) await files.remove(waypointFolder(id));
+  });
+
+/** The waypoint with this id, whether it is saved yet or not. */
+export const draftOrSaved = (id: string): Unsaved<Waypoint> | undefined =>
+  waypointRecords.find(id) ?? findDraft(id)?.waypoint;
+
+/** Waits for a save that is under way, so that the change cannot fall between the draft and the record. */
+export const editDraftOrSaved = (
+  id: string,
+  change: (waypoint: Unsaved<Waypoint>) => Partial<Unsaved<Waypoint>> | null,
+) =>
+  inTurn(async () => {
+    const waypoint = draftOrSaved(id);
+    const fields = waypoint && change(waypoint);
+    if (fields) await (waypointRecords.find(id) ? waypointRecords.update(id, fields) : editDraft(id, fields));
+  });
+
+/** Makes way for a new draft. One that has a photo is saved, never dropped. */
+export async function closeReview(): Promise<void> {
+  const draft = draftInReview();
+  if (draft) await (hasPhotos(draft) ? saveDraft(draft.waypoint.id) : discardDraft(draft.waypoint.id));
+}

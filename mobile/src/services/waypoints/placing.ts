@@ -1,0 +1,60 @@
+// Gives a waypoint its place: by GPS at the shutter, or by hand.
+import type { Fix, LatLng } from '@guide/core/model';
+import { settle, SETTLING_MS, startSettling } from '@guide/core/waypoint';
+import { oneAtATime } from '../inTurn';
+import { observable } from '../observable';
+import { attempt } from '../prompts';
+import { holdLocation, latestFix } from '../whereabouts';
+import { changeDraft, draftOrSaved, editDraftOrSaved, findDraft } from './drafts';
+import { placedFields, placingByFix, type Placing } from './surroundings';
+
+/** The waypoints whose place may still improve. */
+export const settlingIds = observable<string[]>([]);
+
+const stoppers = new Map<string, () => void>();
+const inTurn = oneAtATime();
+
+export const stopSettling = (id: string) => stoppers.get(id)?.();
+
+export const placeWaypoint = (id: string, placing: Placing) =>
+  inTurn(async () => {
+    const fields = await placedFields(placing, Date.parse(draftOrSaved(id)?.createdAt ?? '') || Date.now());
+    await editDraftOrSaved(id, ({ tripId }) => ({ ...fields, tripId: tripId ?? fields.tripId }));
+  });
+
+export function placeByHand(id: string, { lat, lng }: LatLng) {
+  stopSettling(id);
+  return placeWaypoint(id, { lat, lng, placedBy: 'hand' });
+}
+
+/** Places a waypoint by the fix at its shutter, then keeps improving that, even after Save, while the visitor stays put. */
+export function settleWaypoint(id: string, fixes: readonly Fix[], shutterMs: number): Promise<void> {
+  stopSettling(id);
+  let state = startSettling(fixes, shutterMs);
+
+  async function use(fix: Fix) {
+    await placeWaypoint(id, placingByFix(fix));
+    if (findDraft(id)) await changeDraft(id, () => ({ fixAgeMs: shutterMs - fix.t }));
+  }
+
+  if (!state.done) {
+    const release = holdLocation();
+    const timer = setTimeout(() => stopSettling(id), SETTLING_MS);
+    const unsubscribe = latestFix.subscribe(fix => {
+      const { best } = state;
+      if (fix) state = settle(state, fix);
+      const better = state.best !== best && state.best;
+      if (better) void attempt(() => use(better));
+      if (state.done || !draftOrSaved(id)) stopSettling(id);
+    });
+    stoppers.set(id, () => {
+      clearTimeout(timer);
+      unsubscribe();
+      release();
+      stoppers.delete(id);
+      settlingIds.set([...stoppers.keys()]);
+    });
+    settlingIds.set([...stoppers.keys()]);
+  }
+  return state.best ? use(state.best) : Promise.resolve();
+}

@@ -1,0 +1,75 @@
+// What a waypoint knows from where and when it was made.
+import { parkAt } from '@guide/core/geo';
+import type { Fix, LatLng, Waypoint } from '@guide/core/model';
+import { placeAtTime } from '@guide/core/track';
+import { nearestOnTrail } from '@guide/core/trails';
+import { MINUTE_MS } from '@guide/core/time';
+import { readPoints } from '../../db/pointsTable';
+import { catalog } from '../catalog';
+import { heightAt } from '../packs/heights';
+import { loadParkNetwork } from '../parkLines';
+import { parkNear } from '../parkNear';
+import { recordingDraft } from '../recording/state';
+import { trackRecords } from '../records';
+import { currentTripId } from '../trips/currentTrip';
+
+const NEAR_TRAIL_M = 150;
+/** Within this, the trail's height is the spot's. */
+const ON_TRAIL_M = 30;
+/** A photo at the trailhead is often taken just before Record, or after Stop. */
+const TRACK_GRACE_MS = 5 * MINUTE_MS;
+
+export interface Placing extends LatLng {
+  placedBy: NonNullable<Waypoint['placedBy']>;
+  accM?: number | null;
+  alt?: number | null;
+}
+
+export const placingByFix = ({ lat, lng, acc, alt }: Fix): Placing => ({ lat, lng, accM: acc, alt, placedBy: 'fix' });
+
+/** The visitor's own track that was being recorded at this moment, be it saved or still running. */
+export function trackIdAt(timeMs: number): string | null {
+  const spans = (fromMs: number, toMs: number) => fromMs - TRACK_GRACE_MS <= timeMs && timeMs <= toMs + TRACK_GRACE_MS;
+  const running = recordingDraft.get();
+  if (running && spans(running.startedAtMs, Infinity)) return running.id;
+  const saved = trackRecords
+    .get()
+    .find(
+      ({ imported, startedAt, endedAt }) => !imported && spans(Date.parse(startedAt), Date.parse(endedAt ?? startedAt)),
+    );
+  return saved?.id ?? null;
+}
+
+export async function placingOnTrack(timeMs: number): Promise<Placing | null> {
+  const trackId = trackIdAt(timeMs);
+  const place = trackId && placeAtTime(await readPoints(trackId), timeMs, TRACK_GRACE_MS);
+  return place ? { lat: place.lat, lng: place.lng, placedBy: 'track' } : null;
+}
+
+export const UNPLACED = {
+  lat: null,
+  lng: null,
+  accM: null,
+  placedBy: null,
+  parkId: null,
+  trailName: null,
+  elevationM: null,
+};
+
+/** Every field of a waypoint that follows from its place. */
+export async function placedFields({ lat, lng, placedBy, accM = null, alt = null }: Placing, timeMs: number) {
+  const place = { lat, lng };
+  const mapped = parkNear(place);
+  const near = mapped && nearestOnTrail(await loadParkNetwork(mapped.id), place, NEAR_TRAIL_M);
+  const trailHeightM = near && near.offM <= ON_TRAIL_M ? near.heightM : null;
+  const parkId = parkAt(catalog.get().parks, place)?.id ?? null;
+  return {
+    ...place,
+    accM,
+    placedBy,
+    parkId,
+    trailName: near?.segment.name.slice(0, 200) || null,
+    elevationM: (await heightAt(place)) ?? trailHeightM ?? alt,
+    tripId: currentTripId(parkId ?? mapped?.id, timeMs),
+  };
+}

@@ -1,5 +1,5 @@
 // The Home tab: pictures first, then what a visitor should know today.
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Notice, Page } from '../components/common';
 import { AdvisoryBanner } from '../components/home/AdvisoryBanner';
 import { FeaturedCarousel } from '../components/home/FeaturedCarousel';
@@ -11,8 +11,8 @@ import { UpcomingEvents } from '../components/park/UpcomingEvents';
 import { NextTripCard } from '../components/trip/NextTripCard';
 import { useNearbyOrigin } from '../hooks/useNearbyOrigin';
 import { useOnline } from '../hooks/useOnline';
+import { useSyncRefresh } from '../hooks/useSyncRefresh';
 import { useWords } from '../hooks/useWords';
-import { syncContent } from '../services/contentSync';
 import { useAppSelector } from '../store/appStore';
 import { selectGuideInfo, selectParks } from '../store/catalogSelectors';
 
@@ -25,16 +25,11 @@ export function HomeScreen() {
   const parks = useAppSelector(selectParks);
   const origin = useNearbyOrigin();
   const online = useOnline();
-  const [refreshing, setRefreshing] = useState(false);
+  const refresh = useSyncRefresh();
   const featured = useMemo(() => {
     const chosen = parks.filter(park => park.featured);
     return chosen.length > 0 ? chosen : parks.slice(0, STAND_INS);
   }, [parks]);
-
-  const onRefresh = () => {
-    setRefreshing(true);
-    void syncContent().then(() => setRefreshing(false));
-  };
 
   if (parks.length === 0) {
     return (
@@ -44,7 +39,7 @@ export function HomeScreen() {
     );
   }
   return (
-    <Page hero={<FeaturedCarousel parks={featured} origin={origin} />} refresh={{ refreshing, onRefresh }}>
+    <Page hero={<FeaturedCarousel parks={featured} origin={origin} />} refresh={refresh}>
       <AdvisoryBanner />
       <NextTripCard />
       {!online && <LastUpdated />}

@@ -1,4 +1,13 @@
 // Advisories, news, events and reservations.
+import { AdvisoriesScreen } from '../../screens/AdvisoriesScreen';
+import { AdvisoryScreen } from '../../screens/AdvisoryScreen';
+import { EventScreen } from '../../screens/EventScreen';
+import { EventsScreen } from '../../screens/EventsScreen';
+import { NewsScreen } from '../../screens/NewsScreen';
+import { NewsItemScreen } from '../../screens/NewsItemScreen';
+import { ReserveScreen } from '../../screens/ReserveScreen';
+import { RaisedAdvisoryStrip } from '../../components/bulletins/RaisedAdvisoryStrip';
+import { startRaisingAdvisories } from '../../services/raisedAdvisories';
 import type { AppFeature } from '../feature';
 
 declare global {
@@ -13,4 +22,16 @@ declare global {
   }
 }
 
-export const bulletinsFeature: AppFeature = { screens: {} };
+export const bulletinsFeature: AppFeature = {
+  screens: {
+    Advisories: AdvisoriesScreen,
+    Advisory: AdvisoryScreen,
+    News: NewsScreen,
+    NewsItem: NewsItemScreen,
+    Events: EventsScreen,
+    Event: EventScreen,
+    Reserve: ReserveScreen,
+  },
+  start: startRaisingAdvisories,
+  Banner: RaisedAdvisoryStrip,
+};

@@ -1,4 +1,6 @@
 // SOS and emergency contacts.
+import { ContactsScreen } from '../../screens/ContactsScreen';
+import { SosScreen } from '../../screens/SosScreen';
 import type { AppFeature } from '../feature';
 
 declare global {
@@ -8,4 +10,4 @@ declare global {
   }
 }
 
-export const safetyFeature: AppFeature = { screens: {} };
+export const safetyFeature: AppFeature = { screens: { Sos: SosScreen, Contacts: ContactsScreen } };

@@ -1,0 +1,28 @@
+// The agency's news, newest first.
+import { FlashList } from '@shopify/flash-list';
+import { NewsCard } from '../components/bulletins/NewsCard';
+import { CARD_LIST, NothingHere, Page } from '../components/common';
+import { usePublishedNews } from '../hooks/usePublishedNews';
+import { useSyncRefresh } from '../hooks/useSyncRefresh';
+import { useWords } from '../hooks/useWords';
+
+export function NewsScreen() {
+  const { t } = useWords();
+  return (
+    <Page fixed title={t('bulletins.news.title')}>
+      <FlashList
+        {...CARD_LIST}
+        {...useSyncRefresh()}
+        data={usePublishedNews()}
+        renderItem={({ item }) => <NewsCard item={item} />}
+        ListEmptyComponent={
+          <NothingHere
+            icon="newspaper-variant-outline"
+            title={t('bulletins.news.emptyTitle')}
+            body={t('bulletins.news.emptyBody')}
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,83 @@
+// Advisories that come to the visitor. This local version raises them in the open app, with no vendor and no permission.
+import { advisoriesInForce, type Advisory } from '@guide/core/model';
+import { appState } from '../device/appState';
+import { catalog } from './catalog';
+import { onReconnect } from './connection';
+import { syncContent, syncCursor, syncStatus } from './contentSync';
+import { favouriteParkIds } from './favourites';
+import { persisted } from './persisted';
+import { serverClient } from './serverClient';
+
+export interface PushService {
+  register(): void;
+  /** Returns the function that stops listening. */
+  onMessage(listener: (advisory: Advisory) => void): () => void;
+  unregister(): void;
+}
+
+/** A little under five minutes, so that a closure has arrived by then. */
+const CHECK_EVERY_MS = 280_000;
+
+/** What each advisory said when it was last seen. Null until the first sync, whose advisories are not news. */
+const seen = persisted<Record<string, string> | null>('seenAdvisories', null);
+
+const gistOf = ({ severity, title, body, endsAt, closedTrailIds }: Advisory) =>
+  JSON.stringify([severity, title.en, body.en, endsAt, closedTrailIds]);
+
+const concernsVisitor = ({ severity, parkId }: Advisory) =>
+  severity === 'critical' ||
+  (parkId === null ? favouriteParkIds.get().length > 0 : favouriteParkIds.get().includes(parkId));
+
+function createLocalPushService(): PushService {
+  const listeners = new Set<(advisory: Advisory) => void>();
+  let stops: (() => void)[] = [];
+  let etag: string | undefined;
+
+  function raiseNew() {
+    if (!syncCursor.get().since || syncStatus.get() === 'syncing') return;
+    const before = seen.get();
+    const inForce = advisoriesInForce(catalog.get().advisories, Date.now());
+    const now = Object.fromEntries(inForce.map(advisory => [advisory.id, gistOf(advisory)]));
+    if (JSON.stringify(now) === JSON.stringify(before)) return;
+    seen.set(now).catch(() => undefined);
+    for (const advisory of inForce) {
+      if (before && before[advisory.id] !== now[advisory.id] && concernsVisitor(advisory))
+        listeners.forEach(listener => listener(advisory));
+    }
+  }
+
+  async function check() {
+    if (!appState.isForeground()) return;
+    const reply = await serverClient
+      .get('/advisories', {
+        headers: etag ? { 'If-None-Match': etag } : {},
+        validateStatus: status => status === 200 || status === 304,
+      })
+      .catch(() => undefined);
+    if (reply?.status === 200 && (await syncContent())) etag = reply.headers.etag;
+    // Also with no signal: an advisory that was dated ahead may have begun.
+    raiseNew();
+  }
+
+  return {
+    register() {
+      if (stops.length > 0) return;
+      const timer = setInterval(check, CHECK_EVERY_MS);
+      stops = [
+        () => clearInterval(timer),
+        appState.subscribe(check),
+        onReconnect(check),
+        syncStatus.subscribe(raiseNew),
+      ];
+    },
+    onMessage(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    unregister() {
+      for (const stop of stops.splice(0)) stop();
+    },
+  };
+}
+
+export const pushService = createLocalPushService();

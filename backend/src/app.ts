@@ -61,6 +61,8 @@ export async function buildApp(context: Context): Promise<Api> {
   await app.register(compress, {
     globalDecompression: false,
     threshold: COMPRESS_FROM_BYTES,
+    // On coordinates the default level takes twice as long to save 5% more.
+    zlibOptions: { level: 4 },
     encodings: ['br', 'gzip'],
     customTypes: /^text\/|json/,
   });

@@ -204,7 +204,7 @@ testIf(onCluster)('a file store that is down', async () => {
   const instance = await command.serve({ ...server.settings, S3_ENDPOINT: `http://127.0.0.1:${relay.address().port}` });
   const call = callerOn(instance, ana.accessToken);
   const ledger = newLedger();
-  for (const _ of [1, 2]) await writeOnce(call, ledger);
+  for (let times = 0; times < 2; times++) await writeOnce(call, ledger);
 
   down = true;
   for (const socket of sockets) socket.destroy();

@@ -112,6 +112,16 @@ test('pack builds that race each get a version of their own or are refused, and 
   ]);
 });
 
+test('the command backs up while both serve, and restores elsewhere', async () => {
+  const [backup, elsewhere] = [join(dir, 'backup'), { GUIDE_DATA: join(dir, 'elsewhere') }];
+  const nothing = { status: 1, output: expect.stringContaining('nothing to back up') };
+  expect(await command.run(['backup', backup], elsewhere)).toEqual(nothing);
+  expect((await command.run(['backup', backup], settings[0])).status).toBe(0);
+  expect((await command.run(['restore', backup], elsewhere)).status).toBe(0);
+  const { body } = await callerOn(await command.serve(elsewhere))('GET /sync');
+  expect({ ...body, epoch: 0 }).toEqual({ ...(await on(0)('GET /sync')).body, epoch: 0 });
+});
+
 test('a port that is taken, or a bad setting, ends the command with a clear message', async () => {
   const { port } = new URL(instances[0].url);
   const taken = { status: 1, output: expect.stringContaining(`Port ${port} is in use`) };

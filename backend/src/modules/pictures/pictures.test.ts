@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { parkDraft, plainImage } from '../../../test/drafts';
 import { startTestServer } from '../../../test/testServer';
+import { reserveFiles } from '../../storage';
 import { doChores } from '../../upkeep';
 import { editContent } from '../content';
 import { storePicture } from '.';
@@ -59,4 +60,12 @@ test('a picture that nothing uses goes after a day, and one in a draft stays', a
   server.advanceClock(DAY_MS + 1000);
   await doChores(server.context);
   expect(await statuses()).toEqual([200, 404]);
+});
+
+test('a second upload that failed does not take the stored picture with it', async () => {
+  const { url } = await store(plainImage().png());
+  await reserveFiles(server.context, `${url.slice(1)}/`);
+  server.advanceClock(DAY_MS / 2);
+  await doChores(server.context);
+  expect((await server.app.inject(url)).statusCode).toBe(200);
 });

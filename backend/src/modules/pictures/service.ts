@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import type { PictureWidth } from '@guide/core/model';
 import { DAY_MS } from '@guide/core/time';
+import { sql } from 'kysely';
 import { rgbaToThumbHash } from 'thumbhash';
 import { perContext, type Context } from '../../context';
 import { discardFiles, keepFiles, reserveFiles } from '../../storage';
@@ -90,4 +91,7 @@ export const discardUnusedPictures = ({ db, now }: Context) =>
       .returning('hash')
       .execute();
     for (const { hash } of unused) await discardFiles(tx, prefixOf(hash));
+    // Of two uploads of one picture, the one that failed leaves a reservation on the other's files.
+    const stored = tx.selectFrom('pictures').select(sql<string>`'pictures/' || hash || '/'`.as('prefix'));
+    await tx.deleteFrom('file_removals').where('prefix', 'in', stored).execute();
   });

@@ -109,7 +109,7 @@ test('after a restore phones see a new epoch, stay signed in, and can offer what
   await takeBackup(server.context, folder);
   const filesThen = await server.context.files.list('');
   const later = await addWaypoint(ana);
-  for (const _ of [1, 2, 3]) await ana.refresh();
+  for (let times = 0; times < 3; times++) await ana.refresh();
   const before = (await ana.call('GET /waypoints')).body;
 
   await expect(restoreBackup(server.context, folder)).rejects.toThrow('add --replace');

@@ -1,15 +1,14 @@
 // A photo just taken or chosen: one tap saves it, and everything else is optional.
-import { NOTE_MAX, privacyOf } from '@guide/core/model';
-import { firstCharacters } from '@guide/core/formats';
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useNavigation } from '@react-navigation/native';
+import { privacyOf } from '@guide/core/model';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { ActionButton, ButtonRow, GlyphButton, Group, Page, Waiting } from '../components/common';
 import { PrivacyOptions } from '../components/sharing/PrivacyChoice';
 import { PhotoStage } from '../components/waypoint/PhotoStage';
 import { PlacePanel } from '../components/waypoint/PlacePanel';
-import { WordFields, WordsForm } from '../components/waypoint/WordFields';
+import { useWaypointForm } from '../components/waypoint/useWaypointForm';
+import { TimeFields, WordFields } from '../components/waypoint/WordFields';
+import { newId } from '../device/newId';
 import { useWords } from '../hooks/useWords';
 import { askYesOrNo, attempt, toast } from '../services/prompts';
 import { shareWaypoint } from '../services/sharing/shareWaypoint';
@@ -19,42 +18,40 @@ import {
   discardDraft,
   draftInReview,
   editDraft,
+  findDraft,
   hasPhotos,
   saveDraft,
   type WaypointDraft,
 } from '../services/waypoints/drafts';
+import { dateWaypoint } from '../services/waypoints/placing';
 import { useAppSelector } from '../store/appStore';
-import { selectDraftInReview } from '../store/waypoints';
+import { selectDraft } from '../store/waypoints';
 
 function DraftForm({ draft }: { draft: WaypointDraft }) {
   const { t } = useWords();
-  const navigation = useNavigation();
   const { waypoint } = draft;
-  const { id, type, title, note } = waypoint;
-  const { control, handleSubmit, watch } = useForm({
-    resolver: valibotResolver(WordsForm),
-    defaultValues: { type, title, note },
-    mode: 'onChange',
-  });
+  const { id } = waypoint;
+  const { control, handleSubmit, watch, typedTimeMs } = useWaypointForm(waypoint);
 
   // What is typed goes to disk as it is typed. A failure shows when Save is pressed.
   useEffect(
     () =>
-      watch(
-        typed =>
-          void editDraft(id, { ...typed, note: firstCharacters(typed.note ?? '', NOTE_MAX) }).catch(() => undefined),
-      ).unsubscribe,
+      watch(({ type, title, note }) => void editDraft(id, { type, title, note }).catch(() => undefined)).unsubscribe,
     [watch, id],
   );
 
   const save = (thenShare: boolean) =>
-    handleSubmit(async words => {
-      await editDraft(id, { ...words, title: words.title ?? '' });
-      const saved = await saveDraft(id);
-      navigation.goBack();
-      if (saved && thenShare) await shareWaypoint(saved);
-      else toast(t('waypoints.saved'));
-    });
+    handleSubmit(
+      async ({ date, clock, type, title = '', note }) => {
+        const timeMs = typedTimeMs(date, clock);
+        if (timeMs !== null) await dateWaypoint(id, timeMs);
+        await editDraft(id, { type, title, note });
+        const saved = await saveDraft(id);
+        toast(t('waypoints.saved'));
+        if (saved && thenShare) await shareWaypoint(saved);
+      },
+      () => toast(t('waypoints.fields.check')),
+    );
 
   async function discard() {
     const question = {
@@ -65,7 +62,6 @@ function DraftForm({ draft }: { draft: WaypointDraft }) {
     };
     if (hasPhotos(draft) && !(await askYesOrNo(question))) return;
     await discardDraft(id);
-    navigation.goBack();
   }
 
   const empty = !hasPhotos(draft) && waypoint.lat === null;
@@ -77,6 +73,11 @@ function DraftForm({ draft }: { draft: WaypointDraft }) {
     >
       <PhotoStage editing waypoint={waypoint} />
       <PlacePanel waypoint={waypoint} />
+      {draft.undated && (
+        <Group title={t('waypoints.fields.when')}>
+          <TimeFields control={control} />
+        </Group>
+      )}
       <WordFields control={control} createdAt={waypoint.createdAt} />
       <Group title={t('waypoints.share.title')}>
         <PrivacyOptions
@@ -100,12 +101,17 @@ function DraftForm({ draft }: { draft: WaypointDraft }) {
 
 export function NewWaypointScreen() {
   const { t } = useWords();
-  const current = useAppSelector(selectDraftInReview);
+  const navigation = useNavigation();
+  const [id] = useState(() => draftInReview()?.waypoint.id ?? newId());
+  const current = useAppSelector(state => selectDraft(state, id));
   // The saved draft stays on screen while the screen slides away.
   const [draft, setDraft] = useState(current);
   if (current && current !== draft) setDraft(current);
-  useEffect(() => void (draftInReview() ?? attempt(() => addDraft(blankDraft('review')))), []);
-  if (draft) return <DraftForm key={draft.waypoint.id} draft={draft} />;
+  useEffect(() => void (findDraft(id) ?? attempt(() => addDraft(blankDraft('review', id)))), [id]);
+  // It may have been saved or discarded here, in another tab, or by taking the next photo.
+  const over = useIsFocused() && !!draft && !current;
+  useEffect(() => void (over && navigation.goBack()), [over, navigation]);
+  if (draft) return <DraftForm draft={draft} />;
   return (
     <Page title={t('waypoints.new')}>
       <Waiting />

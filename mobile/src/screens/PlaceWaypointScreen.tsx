@@ -23,6 +23,8 @@ import { mapInk, space } from '../theme';
 
 const CLOSE_ZOOM = 17;
 const PARK_ZOOM = 14.5;
+/** From further out the cross covers most of a park. */
+const PLACING_ZOOM_MIN = 12;
 
 /** The pin, else the likeliest park: the one that the visitor is in, or was in for their last photo. */
 function firstCamera({ lat, lng }: Unsaved<Waypoint>): SceneCamera {
@@ -39,7 +41,8 @@ function Placer({ waypoint }: { waypoint: Unsaved<Waypoint> }) {
   const [typed, setTyped] = useState('');
   const typedPlace = readCoordinates(typed);
   const unreadable = typed.trim() !== '' && !typedPlace;
-  const place = typedPlace ?? view?.center;
+  const tooFar = !!view && view.zoom < PLACING_ZOOM_MIN;
+  const place = typedPlace ?? (tooFar ? undefined : view?.center);
   const parkLayer = useParkPinLayer(view?.zoom);
 
   function type(text: string) {
@@ -91,7 +94,10 @@ function Placer({ waypoint }: { waypoint: Unsaved<Waypoint> }) {
         <View style={styles.centre} />
       </View>
       <Panel floating style={styles.hint}>
-        <ItemRow leading={<WaypointThumb waypoint={waypoint} size={48} />} title={t('waypoints.place.hint')} />
+        <ItemRow
+          leading={<WaypointThumb waypoint={waypoint} size={48} />}
+          title={t(tooFar ? 'waypoints.place.zoomIn' : 'waypoints.place.hint')}
+        />
       </Panel>
     </Page>
   );

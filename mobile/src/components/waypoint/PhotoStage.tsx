@@ -7,11 +7,12 @@ import { files } from '../../device/files';
 import { useWords } from '../../hooks/useWords';
 import { askYesOrNo } from '../../services/prompts';
 import { waypointPhotoPath, waypointThumbPath } from '../../services/waypointFiles';
+import { originalPath } from '../../services/waypoints/drafts';
 import { addPhotos, makeMainPhoto, removePhoto } from '../../services/waypoints/photoEdits';
 import { useAppSelector } from '../../store/appStore';
 import { selectDraft } from '../../store/waypoints';
 import { palette, radius, space } from '../../theme';
-import { GlyphButton, Tap, Txt, Waiting } from '../common';
+import { GlyphButton, Tap, Txt } from '../common';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { WaypointThumb } from './WaypointThumb';
 
@@ -29,21 +30,27 @@ export function PhotoStage({
   const navigation = useNavigation();
   const { id, photos } = waypoint;
   const [shownId, setShownId] = useState<string>();
-  const preparing = useAppSelector(state => (selectDraft(state, id)?.originals.length ?? 0) > 0);
+  const original = useAppSelector(state => selectDraft(state, id)?.originals[0]);
   const photo = photos.find(candidate => candidate.id === shownId) ?? photos[0];
   const { narrowest, widest } = SHAPES[editing ? 'editing' : 'viewing'];
 
+  // The camera's own file stands in until its clean copy is ready.
+  if (!photo && original)
+    return (
+      <Image
+        source={{ uri: files.uri(originalPath(id, original)) }}
+        accessible
+        aria-label={t('waypoints.photos.preparing')}
+        style={[styles.frame, { aspectRatio: narrowest }]}
+      />
+    );
   if (!photo) {
     return editing ? (
       <View style={styles.empty}>
-        {preparing ? (
-          <Waiting label={t('waypoints.photos.preparing')} />
-        ) : (
-          <Txt tone="secondary" centred>
-            {t('waypoints.photos.none')}
-          </Txt>
-        )}
-        {!preparing && <PhotoSourceButtons main onChoose={source => addPhotos(id, source)} />}
+        <Txt tone="secondary" centred>
+          {t('waypoints.photos.none')}
+        </Txt>
+        <PhotoSourceButtons main onChoose={source => addPhotos(id, source)} />
       </View>
     ) : null;
   }
@@ -116,7 +123,7 @@ export function PhotoStage({
           ))}
         </ScrollView>
       )}
-      {preparing && (
+      {original && (
         <Txt variant="detail" role="status">
           {t('waypoints.photos.preparing')}
         </Txt>

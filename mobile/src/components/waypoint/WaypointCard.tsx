@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePark } from '../../hooks/usePark';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
+import { zoneOf } from '../../services/catalog';
 import { palette, radius, WAYPOINT_ICONS } from '../../theme';
 import { Glyph, ItemCard, Tap } from '../common';
 import { WaypointThumb } from './WaypointThumb';
@@ -19,7 +20,11 @@ export function WaypointCard({ waypoint }: { waypoint: Waypoint }) {
       edge={isPlaced(waypoint) ? palette.accent : palette.warning}
       leading={<WaypointThumb waypoint={waypoint} size={68} />}
       title={waypoint.title}
-      details={dotted(say.code('waypoint', waypoint.type), say.day(waypoint.createdAt), park && say.parkName(park))}
+      details={dotted(
+        say.code('waypoint', waypoint.type),
+        say.day(waypoint.createdAt, zoneOf(park)),
+        park && say.parkName(park),
+      )}
       highlight={isPlaced(waypoint) ? coordinateText(waypoint) : t('waypoints.place.missing')}
       onPress={() => navigation.navigate('Waypoint', { waypointId: waypoint.id })}
     />

@@ -1,31 +1,14 @@
-// A waypoint's type, title and note, for the capture and edit screens.
-import { NoteSchema, TitleSchema, WAYPOINT_KINDS, type WaypointKind } from '@guide/core/model';
-import { useController, type Control } from 'react-hook-form';
-import * as v from 'valibot';
+// A waypoint's typed fields, for the capture and edit screens.
+import { WAYPOINT_KINDS } from '@guide/core/model';
+import { useController } from 'react-hook-form';
 import { useWords } from '../../hooks/useWords';
 import { defaultTitle } from '../../services/waypoints/drafts';
 import { WAYPOINT_ICONS } from '../../theme';
 import { BoundField, Choice } from '../common';
+import type { WaypointControl } from './useWaypointForm';
 
-export const WordsForm = v.object({
-  type: v.picklist(WAYPOINT_KINDS),
-  /** Left blank, it becomes the default title. */
-  title: v.pipe(
-    v.string(),
-    v.transform(text => text.trim() || undefined),
-    v.optional(TitleSchema),
-  ),
-  note: NoteSchema,
-});
-
-export type TypedWords = { type: WaypointKind; title: string; note: string };
-
-export function WordFields<Values extends TypedWords, Output>(props: {
-  control: Control<Values, unknown, Output>;
-  createdAt: string;
-}) {
+export function WordFields({ control, createdAt }: { control: WaypointControl; createdAt: string }) {
   const { t, say } = useWords();
-  const control = props.control as unknown as Control<TypedWords>;
   const { field: type } = useController({ control, name: 'type' });
   const options = WAYPOINT_KINDS.map(value => ({
     value,
@@ -39,10 +22,21 @@ export function WordFields<Values extends TypedWords, Output>(props: {
         control={control}
         name="title"
         label={t('waypoints.fields.title')}
-        placeholder={defaultTitle(type.value, props.createdAt)}
+        placeholder={defaultTitle(type.value, createdAt)}
         returnKeyType="done"
       />
       <BoundField control={control} name="note" label={t('waypoints.fields.note')} multiline />
+    </>
+  );
+}
+
+export function TimeFields({ control }: { control: WaypointControl }) {
+  const { t } = useWords();
+  const shared = { control, keyboardType: 'numbers-and-punctuation' } as const;
+  return (
+    <>
+      <BoundField {...shared} name="date" label={t('waypoints.fields.date')} invalid={t('waypoints.fields.badDate')} />
+      <BoundField {...shared} name="clock" label={t('waypoints.fields.time')} invalid={t('waypoints.fields.badTime')} />
     </>
   );
 }

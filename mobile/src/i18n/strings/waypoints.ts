@@ -4,7 +4,6 @@ export const waypoints = {
   new: ['New waypoint', 'Nuevo punto'],
   edit: ['Edit waypoint', 'Editar punto'],
   saved: ['Saved to My Trips', 'Guardado en Mis viajes'],
-  view: ['View', 'Ver'],
   unsaved: ['A photo waypoint is not saved yet', 'Hay un punto con foto sin guardar'],
   discard: ['Discard this waypoint', 'Descartar este punto'],
   discardBody: ['Its photos are deleted from the app.', 'Sus fotos se eliminan de la aplicación.'],
@@ -24,10 +23,13 @@ export const waypoints = {
     note: ['Note', 'Nota'],
     date: ['Date (year-month-day)', 'Fecha (año-mes-día)'],
     time: ['Time (24 h)', 'Hora (24 h)'],
+    when: ['When was this taken?', '¿Cuándo se tomó?'],
+    check: ['Not saved. Check the marked field.', 'No se guardó. Revisa el campo marcado.'],
     badDate: ['Write it like 2027-07-04.', 'Escríbela así: 2027-07-04.'],
     badTime: ['Write it like 14:30.', 'Escríbela así: 14:30.'],
   },
   camera: {
+    notKept: ['This photo is not saved yet', 'Esta foto aún no se ha guardado'],
     denied: [
       'The camera is not allowed, so choose from your library.',
       'La cámara no está permitida; elige de tu galería.',
@@ -35,7 +37,6 @@ export const waypoints = {
     unavailable: ['There is no camera, so choose from your library.', 'No hay cámara; elige de tu galería.'],
   },
   photos: {
-    title: ['Photos', 'Fotos'],
     take: ['Take photo', 'Tomar foto'],
     library: ['From library', 'De la galería'],
     none: ['No photo yet', 'Aún no hay foto'],
@@ -52,6 +53,14 @@ export const waypoints = {
     added_other: ['{{count}} waypoints added.', '{{count}} puntos añadidos.'],
     unplaced_one: ['{{count}} needs a place.', '{{count}} necesita un lugar.'],
     unplaced_other: ['{{count}} need a place.', '{{count}} necesitan un lugar.'],
+    interrupted_one: [
+      'The app closed before {{count}} photo was added. It is still in your library.',
+      'La aplicación se cerró antes de añadir {{count}} foto. Sigue en tu galería.',
+    ],
+    interrupted_other: [
+      'The app closed before {{count}} photos were added. They are still in your library.',
+      'La aplicación se cerró antes de añadir {{count}} fotos. Siguen en tu galería.',
+    ],
     failed_one: ['Not added: {{first}}', 'No se añadió: {{first}}'],
     failed_other: ['{{count}} were not added. {{first}}', '{{count}} no se añadieron. {{first}}'],
   },
@@ -84,6 +93,7 @@ export const waypoints = {
       file: ['From a file', 'De un archivo'],
     },
     hint: ['Move the map until the cross is on the spot.', 'Mueve el mapa hasta que la cruz quede en el lugar.'],
+    zoomIn: ['Tap the park, or zoom in.', 'Toca el parque o acerca el mapa.'],
     typed: ['Or type coordinates', 'O escribe las coordenadas'],
     badTyped: ['Write them like 39.50123, -77.10456.', 'Escríbelas así: 39.50123, -77.10456.'],
     confirm: ['Put it here', 'Ponerlo aquí'],

@@ -5,8 +5,7 @@ import { NewWaypointScreen } from '../../screens/NewWaypointScreen';
 import { PlaceWaypointScreen } from '../../screens/PlaceWaypointScreen';
 import { WaypointPhotosScreen } from '../../screens/WaypointPhotosScreen';
 import { WaypointScreen } from '../../screens/WaypointScreen';
-import { waypointDrafts } from '../../services/waypoints/drafts';
-import { resumeDrafts } from '../../services/waypoints/library';
+import { resumeDrafts } from '../../services/waypoints/recovery';
 import type { AppFeature } from '../feature';
 
 declare global {
@@ -27,6 +26,6 @@ export const waypointsFeature: AppFeature = {
     PlaceWaypoint: PlaceWaypointScreen,
     WaypointPhotos: WaypointPhotosScreen,
   },
-  start: () => resumeDrafts(waypointDrafts.get()),
+  start: resumeDrafts,
   Banner: WaypointStrip,
 };

@@ -1,8 +1,7 @@
 // Makes the copy of a photo that the app keeps and shares.
 import { files } from '../../device/files';
 import { t } from '../../i18n';
-import { VisitorError } from '../prompts';
-import { runInStudio } from './studio';
+import { runInStudio, UnreadablePhotoError } from './studio';
 
 const PHOTO_LONG_SIDE = 2048;
 const THUMB_LONG_SIDE = 480;
@@ -14,7 +13,7 @@ const SOURCE_MB_MAX = 60;
  */
 export async function cleanPhoto(sourcePath: string, to: { photoPath: string; thumbPath: string }) {
   if ((await files.size(sourcePath)) > SOURCE_MB_MAX * 1e6) {
-    throw new VisitorError(t('sharing.errors.photoTooLarge', { limit: SOURCE_MB_MAX }));
+    throw new UnreadablePhotoError(t('sharing.errors.photoTooLarge', { limit: SOURCE_MB_MAX }));
   }
   const longSides = [PHOTO_LONG_SIDE, THUMB_LONG_SIDE];
   const [photo, thumb] = await runInStudio({ kind: 'resize', path: sourcePath, longSides });

@@ -16,8 +16,8 @@ const ATTEMPTS_MAX = 2;
 export class UnreadablePhotoError extends VisitorError {
   override name = 'UnreadablePhotoError';
 
-  constructor() {
-    super(t('sharing.errors.unreadablePhoto'));
+  constructor(message: string = t('sharing.errors.unreadablePhoto')) {
+    super(message);
   }
 }
 

@@ -2,27 +2,34 @@
 import type { Fix } from '@guide/core/model';
 import { camera } from '../../device/camera';
 import type { PhotoChoice } from '../../device/camera.types';
+import { DiskFullError } from '../../device/errors';
+import type { OutsideFile } from '../../device/files.types';
+import { newId } from '../../device/newId';
 import { t } from '../../i18n';
-import { toast } from '../prompts';
-import { currentTripId } from '../trips/currentTrip';
-import { holdLocation, isFresh, latestFix, locationStatus, requestLocation, canLocate } from '../whereabouts';
+import { askYesOrNo, describeError, toast } from '../prompts';
+import { canLocate, holdLocation, isFresh, latestFix, locationStatus, requestLocation } from '../whereabouts';
 import {
   addDraft,
   blankDraft,
+  changeDraft,
   closeReview,
   developDraft,
   discardDraft,
   editDraft,
   keepOriginal,
+  lacksFirstPhoto,
+  originalPath,
   type WaypointDraft,
 } from './drafts';
 import { addFromLibrary, tagsOf } from './library';
-import { settleWaypoint } from './placing';
-import { placingByFix, trackIdAt } from './surroundings';
+import { settleWaypoint, unplaceWaypoint } from './placing';
+import { timedFields } from './surroundings';
+
+const knownFix = () => (canLocate(locationStatus.get()) ? latestFix.get() : null);
 
 /** Opens the camera, and gathers the fixes from while it was open. */
 async function shoot(): Promise<{ choice: PhotoChoice; fixes: Fix[] }> {
-  const known = canLocate(locationStatus.get()) && latestFix.get();
+  const known = knownFix();
   const fixes = known ? [known] : [];
   const stops = [holdLocation(), latestFix.subscribe(fix => fix && fixes.push(fix))];
   try {
@@ -32,42 +39,60 @@ async function shoot(): Promise<{ choice: PhotoChoice; fixes: Fix[] }> {
   }
 }
 
-/** Gives a draft its first photo, and with it its time and place. `onTaken` is called as soon as the photo is safe. */
-export async function takeFirstPhoto(
-  { waypoint: { id } }: WaypointDraft,
-  onTaken?: () => void,
-): Promise<PhotoChoice['outcome']> {
-  const openedMs = Date.now();
-  const { choice, fixes } = await shoot();
-  if (choice.outcome !== 'picked') return choice.outcome;
-  const closedMs = Date.now();
-  const path = await keepOriginal(id, choice.photos[0]);
-  onTaken?.();
+/** The camera keeps no copy, so on a full disk the photo waits while the visitor makes room. False if they give it up. */
+async function keepShot(id: string, photo: OutsideFile, photoId: string): Promise<boolean> {
+  try {
+    await keepOriginal(id, photo, photoId);
+    return true;
+  } catch (error) {
+    if (!(error instanceof DiskFullError)) throw error;
+    const question = {
+      title: t('waypoints.camera.notKept'),
+      body: describeError(error),
+      yes: t('common.retry'),
+      cancelLabel: t('common.discard.confirm'),
+    };
+    return (await askYesOrNo(question)) && keepShot(id, photo, photoId);
+  }
+}
+
+async function placeAtShutter(id: string, photoId: string, open: { fromMs: number; toMs: number }, fixes: Fix[]) {
   // The visitor may linger over "Use photo", so the camera's own time counts where it is believable.
-  const { takenMs } = await tagsOf(path);
-  const shutterMs = takenMs !== null && takenMs >= openedMs && takenMs <= closedMs ? takenMs : closedMs;
-  const since = latestFix.get();
-  await editDraft(id, {
-    createdAt: new Date(shutterMs).toISOString(),
-    trackId: trackIdAt(shutterMs),
-    tripId: currentTripId(null, shutterMs),
-  });
-  await settleWaypoint(id, since && since.t > closedMs ? [...fixes, since] : fixes, shutterMs);
+  const { takenMs } = await tagsOf(originalPath(id, photoId));
+  const shutterMs = takenMs !== null && takenMs >= open.fromMs && takenMs <= open.toMs ? takenMs : open.toMs;
+  await unplaceWaypoint(id);
+  await editDraft(id, timedFields(shutterMs));
+  const since = knownFix();
+  await settleWaypoint(id, since && since.t > open.toMs ? [...fixes, since] : fixes, shutterMs);
   if (locationStatus.get() === 'askable') void requestLocation();
-  await developDraft(id);
-  return choice.outcome;
+}
+
+/** Adds a photo to a draft. The first gives it its time and place. `onTaken` is called as soon as the photo is safe. */
+export async function photograph(draft: WaypointDraft, onTaken?: () => void): Promise<PhotoChoice['outcome']> {
+  const { id } = draft.waypoint;
+  const first = lacksFirstPhoto(draft);
+  const [photoId, openedMs] = [newId(), Date.now()];
+  await addDraft({
+    ...draft,
+    undated: draft.undated && !first,
+    shot: { photoId, openedMs, fix: first && isFresh(knownFix()) ? knownFix() : null },
+  });
+  const { choice, fixes } = await shoot();
+  const open = { fromMs: openedMs, toMs: Date.now() };
+  const kept = choice.outcome === 'picked' && (await keepShot(id, choice.photos[0], photoId));
+  if (kept) onTaken?.();
+  if (kept && first) await placeAtShutter(id, photoId, open, fixes);
+  await changeDraft(id, () => ({ shot: undefined }));
+  if (choice.outcome === 'denied' || choice.outcome === 'unavailable') toast(t(`waypoints.camera.${choice.outcome}`));
+  return choice.outcome === 'picked' && !kept ? 'cancelled' : choice.outcome;
 }
 
 /** One tap from the map to the camera. The library takes over where the camera is denied. */
 export async function captureWaypoint(showDraft: () => void): Promise<void> {
   await closeReview();
-  const fix = latestFix.get();
-  const draft = { ...blankDraft('review'), openedAt: fix && isFresh(fix) ? placingByFix(fix) : undefined };
-  await addDraft(draft);
-  const outcome = await takeFirstPhoto(draft, showDraft);
-  if (outcome === 'picked') return;
+  const draft = blankDraft('review');
+  const outcome = await photograph(draft, showDraft);
+  if (outcome === 'picked') return developDraft(draft.waypoint.id);
   await discardDraft(draft.waypoint.id);
-  if (outcome === 'cancelled') return;
-  toast(t(`waypoints.camera.${outcome}`));
-  await addFromLibrary(showDraft);
+  if (outcome !== 'cancelled') await addFromLibrary(showDraft);
 }

@@ -1,19 +1,21 @@
 // Waypoints on their way to being saved. A draft and its photos are on disk from the start, so a killed app loses neither.
-import { TitleSchema, type Waypoint, type WaypointKind } from '@guide/core/model';
-import * as v from 'valibot';
+import { firstCharacters } from '@guide/core/formats';
+import { NOTE_MAX, TITLE_MAX, type Fix, type Waypoint, type WaypointKind } from '@guide/core/model';
 import { files } from '../../device/files';
 import type { OutsideFile } from '../../device/files.types';
 import { newId } from '../../device/newId';
 import { t } from '../../i18n';
+import { zoneOf } from '../catalog';
 import { oneAtATime } from '../inTurn';
 import type { Unsaved } from '../ownedRecords';
 import { persisted } from '../persisted';
+import { attempt } from '../prompts';
 import { waypointRecords } from '../records';
 import { wording } from '../settings';
 import { cleanPhoto } from '../studio/cleanPhoto';
 import { UnreadablePhotoError } from '../studio/studio';
 import { waypointFolder, waypointPhotoPath, waypointThumbPath } from '../waypointFiles';
-import { UNPLACED, type Placing } from './surroundings';
+import { UNPLACED } from './surroundings';
 
 export interface WaypointDraft {
   /** Its title is blank until the visitor types one. */
@@ -24,20 +26,28 @@ export interface WaypointDraft {
   purpose: 'review' | 'batch' | 'extra';
   /** How long before the shutter its fix was taken. Negative for one that came after. */
   fixAgeMs?: number;
-  /** Where the camera was opened, in case the app is killed behind it. */
-  openedAt?: Placing;
+  /** Its photo does not say when it was taken. */
+  undated?: boolean;
+  /** Set while the camera is open, in case the app is killed behind it. Only a first photo has a `fix`. */
+  shot?: { photoId: string; openedMs: number; fix: Fix | null };
+  /** How many more photos were picked with this one. */
+  othersWaiting?: number;
 }
 
 export const waypointDrafts = persisted<WaypointDraft[]>('waypointDrafts', []);
 
 export const findDraft = (id: string) => waypointDrafts.get().find(draft => draft.waypoint.id === id);
-export const draftInReview = (drafts = waypointDrafts.get()) => drafts.find(draft => draft.purpose === 'review');
+/** The newest. There is an older one only if it could not be saved. */
+export const draftInReview = (drafts = waypointDrafts.get()) =>
+  drafts.filter(draft => draft.purpose === 'review').pop();
 export const hasPhotos = ({ waypoint, originals }: WaypointDraft) => waypoint.photos.length + originals.length > 0;
+/** A first photo gives the waypoint its time and place. */
+export const lacksFirstPhoto = (draft: WaypointDraft) => draft.purpose !== 'extra' && !hasPhotos(draft);
 export const originalPath = (id: string, photoId: string) => `${waypointFolder(id)}/${photoId}-original.jpg`;
 
 /** It names no place or hour, since a title goes into shares that hide those. */
 export const defaultTitle = (type: WaypointKind, createdAt: string) =>
-  t(`waypoints.defaultTitle.${type}`, { day: wording.get().monthDay(createdAt) });
+  t(`waypoints.defaultTitle.${type}`, { day: wording.get().monthDay(createdAt, zoneOf(null)) });
 
 export function blankDraft(purpose: WaypointDraft['purpose'], id = newId()): WaypointDraft {
   const rest = {
@@ -63,12 +73,13 @@ export const changeDraft = (id: string, change: (draft: WaypointDraft) => Partia
 export const editDraft = (id: string, change: Partial<Unsaved<Waypoint>>) =>
   changeDraft(id, ({ waypoint }) => ({ waypoint: { ...waypoint, ...change } }));
 
-/** Copies a picked photo into the app's own storage at once, and gives its path. */
-export async function keepOriginal(id: string, photo: OutsideFile): Promise<string> {
-  const photoId = newId();
+export const listOriginal = (id: string, photoId: string) =>
+  changeDraft(id, ({ originals }) => ({ originals: [...originals, photoId] }));
+
+/** Copies a picked photo into the app's own storage at once. */
+export async function keepOriginal(id: string, photo: OutsideFile, photoId = newId()): Promise<void> {
   await files.copyIn(photo.uri, originalPath(id, photoId));
-  await changeDraft(id, ({ originals }) => ({ originals: [...originals, photoId] }));
-  return originalPath(id, photoId);
+  await listOriginal(id, photoId);
 }
 
 /** Photos are developed, and drafts saved and discarded, in turn. */
@@ -108,7 +119,7 @@ export const saveDraft = (id: string): Promise<Waypoint | undefined> =>
     const draft = findDraft(id);
     if (!draft) return waypointRecords.find(id);
     const { waypoint } = draft;
-    const typed = v.safeParse(TitleSchema, waypoint.title);
+    const typed = firstCharacters(waypoint.title.trim(), TITLE_MAX).trim();
     const saved =
       draft.purpose === 'extra' || waypointRecords.find(id)
         ? await waypointRecords.update(id, ({ photos }) => ({
@@ -116,9 +127,12 @@ export const saveDraft = (id: string): Promise<Waypoint | undefined> =>
           }))
         : await waypointRecords.save({
             ...waypoint,
-            title: typed.success ? typed.output : defaultTitle(waypoint.type, waypoint.createdAt),
+            title: typed || defaultTitle(waypoint.type, waypoint.createdAt),
+            note: firstCharacters(waypoint.note, NOTE_MAX),
           });
     await waypointDrafts.set(without(id));
+    // The waypoint was deleted while photos were being added to it.
+    if (!saved) await files.remove(waypointFolder(id));
     return saved;
   });
 
@@ -143,8 +157,14 @@ export const editDraftOrSaved = (
     if (fields) await (waypointRecords.find(id) ? waypointRecords.update(id, fields) : editDraft(id, fields));
   });
 
-/** Makes way for a new draft. One that has a photo is saved, never dropped. */
+/** A draft with a photo is saved, never dropped. */
+export async function finishDraft(id: string): Promise<void> {
+  const draft = findDraft(id);
+  if (draft) await (hasPhotos(draft) ? saveDraft(id) : discardDraft(id));
+}
+
+/** Makes way for a new draft. One that cannot be saved stays behind it, and never keeps the camera shut. */
 export async function closeReview(): Promise<void> {
   const draft = draftInReview();
-  if (draft) await (hasPhotos(draft) ? saveDraft(draft.waypoint.id) : discardDraft(draft.waypoint.id));
+  if (draft) await attempt(() => finishDraft(draft.waypoint.id));
 }

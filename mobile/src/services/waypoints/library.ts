@@ -1,8 +1,10 @@
 // Waypoints from photos taken earlier. Each uses its own place and time, and never today's position.
 import { PHOTO_HEAD_BYTES, readPhotoTags } from '@guide/core/waypoint';
 import { camera } from '../../device/camera';
+import { DiskFullError } from '../../device/errors';
 import { files } from '../../device/files';
 import type { OutsideFile } from '../../device/files.types';
+import { newId } from '../../device/newId';
 import { t } from '../../i18n';
 import { zoneOf } from '../catalog';
 import { observable } from '../observable';
@@ -10,18 +12,15 @@ import { describeError, toast } from '../prompts';
 import {
   addDraft,
   blankDraft,
+  changeDraft,
   closeReview,
   developDraft,
   discardDraft,
-  editDraft,
-  findDraft,
-  hasPhotos,
-  keepOriginal,
+  listOriginal,
+  originalPath,
   saveDraft,
-  type WaypointDraft,
 } from './drafts';
-import { placeWaypoint } from './placing';
-import { placingOnTrack, trackIdAt } from './surroundings';
+import { dateWaypoint, placeWaypoint, unplaceWaypoint } from './placing';
 
 const PICKED_AT_ONCE_MAX = 50;
 
@@ -30,44 +29,56 @@ export const libraryProgress = observable<{ done: number; total: number } | null
 export const tagsOf = async (path: string) =>
   readPhotoTags(await files.readBytes(path, { start: 0, length: PHOTO_HEAD_BYTES }), zoneOf(null));
 
-/** Gives a draft its first photo, and the photo's own time and place if it has them. */
-export async function takeFromLibrary({ waypoint: { id } }: WaypointDraft, photo: OutsideFile): Promise<void> {
-  const { place, takenMs } = await tagsOf(await keepOriginal(id, photo));
-  if (takenMs !== null)
-    await editDraft(id, { createdAt: new Date(takenMs).toISOString(), trackId: trackIdAt(takenMs) });
-  const placing = place
-    ? { ...place, placedBy: 'photo' as const }
-    : takenMs !== null && (await placingOnTrack(takenMs));
-  if (placing) await placeWaypoint(id, placing);
+/** Gives a draft its first photo. It is listed last, so that a killed app never saves it without its own time and place. */
+export async function takeFromLibrary(id: string, photo: OutsideFile): Promise<void> {
+  const photoId = newId();
+  await files.copyIn(photo.uri, originalPath(id, photoId));
+  const { place, takenMs } = await tagsOf(originalPath(id, photoId));
+  await unplaceWaypoint(id);
+  await changeDraft(id, ({ waypoint }) => ({
+    undated: takenMs === null,
+    waypoint: { ...waypoint, createdAt: new Date().toISOString(), trackId: null, tripId: null },
+  }));
+  if (takenMs !== null) await dateWaypoint(id, takenMs);
+  if (place) await placeWaypoint(id, { ...place, placedBy: 'photo' });
+  await listOriginal(id, photoId);
 }
 
-/** Drops a draft whose only photo could not be read. */
-async function dropIfEmpty(id: string) {
-  const draft = findDraft(id);
-  if (draft && !hasPhotos(draft)) await discardDraft(id);
+/** After a failure nothing is left behind, since the library still has the photo. */
+async function bringIn<T>(photos: OutsideFile[], index: number, finish: (id: string) => Promise<T>): Promise<T> {
+  const draft = { ...blankDraft('batch'), othersWaiting: photos.length - index - 1 };
+  const { id } = draft.waypoint;
+  libraryProgress.set({ done: index, total: photos.length });
+  try {
+    await addDraft(draft);
+    await takeFromLibrary(id, photos[index]);
+    await developDraft(id);
+    return await finish(id);
+  } catch (error) {
+    await discardDraft(id).catch(() => undefined);
+    throw error;
+  }
 }
 
 async function addEach(photos: OutsideFile[]) {
-  const failures: string[] = [];
   const saved = [];
-  for (const [done, photo] of photos.entries()) {
-    libraryProgress.set({ done, total: photos.length });
-    const draft = blankDraft('batch');
+  let firstFailure = '';
+  for (const [index, { name }] of photos.entries()) {
     try {
-      await addDraft(draft);
-      await takeFromLibrary(draft, photo);
-      saved.push(await saveDraft(draft.waypoint.id));
+      saved.push(await bringIn(photos, index, saveDraft));
     } catch (error) {
-      failures.push(`${photo.name}: ${describeError(error)}`);
-      await dropIfEmpty(draft.waypoint.id).catch(() => undefined);
+      if (error instanceof DiskFullError) {
+        firstFailure = describeError(error);
+        break;
+      }
+      firstFailure ||= `${name}: ${describeError(error)}`;
     }
   }
-  libraryProgress.set(null);
   const unplaced = saved.filter(waypoint => waypoint?.lat === null).length;
   const summary = [
-    t('waypoints.library.added', { count: saved.length }),
+    saved.length > 0 && t('waypoints.library.added', { count: saved.length }),
     unplaced > 0 && t('waypoints.library.unplaced', { count: unplaced }),
-    failures.length > 0 && t('waypoints.library.failed', { count: failures.length, first: failures[0] }),
+    firstFailure && t('waypoints.library.failed', { count: photos.length - saved.length, first: firstFailure }),
   ];
   toast(summary.filter(Boolean).join(' '));
 }
@@ -76,27 +87,12 @@ async function addEach(photos: OutsideFile[]) {
 export async function addFromLibrary(showDraft: () => void): Promise<void> {
   const choice = await camera.pickPhotos(PICKED_AT_ONCE_MAX);
   if (choice.outcome !== 'picked') return;
-  if (choice.photos.length > 1) return addEach(choice.photos);
-  await closeReview();
-  const draft = blankDraft('review');
-  await addDraft(draft);
-  await takeFromLibrary(draft, choice.photos[0]);
-  showDraft();
-  await developDraft(draft.waypoint.id);
-}
-
-/** At launch, finishes what a killed app left half done. */
-export async function resumeDrafts(drafts: readonly WaypointDraft[]): Promise<void> {
-  for (const draft of drafts) {
-    const { id } = draft.waypoint;
-    if (draft.purpose !== 'review') {
-      await (hasPhotos(draft) ? saveDraft(id) : discardDraft(id));
-      continue;
-    }
-    // Android may kill the app behind its camera, which leaves the photo in the cache.
-    const stranded = !hasPhotos(draft) && (await camera.strandedPhoto(Date.parse(draft.waypoint.createdAt)));
-    if (stranded) await keepOriginal(id, stranded);
-    if (stranded && draft.openedAt) await placeWaypoint(id, draft.openedAt);
-    await developDraft(id);
+  try {
+    if (choice.photos.length > 1) return await addEach(choice.photos);
+    await closeReview();
+    await bringIn(choice.photos, 0, id => changeDraft(id, () => ({ purpose: 'review' })));
+    showDraft();
+  } finally {
+    libraryProgress.set(null);
   }
 }

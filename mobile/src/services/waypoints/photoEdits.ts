@@ -5,7 +5,7 @@ import { files } from '../../device/files';
 import { t } from '../../i18n';
 import { toast } from '../prompts';
 import { waypointPhotoPath, waypointThumbPath } from '../waypointFiles';
-import { takeFirstPhoto } from './capture';
+import { photograph } from './capture';
 import {
   addDraft,
   blankDraft,
@@ -13,40 +13,35 @@ import {
   draftOrSaved,
   editDraftOrSaved,
   findDraft,
-  hasPhotos,
+  finishDraft,
   keepOriginal,
-  saveDraft,
+  lacksFirstPhoto,
+  type WaypointDraft,
 } from './drafts';
 import { takeFromLibrary } from './library';
 
 export type PhotoSource = 'camera' | 'library';
 
-export async function addPhotos(id: string, source: PhotoSource): Promise<void> {
-  const draft = findDraft(id);
-  const first = draft?.purpose === 'review' && !hasPhotos(draft) ? draft : undefined;
-  const room = WAYPOINT_PHOTOS_MAX - (draftOrSaved(id)?.photos.length ?? 0) - (draft?.originals.length ?? 0);
-  if (room <= 0) return toast(t('waypoints.photos.full', { limit: WAYPOINT_PHOTOS_MAX }));
-
-  const choice =
-    source === 'library'
-      ? await camera.pickPhotos(room)
-      : first
-        ? { outcome: await takeFirstPhoto(first) }
-        : await camera.takePhoto();
-  if (source === 'camera' && (choice.outcome === 'denied' || choice.outcome === 'unavailable')) {
-    toast(t(`waypoints.camera.${choice.outcome}`));
-    return addPhotos(id, 'library');
-  }
-  if (!('photos' in choice)) return;
-
-  if (!draft) await addDraft(blankDraft('extra', id));
+async function choosePhotos(draft: WaypointDraft, room: number) {
+  const { id } = draft.waypoint;
+  const choice = await camera.pickPhotos(room);
+  if (choice.outcome !== 'picked') return;
+  if (!findDraft(id)) await addDraft(draft);
   for (const [index, photo] of choice.photos.entries())
-    await (first && index === 0 ? takeFromLibrary(first, photo) : keepOriginal(id, photo));
+    await (index === 0 && lacksFirstPhoto(draft) ? takeFromLibrary(id, photo) : keepOriginal(id, photo));
+}
+
+export async function addPhotos(id: string, source: PhotoSource): Promise<void> {
+  const draft = findDraft(id) ?? blankDraft('extra', id);
+  const room = WAYPOINT_PHOTOS_MAX - (draftOrSaved(id)?.photos.length ?? 0) - draft.originals.length;
+  if (room <= 0) return toast(t('waypoints.photos.full', { limit: WAYPOINT_PHOTOS_MAX }));
   try {
+    const outcome = source === 'camera' ? await photograph(draft) : undefined;
+    if (outcome !== 'picked' && outcome !== 'cancelled') await choosePhotos(draft, room);
     await developDraft(id);
   } finally {
     // The photos that could be read are kept even if another could not.
-    if (findDraft(id)?.purpose === 'extra') await saveDraft(id);
+    if (draft.purpose === 'extra') await finishDraft(id);
   }
 }
 

@@ -4,9 +4,10 @@ import { settle, SETTLING_MS, startSettling } from '@guide/core/waypoint';
 import { oneAtATime } from '../inTurn';
 import { observable } from '../observable';
 import { attempt } from '../prompts';
+import { tripRecords } from '../records';
 import { holdLocation, latestFix } from '../whereabouts';
 import { changeDraft, draftOrSaved, editDraftOrSaved, findDraft } from './drafts';
-import { placedFields, placingByFix, type Placing } from './surroundings';
+import { placedFields, placingByFix, placingOnTrack, timedFields, UNPLACED, type Placing } from './surroundings';
 
 /** The waypoints whose place may still improve. */
 export const settlingIds = observable<string[]>([]);
@@ -19,8 +20,25 @@ export const stopSettling = (id: string) => stoppers.get(id)?.();
 export const placeWaypoint = (id: string, placing: Placing) =>
   inTurn(async () => {
     const fields = await placedFields(placing, Date.parse(draftOrSaved(id)?.createdAt ?? '') || Date.now());
-    await editDraftOrSaved(id, ({ tripId }) => ({ ...fields, tripId: tripId ?? fields.tripId }));
+    await editDraftOrSaved(id, ({ tripId }) => {
+      const trip = tripRecords.find(tripId ?? '');
+      const sameTrip = trip && (!fields.parkId || trip.parkIds.includes(fields.parkId));
+      return sameTrip ? { ...fields, tripId } : fields;
+    });
   });
+
+/** Forgets a place that came with an earlier photo. One that the visitor chose stays. */
+export function unplaceWaypoint(id: string) {
+  stopSettling(id);
+  return inTurn(() => editDraftOrSaved(id, ({ placedBy }) => (placedBy === 'hand' ? null : UNPLACED)));
+}
+
+/** Sets when it was taken. With no place of its own, it goes where the visitor's track was at that moment. */
+export async function dateWaypoint(id: string, timeMs: number): Promise<void> {
+  await editDraftOrSaved(id, ({ parkId }) => timedFields(timeMs, parkId));
+  const placing = (draftOrSaved(id)?.placedBy ?? 'track') === 'track' && (await placingOnTrack(timeMs));
+  if (placing) await placeWaypoint(id, placing);
+}
 
 export function placeByHand(id: string, { lat, lng }: LatLng) {
   stopSettling(id);

@@ -28,7 +28,7 @@ export interface Placing extends LatLng {
 export const placingByFix = ({ lat, lng, acc, alt }: Fix): Placing => ({ lat, lng, accM: acc, alt, placedBy: 'fix' });
 
 /** The visitor's own track that was being recorded at this moment, be it saved or still running. */
-export function trackIdAt(timeMs: number): string | null {
+function trackIdAt(timeMs: number): string | null {
   const spans = (fromMs: number, toMs: number) => fromMs - TRACK_GRACE_MS <= timeMs && timeMs <= toMs + TRACK_GRACE_MS;
   const running = recordingDraft.get();
   if (running && spans(running.startedAtMs, Infinity)) return running.id;
@@ -38,6 +38,13 @@ export function trackIdAt(timeMs: number): string | null {
       ({ imported, startedAt, endedAt }) => !imported && spans(Date.parse(startedAt), Date.parse(endedAt ?? startedAt)),
     );
   return saved?.id ?? null;
+}
+
+/** Every field of a waypoint that follows from its time. */
+export function timedFields(timeMs: number, parkId: string | null = null) {
+  const trackId = trackIdAt(timeMs);
+  const tripId = trackRecords.find(trackId ?? '')?.tripId ?? currentTripId(parkId, timeMs);
+  return { createdAt: new Date(timeMs).toISOString(), trackId, tripId };
 }
 
 export async function placingOnTrack(timeMs: number): Promise<Placing | null> {

@@ -7,7 +7,7 @@ body,
 }
 #map {
   font:
-    600 12px/14px system-ui,
+    600 12px/14px -apple-system,
     Roboto,
     sans-serif;
   -webkit-touch-callout: none;

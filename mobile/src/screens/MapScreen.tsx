@@ -19,6 +19,7 @@ import { MapFoot } from '../components/mapTab/MapFoot';
 import { pickPin, pickTrail } from '../components/mapTab/picked';
 import { PickedCard } from '../components/mapTab/PickedCard';
 import { PlacesInViewSheet } from '../components/mapTab/PlacesInViewSheet';
+import { SaveMapButton } from '../components/mapTab/SaveMapButton';
 import { RAIL_WIDTH, ToolRail, type MapTool } from '../components/mapTab/ToolRail';
 import { useGround } from '../components/mapTab/useGround';
 import { useMapCamera } from '../components/mapTab/useMapCamera';
@@ -30,6 +31,7 @@ import { TodayCard } from '../components/trip/TodayCard';
 import { useVisitFrame, useVisitLayers } from '../components/trip/useVisitLayers';
 import { useWayScene } from '../components/guidance/useWayScene';
 import { useWords } from '../hooks/useWords';
+import { parkNear } from '../services/parkNear';
 import { attempt } from '../services/prompts';
 import { sharePosition } from '../services/sharing/sharePosition';
 import { captureWaypoint } from '../services/waypoints/capture';
@@ -43,6 +45,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const { navigate } = useNavigation();
   const { top } = useSafeAreaInsets();
   const [view, setView] = useState<SceneView>();
+  const [messagesHeight, setMessagesHeight] = useState(90);
   const [footHeight, setFootHeight] = useState(80);
   const [layersSheet, listSheet, waySheet] = [useSheet(), useSheet(), useSheet()];
   const choices = useAppSelector(selectMapChoices);
@@ -78,6 +81,13 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   );
   const pressLine = (id: string, place?: LatLng) => void attempt(async () => setPicked(await pickTrail(id, place)));
 
+  function pressPin(id: string, layerId: string) {
+    if (layerId === 'trails') return pressLine(id);
+    const pin = layers.find(layer => layer.id === layerId)?.pins?.find(candidate => candidate.id === id);
+    if (layerId !== 'picked')
+      setPicked(pickPin(layerId, id) ?? (pin && { kind: 'point', place: pin, name: pin.spoken }));
+  }
+
   const tools: MapTool[] = [
     { icon: 'layers', label: t('map.tools.layers'), active: layersSheet.props.visible, onPress: layersSheet.open },
     {
@@ -102,8 +112,9 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
         base={ground.base}
         parkDetail={choices}
         insets={{
-          top: top + 110,
-          right: RAIL_WIDTH + 24,
+          top: top + Math.max(messagesHeight + 32, 110),
+          left: 20,
+          right: RAIL_WIDTH + 16,
           bottom: Math.max(footHeight + 24, picked || way.active ? 250 : 0),
         }}
         onViewChange={setView}
@@ -111,15 +122,16 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
         onPress={() => setPicked(undefined)}
         onLongPress={place => setPicked({ kind: 'point', place })}
         onLinePress={(id, _layerId, place) => pressLine(id, place)}
-        onPinPress={(id, layerId) =>
-          layerId === 'trails' ? pressLine(id) : layerId !== 'picked' && setPicked(pickPin(layerId, id))
-        }
+        onPinPress={pressPin}
       />
       <View style={[styles.overlay, { top: top + space.mapInset }]}>
         <View style={styles.upper}>
-          <View style={styles.messages}>
+          <View style={styles.messages} onLayout={event => setMessagesHeight(event.nativeEvent.layout.height)}>
             {way.active ? <TurnCard /> : <MapSearchBar />}
             <FixStatus dot={dot} ground={ground.status} />
+            {ground.status === 'unsaved' && !way.active && (
+              <SaveMapButton park={parkNear(view?.center ?? parks[0]) ?? parks[0]} />
+            )}
             {!picked && <LocationBanner />}
           </View>
           <ToolRail tools={tools} />

@@ -3,11 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Txt } from './Txt';
 
+/** More than this go in three columns. */
+const IN_ONE_ROW = 4;
+
 export function Figures({ items }: { items: { value: string; label: string }[] }) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, items.length > IN_ONE_ROW && styles.gathered]}>
       {items.map(({ value, label }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.figure, items.length > IN_ONE_ROW && styles.third]}
+        >
           <Txt variant="figure">{value}</Txt>
           <Txt variant="small" style={styles.label}>
             {label}
@@ -26,6 +35,8 @@ const styles = StyleSheet.create({
     columnGap: space.gap,
     rowGap: space.small,
   },
+  third: { minWidth: '29%' },
+  gathered: { justifyContent: 'flex-start' },
   figure: { maxWidth: '100%' },
   label: { textTransform: 'uppercase', letterSpacing: 0.5 },
 });

@@ -33,6 +33,9 @@ export type FromTerrain =
 
 const LINE_KEYS = ['path', 'color', 'width', 'dash', 'casing', 'label', 'tappable'] as const;
 
+const samePins = (a: readonly ScenePin[] = [], b: readonly ScenePin[] = []) =>
+  a === b || (a.length === b.length && a.every((pin, index) => pin === b[index]));
+
 function changeOf(before: SceneLayer | undefined, after: SceneLayer): LayerChange {
   const gone = new Map(before?.lines?.map(line => [line.id, line]));
   const putLines = (after.lines ?? []).filter(line => {
@@ -44,7 +47,7 @@ function changeOf(before: SceneLayer | undefined, after: SceneLayer): LayerChang
     id: after.id,
     putLines,
     dropLineIds: [...gone.keys()],
-    pins: before?.pins === after.pins ? undefined : (after.pins ?? []),
+    pins: samePins(before?.pins, after.pins) ? undefined : (after.pins ?? []),
   };
 }
 

@@ -32,7 +32,7 @@ export function FixStatus({ dot, ground }: { dot: SceneDot | null; ground: 'save
   return (
     <View style={styles.chip}>
       <Glyph
-        name={good ? 'crosshairs-gps' : 'crosshairs-question'}
+        name={good ? 'crosshairs-gps' : position() ? 'crosshairs-question' : 'map-outline'}
         size={15}
         color={good ? palette.accent : palette.warning}
       />

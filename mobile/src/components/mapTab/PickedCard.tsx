@@ -98,7 +98,7 @@ export function PickedCard({ picked, from, onClose }: PickedCardProps) {
         >
           {closure && (
             <Txt variant="detail" tone="destructiveText">
-              {t('map.card.closed', { reason: say.prose(closure.title) })}
+              {dotted(t('map.legend.closed'), say.prose(closure.title))}
             </Txt>
           )}
           <ButtonRow>
@@ -122,19 +122,20 @@ export function PickedCard({ picked, from, onClose }: PickedCardProps) {
       );
     }
     case 'point': {
-      const { place } = picked;
+      const { place, name } = picked;
       const measure = from && {
         distance: say.distance(metresBetween(from, place)),
         direction: say.direction(bearingBetween(from, place)),
       };
+      const straight = measure ? t('map.card.straight', measure) : t('map.card.noPosition');
       return (
         <PlaceCard
           icon="ruler"
-          title={measure ? t('map.card.straight', measure) : t('map.card.noPosition')}
-          details={coordinateText(place)}
+          title={name ?? straight}
+          details={dotted(name && straight, coordinateText(place))}
           onClose={onClose}
         >
-          {guide(t('map.card.point'), place)}
+          {guide(name ?? t('map.card.point'), place)}
         </PlaceCard>
       );
     }

@@ -30,7 +30,7 @@ export function ScaleBar({ view }: { view: SceneView }) {
       aria-label={t('map.scale', { length })}
       style={[styles.bar, { width: (count * unitM) / metresPerPoint }]}
     >
-      <Text allowFontScaling={false} numberOfLines={1} style={styles.length}>
+      <Text allowFontScaling={false} style={styles.length}>
         {length}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 // What the visitor has tapped on the Map tab, or been sent to.
-import { bboxOf } from '@guide/core/geo';
+import { bboxOf, parkBbox } from '@guide/core/geo';
 import {
   isPlaced,
   type Facility,
@@ -23,7 +23,8 @@ export type Picked =
   | { kind: 'park'; park: Park }
   | { kind: 'facility'; facility: Facility }
   | { kind: 'waypoint'; waypoint: PlacedWaypoint }
-  | { kind: 'point'; place: LatLng }
+  /** A pressed point, or with a `name` another feature's pin, such as the car. */
+  | { kind: 'point'; place: LatLng; name?: string }
   | { kind: 'track'; track: Track; paths: Position[][] }
   /** `listed` is false for a road or an unnamed piece, which have no page. */
   | { kind: 'trail'; trail: TrailSummary; segments: Trail[]; listed: boolean; place: LatLng };
@@ -76,7 +77,7 @@ export const pathsOf = (picked: Picked): Position[][] =>
 export function cameraOn(picked: Picked): SceneCamera | null {
   switch (picked.kind) {
     case 'park':
-      return { bbox: parkExtent(picked.park) };
+      return { bbox: picked.park.boundary ? parkBbox(picked.park) : parkExtent(picked.park) };
     case 'facility':
       return { center: picked.facility, zoom: picked.facility.type === 'campsite' ? PLACE_ZOOM + 1.5 : PLACE_ZOOM };
     case 'waypoint':

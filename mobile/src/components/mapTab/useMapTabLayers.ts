@@ -24,6 +24,7 @@ function pinsOf(picked: Picked, say: Wording): ScenePin[] {
     case 'waypoint':
       return [{ ...waypointPin(picked.waypoint), selected: true }];
     case 'point':
+      if (picked.name) return [];
       return [
         {
           id: 'point',

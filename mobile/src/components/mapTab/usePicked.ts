@@ -1,15 +1,23 @@
 // What is picked on the Map tab. Being sent to a place picks it and shows it.
 import { useEffect, useState } from 'react';
+import { syncCursor } from '../../services/contentSync';
 import { attempt } from '../../services/prompts';
 import { waypointRecords, trackRecords } from '../../services/records';
-import { useAppSelector } from '../../store/appStore';
-import { selectCatalog } from '../../store/catalogSelectors';
+import { useAppSelector, type StoreState } from '../../store/appStore';
+import { selectCatalog, selectSyncStatus } from '../../store/catalogSelectors';
 import type { SceneCamera } from '../map/scene';
 import { cameraOn, pickFromRoute, pickPin, type Picked } from './picked';
 
+/** On a first launch the phone holds only the bundled park list, which has no packs, until its sync ends. */
+function selectPlacesReady(state: StoreState) {
+  const { sitesLoaded, mapPacks } = selectCatalog(state);
+  const status = selectSyncStatus(state);
+  return sitesLoaded && (mapPacks.length > 0 || status === 'failed' || (status === 'idle' && !!syncCursor.get().since));
+}
+
 export function usePicked(target: AppRoutes['Map'], show: (camera: SceneCamera) => void) {
   const [picked, setPicked] = useState<Picked>();
-  const loaded = useAppSelector(state => selectCatalog(state).sitesLoaded && selectCatalog(state).parks.length > 0);
+  const loaded = useAppSelector(selectPlacesReady);
 
   useEffect(() => {
     if (!target || !loaded) return;

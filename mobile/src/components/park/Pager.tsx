@@ -38,6 +38,7 @@ export function Pager<Item extends { id: string }>({
   return (
     <ScrollView
       ref={scroller}
+      focusable
       horizontal
       pagingEnabled
       scrollEnabled={!locked}

@@ -31,6 +31,7 @@ export const map = {
     weak: ['Weak GPS', 'GPS débil'],
     saved: ['Offline map', 'Mapa sin conexión'],
     unsaved: ['Terrain not saved', 'Relieve no guardado'],
+    save: ['Save this map', 'Guardar este mapa'],
     simulated: ['Preview, not your position', 'Vista previa, no es tu posición'],
   },
   tools: {
@@ -89,9 +90,7 @@ export const map = {
     openPark: ['Open park', 'Abrir parque'],
     showTrails: ['Show trails', 'Ver senderos'],
     details: ['Details', 'Detalles'],
-    closed: ['Closed: {{reason}}', 'Cerrado: {{reason}}'],
     blaze: ['Blaze: {{colour}}', 'Marca: {{colour}}'],
-    estimate: ['{{difficulty}} (estimate)', '{{difficulty}} (estimado)'],
   },
   pins: {
     start: ['Start', 'Inicio'],

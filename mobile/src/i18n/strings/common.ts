@@ -31,7 +31,7 @@ export const common = {
   undo: ['Undo', 'Deshacer'],
   openSettings: ['Open Settings', 'Abrir Ajustes'],
   samplePark: ['Sample park', 'Parque de muestra'],
-  offline: ['Offline. Saved maps and GPS still work.', 'Sin conexión. Los mapas guardados y el GPS funcionan.'],
+  offline: ['Offline. Saved maps and GPS still work.', 'Sin conexión. El GPS sigue funcionando.'],
   needsConnection: ['Needs connection', 'Necesita conexión'],
   deleteNamed: ['Delete “{{name}}”?', '¿Eliminar «{{name}}»?'],
   cannotUndo: ['This cannot be undone.', 'Esto no se puede deshacer.'],

@@ -6,9 +6,10 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
-import { testSite } from '../mobile/test/contract/testSite';
+import { testSite } from '../mobile/test/contract/testSite.mjs';
+import { ROOT } from './support/settings';
 
-const MOBILE = path.join(__dirname, '../mobile');
+const MOBILE = path.join(ROOT, 'mobile');
 const TYPES = { '.js': 'text/javascript', '.css': 'text/css', '.wasm': 'application/wasm', '.html': 'text/html' };
 let built: string;
 let origin: string;

@@ -35,7 +35,12 @@ export const disk: Disk = {
   },
   write: (path, content) => RNFS.writeFile(absolutePath(path), asBase64(content), 'base64'),
   append: (path, content) => RNFS.appendFile(absolutePath(path), asBase64(content), 'base64'),
-  copy: (uri, to) => RNFS.copyFile(fromFileUri(uri), absolutePath(to)),
+  async copy(uri, to) {
+    const from = fromFileUri(uri);
+    await RNFS.copyFile(from, absolutePath(to));
+    // iOS puts its own copy of an opened file here, and would keep it and back it up for ever.
+    if (from.includes('/Documents/Inbox/')) await RNFS.unlink(from);
+  },
   rename: (from, to) => RNFS.moveFile(absolutePath(from), absolutePath(to)),
   delete: path => RNFS.unlink(absolutePath(path)),
 

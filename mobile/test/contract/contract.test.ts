@@ -7,7 +7,7 @@ import { route } from '../native/networking';
 import { phone } from '../phone';
 import { abilityClauses } from './abilityClauses';
 import { storageClauses } from './storageClauses';
-import { testSite } from './testSite';
+import { testSite } from './testSite.mjs';
 import type { World } from './world';
 
 const site = createServer(testSite);

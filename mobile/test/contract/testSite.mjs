@@ -1,7 +1,6 @@
 // The few addresses that the contract suite downloads from and uploads to.
-import type { IncomingMessage, ServerResponse } from 'node:http';
 
-export function testSite(request: IncomingMessage, response: ServerResponse) {
+export function testSite(request, response) {
   if (request.url === '/hello' || request.url === '/health') response.end('hello');
   else if (request.url === '/echo') request.pipe(response);
   else if (request.url === '/slow') response.write('the start');

@@ -1,5 +1,6 @@
 // The Map tab on a phone: which renderer draws, and what crosses the bridge to the terrain page.
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { launchApp } from '../../test/launchApp';
 import { buildSettings } from '../../test/native/buildSettings';
 import { phone } from '../../test/phone';
@@ -85,11 +86,12 @@ test.each([
   ['denied', () => (phone.state.permissions.location = 'denied'), /Location is not allowed/],
   ['approximate', () => (phone.state.precise = false), /Only your approximate location/],
   ['switched off', () => phone.setLocationSwitch(false), /Location is switched off/],
-])('it says when location is %s, and offers Settings', async (_name, arrange, banner) => {
+])('it says when location is %s, and offers Settings', async (name, arrange, banner) => {
   await arrange();
   await launchApp();
   await tap('Map', 'tab');
-  await phone.wait(1000);
+  // Android admits to a refusal only in answer to a request.
+  if (name === 'denied' && Platform.OS === 'android') await tap('Allow location');
   expect(await screen.findByText(banner)).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeTruthy();
 });

@@ -41,7 +41,6 @@ function byPark<T extends { parkId: string }>(select: (state: StoreState) => T[]
 
 export const selectParkTrails = byPark(selectTrails);
 export const selectParkFacilities = byPark(selectFacilities);
-export const selectParkEvents = byPark(selectEvents);
 export const selectParkPhotos = byPark(
   createSelector(selectPhotos, photos => [...photos].sort((a, b) => a.order - b.order)),
 );

@@ -20,3 +20,8 @@ export const deletePoints = (trackId: string): SqlStatement => [
   'DELETE FROM track_points WHERE track_id = ?',
   [trackId],
 ];
+
+export const movePoints = (fromTrackId: string, toTrackId: string): SqlStatement => [
+  'UPDATE track_points SET track_id = ? WHERE track_id = ?',
+  [toTrackId, fromTrackId],
+];

@@ -23,7 +23,9 @@ export function useSubject({ kind, id }: AppRoutes['Share']): Subject | undefine
       ? trackSubject(track, waypoints)
       : visit && visitSubject(visit, edits);
   // A backup marks records as it goes, which must not redraw the picture.
-  const key = JSON.stringify(subject, (name, value) => (name === 'synced' || name === 'photoUrl' ? undefined : value));
+  const key = JSON.stringify(subject, (name, value) =>
+    ['synced', 'photoUrl', 'uploadedPhotoIds'].includes(name) ? undefined : value,
+  );
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for the subject
   return useMemo(() => subject, [key]);
 }

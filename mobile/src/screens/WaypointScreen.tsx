@@ -3,6 +3,7 @@ import { bboxAround } from '@guide/core/geo';
 import { isPlaced, type Waypoint } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { BackupMark } from '../components/account/BackupMark';
 import { ActionButton, ButtonRow, GlyphButton, Group, ItemCard, MissingPage, Page, Txt } from '../components/common';
 import { GuideButton } from '../components/guidance/GuideButton';
 import { MapPreview } from '../components/map/MapPreview';
@@ -90,6 +91,7 @@ export function WaypointScreen({ route }: ScreenProps<'Waypoint'>) {
       <Txt variant="detail">
         {dotted(say.code('waypoint', type), say.date(createdAt, zone), say.time(createdAt, zone))}
       </Txt>
+      <BackupMark record={waypoint} />
       {note ? <Txt selectable>{note}</Txt> : null}
       <Group title={t('waypoints.share.title')}>
         <PrivacyChoice waypoint={waypoint} />

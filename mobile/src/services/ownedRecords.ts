@@ -1,13 +1,16 @@
 // The one way a visitor's records are written: to the database first, then to memory, and marked for backup.
 import type { Owned, OwnedKind } from '@guide/core/model';
-import { deleteOwned, putOwned, queueDeletion, readOwned } from '../db/ownedTables';
+import { putDeletion } from '../db/deletionsTable';
+import { deleteOwned, putOwned, readOwned } from '../db/ownedTables';
 import { database } from '../device/database';
 import type { SqlStatement } from '../device/database.types';
+import { currentOwnerId } from './account/signedInUser';
 import { oneAtATime } from './inTurn';
 import { observable } from './observable';
 
-/** The signed-in account, which owns whatever is made from now on. */
-export const currentOwnerId = observable<string | null>(null);
+/** Counts the changes that give the backup something to send. */
+export const outboxChanges = observable(0);
+export const noteOutboxChange = () => outboxChanges.set(outboxChanges.get() + 1);
 
 export type Unsaved<T extends Owned> = Omit<T, 'userId' | 'revision' | 'synced'>;
 
@@ -39,21 +42,27 @@ export function ownedRecords<T extends Owned>(kind: OwnedKind, rules: Rules<T>) 
     const previous = byId.get(record.id);
     return {
       ...record,
-      userId: previous ? previous.userId : currentOwnerId.get(),
+      userId: previous ? previous.userId : currentOwnerId(),
       revision: Math.max(Date.now(), (previous?.revision ?? 0) + 1),
       synced: false,
     } as T;
   }
 
-  async function erase(id: string, tellServer: boolean) {
-    const userId = byId.get(id)?.userId;
+  async function edit(records: Unsaved<T>[], together: SqlStatement[]) {
+    const written = await write(records.map(asEdit), together);
+    noteOutboxChange();
+    return written;
+  }
+
+  async function erase(id: string, together: SqlStatement[], successors: T[] = []) {
     await database.batch([
+      ...together,
+      ...putOwned(kind, successors),
       deleteOwned(kind, id),
       ...(rules.alsoDelete?.(id) ?? []),
-      ...(tellServer && userId ? [queueDeletion({ kind, id, userId })] : []),
     ]);
-    byId.delete(id);
-    publish();
+    for (const record of successors) byId.set(record.id, record);
+    if (byId.delete(id)) publish();
     await rules.afterDelete?.(id);
   }
 
@@ -70,9 +79,8 @@ export function ownedRecords<T extends Owned>(kind: OwnedKind, rules: Rules<T>) 
       }),
     /** Creates or replaces a record. The `together` statements commit with it or not at all. */
     save: (record: Unsaved<T>, together: SqlStatement[] = []) =>
-      inTurn(async () => (await write([asEdit(record)], together))[0]),
-    saveAll: (records: Unsaved<T>[], together: SqlStatement[] = []) =>
-      inTurn(() => write(records.map(asEdit), together)),
+      inTurn(async () => (await edit([record], together))[0]),
+    saveAll: (records: Unsaved<T>[], together: SqlStatement[] = []) => inTurn(() => edit(records, together)),
     /** Edits the latest version. A deleted record stays deleted. */
     update: (
       id: string,
@@ -82,19 +90,42 @@ export function ownedRecords<T extends Owned>(kind: OwnedKind, rules: Rules<T>) 
       inTurn(async () => {
         const record = byId.get(id);
         if (!record) return undefined;
-        return (
-          await write([asEdit({ ...record, ...(typeof change === 'function' ? change(record) : change) })], together)
-        )[0];
+        return (await edit([{ ...record, ...(typeof change === 'function' ? change(record) : change) }], together))[0];
       }),
-    remove: (id: string) => inTurn(() => erase(id, true)),
-    /** For backup and import: writes exactly what `decide` returns, which sees the latest version and may decline. */
-    reconcile: (id: string, decide: (record: T | undefined) => T | undefined, together: SqlStatement[] = []) =>
+    remove: (id: string) =>
       inTurn(async () => {
-        const record = decide(byId.get(id));
+        const userId = byId.get(id)?.userId;
+        await erase(id, userId ? [putDeletion({ userId, kind, id }, 'pending')] : []);
+        noteOutboxChange();
+      }),
+    /** For backup and import: writes exactly what `decide` returns, which sees the latest version and may decline. */
+    reconcile: (
+      id: string,
+      decide: (record: T | undefined) => T | undefined | Promise<T | undefined>,
+      together: SqlStatement[] = [],
+    ) =>
+      inTurn(async () => {
+        const record = await decide(byId.get(id));
         return record && (await write([record], together))[0];
       }),
-    /** Removes the phone's copy without asking the server to delete its own. */
-    forget: (id: string) => inTurn(() => erase(id, false)),
+    /** The same for every record, in one write. */
+    reconcileAll: (decide: (record: T) => T | undefined) =>
+      inTurn(async () => {
+        const changed = [...byId.values()].flatMap(record => decide(record) ?? []);
+        if (changed.length > 0) await write(changed, []);
+      }),
+    /** Removes the phone's copy, if its latest version passes `mayGo`, without asking the server to delete its own. */
+    forget: (id: string, mayGo: (record: T) => boolean, together: SqlStatement[] = []) =>
+      inTurn(async () => {
+        const record = byId.get(id);
+        if (!record || mayGo(record)) await erase(id, together);
+      }),
+    /** Moves a record to another id. `carry` takes along whatever is stored beside it. */
+    renumber: (id: string, nextId: string, carry: (record: T) => Promise<SqlStatement[]>) =>
+      inTurn(async () => {
+        const record = byId.get(id);
+        if (record) await erase(id, await carry(record), [{ ...record, id: nextId, synced: false }]);
+      }),
   };
 }
 

@@ -1,8 +1,8 @@
 // The visitor's tracks, waypoints and trips.
-import type { Track, Trip, Waypoint } from '@guide/core/model';
+import type { Owned, Track, Trip, Waypoint } from '@guide/core/model';
 import { deletePoints } from '../db/pointsTable';
 import { files } from '../device/files';
-import { ownedRecords } from './ownedRecords';
+import { ownedRecords, type OwnedRecords } from './ownedRecords';
 import { waypointFolder } from './waypointFiles';
 
 export const trackRecords = ownedRecords<Track>('tracks', {
@@ -17,4 +17,7 @@ export const waypointRecords = ownedRecords<Waypoint>('waypoints', {
 
 export const tripRecords = ownedRecords<Trip>('trips', { sortKey: trip => trip.startDate });
 
-export const loadRecords = () => Promise.all([trackRecords.load(), waypointRecords.load(), tripRecords.load()]);
+/** For work that treats every kind alike. Small records come first, so that they never wait behind photos. */
+export const allRecords = [tripRecords, trackRecords, waypointRecords] as unknown as readonly OwnedRecords<Owned>[];
+
+export const loadRecords = () => Promise.all(allRecords.map(records => records.load()));

@@ -18,3 +18,7 @@ export const isUnreachable = (error: unknown): boolean =>
 /** The server's reason for refusing a request. */
 export const refusalOf = (error: unknown) =>
   isAxiosError<{ error?: { code: string; message: string } }>(error) ? error.response?.data?.error : undefined;
+
+/** True when the same request may well succeed later. */
+export const isPassing = (error: unknown): boolean =>
+  isUnreachable(error) || (isAxiosError(error) && [408, 429].includes(error.response?.status ?? 0));

@@ -12,5 +12,7 @@ export const firstRelease = [
     alt REAL, acc REAL, t REAL, PRIMARY KEY (track_id, n)) WITHOUT ROWID`,
   'CREATE TABLE waypoints (id TEXT PRIMARY KEY, body TEXT NOT NULL)',
   'CREATE TABLE trips (id TEXT PRIMARY KEY, body TEXT NOT NULL)',
-  'CREATE TABLE deletions (kind TEXT NOT NULL, id TEXT NOT NULL, user_id TEXT NOT NULL, PRIMARY KEY (kind, id))',
+  `CREATE TABLE deletions (
+    user_id TEXT NOT NULL, kind TEXT NOT NULL, id TEXT NOT NULL, settled INTEGER NOT NULL, PRIMARY KEY (user_id, kind, id))`,
+  'CREATE TABLE imports (id TEXT PRIMARY KEY, successor_id TEXT)',
 ];

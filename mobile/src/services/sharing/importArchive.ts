@@ -8,12 +8,15 @@ import {
   type OpenZip,
 } from '@guide/core/formats';
 import type { Owned } from '@guide/core/model';
+import { markImported, readSuccessors } from '../../db/importsTable';
 import { deletePoints, putPoints } from '../../db/pointsTable';
 import type { SqlStatement } from '../../device/database.types';
 import { files } from '../../device/files';
+import { currentOwnerId } from '../account/signedInUser';
+import { relinked } from '../backup/newIds';
 import { inSlices, type OnProgress } from '../inSlices';
-import { currentOwnerId, type OwnedRecords } from '../ownedRecords';
-import { trackRecords, tripRecords, waypointRecords } from '../records';
+import { noteOutboxChange, type OwnedRecords } from '../ownedRecords';
+import { allRecords, trackRecords, tripRecords, waypointRecords } from '../records';
 import { valueRestorers } from './archivedValues';
 import { photoFilesOf } from './exportArchive';
 
@@ -31,17 +34,25 @@ export async function openArchive(path: string): Promise<OpenArchive> {
 
 const isNewer = (there: Owned, here: Owned | undefined) => !here || here.revision < there.revision;
 
-const restore = <T extends Owned>(records: OwnedRecords<T>, record: T, together?: SqlStatement[]) =>
+const restore = <T extends Owned>(records: OwnedRecords<T>, record: T, together: SqlStatement[] = []) =>
   records.reconcile(
     record.id,
     here =>
-      isNewer(record, here)
-        ? { ...record, userId: here ? here.userId : currentOwnerId.get(), synced: false }
-        : undefined,
-    together,
+      isNewer(record, here) ? { ...record, userId: here ? here.userId : currentOwnerId(), synced: false } : undefined,
+    records.find(record.id) ? together : [...together, markImported(record.id)],
   );
 
-export async function importArchive({ zip, index }: OpenArchive, onProgress?: OnProgress): Promise<void> {
+/** Leaves out what an earlier import already brought back under a new id, and points the rest at it. */
+async function withoutRevived(index: ArchiveIndex): Promise<ArchiveIndex> {
+  const isHere = (id: string) => allRecords.some(records => records.find(id));
+  const newIds = new Map((await readSuccessors()).filter(([, successorId]) => isHere(successorId)));
+  const rest = <T extends Owned>(list: T[]) => list.filter(({ id }) => !newIds.has(id));
+  const { tracks, waypoints, trips } = index;
+  return relinked({ ...index, tracks: rest(tracks), waypoints: rest(waypoints), trips: rest(trips) }, newIds);
+}
+
+export async function importArchive({ zip, index: whole }: OpenArchive, onProgress?: OnProgress): Promise<void> {
+  const index = await withoutRevived(whole);
   const total = index.tracks.length + index.waypoints.length;
   let done = 0;
   for (const trip of index.trips) await restore(tripRecords, trip);
@@ -64,4 +75,5 @@ export async function importArchive({ zip, index }: OpenArchive, onProgress?: On
     await restore(waypointRecords, waypoint);
   }
   for (const restoreValue of valueRestorers(index.values)) await restoreValue();
+  noteOutboxChange();
 }

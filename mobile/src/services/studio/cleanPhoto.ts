@@ -26,3 +26,9 @@ export async function cleanPhoto(sourcePath: string, to: { photoPath: string; th
   }
   return { width: photo.width, height: photo.height };
 }
+
+/** For a photo that is already clean, whose own bytes are kept. */
+export async function writeThumbnail(photoPath: string, thumbPath: string): Promise<void> {
+  const [thumb] = await runInStudio({ kind: 'resize', path: photoPath, longSides: [THUMB_LONG_SIDE] });
+  await files.writeBase64(thumbPath, thumb.base64);
+}

@@ -1,0 +1,77 @@
+// The two ways out: signing out, which needs no signal, and deleting the account.
+import type { Owned } from '@guide/core/model';
+import { gatherVisits } from '@guide/core/visit';
+import { dropDeletions } from '../../db/deletionsTable';
+import { t } from '../../i18n';
+import { inBackupTurn } from '../backup/backUp';
+import { removeBackedUpFavourites, removeOwnFavourites } from '../backup/favourites';
+import { changeProgress, dropProgress } from '../backup/progress';
+import { noticeRestore } from '../backup/pull';
+import { findPark, zoneOf } from '../catalog';
+import { friendState, latestEnd } from '../friends/state';
+import { visitEdits } from '../journal/visitEdits';
+import { toast } from '../prompts';
+import { allRecords, trackRecords, tripRecords, waypointRecords } from '../records';
+import { wording } from '../settings';
+import { forgetOwner } from './adoption';
+import { retireRefreshToken, sendSignOuts } from './refreshTokens';
+import { accountSession, closeSession } from './session';
+import { forgetRecoveryCode } from './signIn';
+
+async function forgetRecords(mayGo: (record: Owned) => boolean) {
+  for (const records of allRecords) {
+    for (const { id } of records.get().filter(mayGo)) await records.forget(id, mayGo);
+  }
+}
+
+/** A recap's title and note go with the last record of its visit. */
+function dropEditsOfLostVisits() {
+  const left = { tracks: trackRecords.get(), waypoints: waypointRecords.get(), trips: tripRecords.get() };
+  const visitIds = new Set(gatherVisits(left, parkId => zoneOf(findPark(parkId))).map(visit => visit.id));
+  return visitEdits.set(Object.fromEntries(Object.entries(visitEdits.get()).filter(([id]) => visitIds.has(id))));
+}
+
+/** What is not backed up always stays, and waits for this account's next sign-in. */
+export async function signOut(backedUpItems: 'keep' | 'remove'): Promise<void> {
+  const session = accountSession();
+  const { userId } = session;
+  const { shares, stops } = friendState.get();
+  const visibleUntilMs = latestEnd([...shares, ...stops]);
+  // A server that was restored since the last backup may no longer hold what the phone believes it does.
+  if (backedUpItems === 'remove') await noticeRestore(session);
+  await closeSession();
+  await retireRefreshToken(userId);
+  sendSignOuts().catch(() => {
+    if (visibleUntilMs > Date.now()) toast(t('friends.banner.lingering', { time: wording.get().time(visibleUntilMs) }));
+  });
+  if (backedUpItems === 'keep') return;
+  await inBackupTurn(async () => {
+    await changeProgress(userId, { cursors: {} });
+    await forgetRecords(record => record.userId === userId && record.synced);
+    await removeBackedUpFavourites();
+  });
+}
+
+export async function deleteAccount(password: string, keepOnPhone: boolean): Promise<void> {
+  const session = accountSession();
+  const { userId } = session;
+  await session.call('DELETE', '/account', { password });
+  await closeSession();
+  await retireRefreshToken(userId);
+  await forgetRecoveryCode(userId);
+  await inBackupTurn(async () => {
+    if (keepOnPhone) {
+      for (const records of allRecords) {
+        await records.reconcileAll(record =>
+          record.userId === userId ? { ...record, userId: null, synced: false } : undefined,
+        );
+      }
+    } else {
+      await forgetRecords(record => record.userId === userId);
+      await removeOwnFavourites();
+      await dropEditsOfLostVisits();
+    }
+    await dropProgress(userId, [dropDeletions(userId)]);
+    await forgetOwner(userId);
+  });
+}

@@ -4,6 +4,7 @@ import { backgroundRefresh } from '../device/backgroundRefresh';
 import { backUp } from './backup/backUp';
 import { syncContentIfDue } from './contentSync';
 import { sharePositionIfDue } from './friends/positionUploads';
+import { restoreGuidance } from './guide';
 import { openStorage } from './launch';
 import { catchUpRecording } from './recorder';
 
@@ -13,4 +14,6 @@ backgroundRefresh.register(REFRESH_EVERY_MINUTES, async () => {
   await openStorage();
   await Promise.all([syncContentIfDue(), backUp()]);
 });
-backgroundLocation.setHeadlessTask(() => openStorage().then(catchUpRecording).then(sharePositionIfDue));
+backgroundLocation.setHeadlessTask(() =>
+  openStorage().then(catchUpRecording).then(restoreGuidance).then(sharePositionIfDue),
+);

@@ -54,6 +54,8 @@ export function useWayScene() {
   const recorded = useAppSelector(selectRecordedLines);
   const car = useAppSelector(selectParkedCar);
 
+  // On the way out the track covers the part already walked. On the way back it must not hide the route.
+  const retracing = way?.goal.homeward === true;
   const route = useMemo(() => routeLayer(way), [way]);
   const track = useMemo(
     () => ({ id: 'recording', lines: recorded.map((path, index) => trackLine(`part${index}`, path)) }),
@@ -73,7 +75,10 @@ export function useWayScene() {
     [car, t],
   );
   return {
-    layers: useMemo((): SceneLayer[] => [track, route, pointer, carLayer], [track, route, pointer, carLayer]),
+    layers: useMemo(
+      (): SceneLayer[] => [...(retracing ? [track, route] : [route, track]), pointer, carLayer],
+      [retracing, track, route, pointer, carLayer],
+    ),
     active: useAppSelector(selectIsRecording) || way !== null,
     following: useAppSelector(selectFollowing),
     simulatedFix: useAppSelector(selectSimulatedFix),

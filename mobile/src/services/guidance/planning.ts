@@ -1,6 +1,6 @@
 // Works out the way to a goal from the park's lines and closures, on the phone.
 import { metresBetween, toLatLng } from '@guide/core/geo';
-import { planWay, walkSeenFrom, type Walk } from '@guide/core/guidance';
+import { LineRuler, planWay, walkSeenFrom, type Walk } from '@guide/core/guidance';
 import { advisoriesInForce, closedTrailIdsOf, type LatLng } from '@guide/core/model';
 import { nearestOnTrail, routeBetween, routeToNearest, type RouteOptions, type TrailRoute } from '@guide/core/trails';
 import { catalog } from '../catalog';
@@ -11,7 +11,7 @@ import type { PlannedWay, WayGoal } from './state';
 
 /** Further than this from a place, and off its park's trails, the visitor has not arrived yet. */
 export const AWAY_M = 5000;
-/** A car park this close to a place is no start for a walk to it. */
+/** This close to a place or a line, one is as good as there. */
 const BESIDE_M = 150;
 
 export const closedNow = () => closedTrailIdsOf(advisoriesInForce(catalog.get().advisories, Date.now()));
@@ -55,7 +55,11 @@ export async function planGoal(goal: WayGoal, from: LatLng | null, byBike: boole
   if (goal.kind === 'walk') {
     const walk = from && !goal.facing ? walkSeenFrom(goal.walk, from) : goal.walk;
     const target = { name: goal.name, ...toLatLng(walk.line[walk.line.length - 1]) };
-    const settled = { ...goal, walk, facing: goal.facing || (from !== null && metresBetween(from, target) < AWAY_M) };
+    const settled = {
+      ...goal,
+      walk,
+      facing: goal.facing || (from !== null && new LineRuler(walk.line).bestSpot(from, () => 0).offM < BESIDE_M),
+    };
     return { ...plain, goal: settled, walk, target, usesClosed: takesClosedTrail(walk) };
   }
 

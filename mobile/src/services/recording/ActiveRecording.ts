@@ -4,6 +4,7 @@ import { TrackRecorder, type ClockReading } from '@guide/core/track';
 import { putPoints } from '../../db/pointsTable';
 import { putPreference } from '../../db/preferencesTable';
 import { steadyClock } from '../../device/steadyClock';
+import { oneAtATime } from '../inTurn';
 import { trackRecords } from '../records';
 import {
   DRAFT_KEY,
@@ -30,6 +31,8 @@ export class ActiveRecording {
   private pointsOnDisk: number;
   private writeError: unknown = null;
   private lastWriteMs = -Infinity;
+  private readonly inTurn = oneAtATime();
+  private nextWrite: Promise<void> | null = null;
 
   /** Starts paused. */
   constructor(
@@ -57,24 +60,30 @@ export class ActiveRecording {
     this.state = 'paused';
   }
 
+  /** The figures change at once. Resolves when the points are on disk. */
   async take(fixes: readonly Fix[], now: ClockReading) {
     this.append(fixes.flatMap(fix => this.recorder.add(fix, now)));
     const dueMs = this.writeError ? RETRY_MS : this.points.length > this.pointsOnDisk ? 0 : WRITE_EVERY_MS;
     if (now.steadyMs - this.lastWriteMs >= dueMs) await this.write(now);
   }
 
-  /** A failure is shown, and the points stay in memory for the next try. */
-  async write(now: ClockReading) {
-    const count = this.points.length;
+  /** Never rejects: a failure is shown, and the points stay in memory for the next try. */
+  write(now: ClockReading): Promise<void> {
     this.noteTime(now);
+    this.draft = { ...this.draft, state: this.state, writtenAtMs: now.wallMs };
     this.lastWriteMs = now.steadyMs;
-    try {
-      await recordingDraft.set({ ...this.draft, state: this.state, writtenAtMs: now.wallMs }, this.unwritten());
-      this.pointsOnDisk = count;
-      this.writeError = null;
-    } catch (error) {
-      this.writeError = error;
-    }
+    // Whatever arrives while a slow disk is busy goes in one further write.
+    return (this.nextWrite ??= this.inTurn(async () => {
+      this.nextWrite = null;
+      const count = this.points.length;
+      try {
+        await recordingDraft.set(this.draft, this.unwritten());
+        this.pointsOnDisk = count;
+        this.writeError = null;
+      } catch (error) {
+        this.writeError = error;
+      }
+    }));
   }
 
   /** The track appears and the draft goes in one transaction, so a kill leaves exactly one of them. */

@@ -52,5 +52,6 @@ export async function feedRecording(recording: ActiveRecording, fix: Fix | null,
     await backgroundLocation.drain(keep).catch(() => undefined);
   }
   const queueSpeaks = recording.inBackground && now.steadyMs - lastQueuedMs < QUEUE_SILENCE_MS;
-  await recording.take(fix && !queueSpeaks ? [fix] : [], now);
+  // The live figures do not wait for the disk.
+  void recording.take(fix && !queueSpeaks ? [fix] : [], now);
 }

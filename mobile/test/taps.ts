@@ -1,0 +1,9 @@
+// Pressing buttons on the fake phone, and waiting for what they start.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { phone } from './phone';
+
+/** Of several with one name, the last is in the sheet on top. */
+export async function tap(name: string | RegExp, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
+  await phone.settle();
+}

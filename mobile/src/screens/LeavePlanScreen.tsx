@@ -7,7 +7,7 @@ import { WithDays } from '../components/trip/WithDays';
 import { useTrip, useTripDays } from '../hooks/useTrip';
 import { useWords } from '../hooks/useWords';
 import { backByOf, isSecret, planText } from '../services/trips/planText';
-import { addPlanToCalendar, sharePlanCalendar, sharePlanGpx, sharePlanText } from '../services/trips/sharePlan';
+import { addPlanToCalendar, sharePlanCalendar, sharePlanGpx, sharePlanText } from '../services/trips/planOutlets';
 import { changeTrip } from '../services/trips/tripEdits';
 
 export function LeavePlanScreen({ route }: ScreenProps<'LeavePlan'>) {

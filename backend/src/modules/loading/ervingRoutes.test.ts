@@ -7,6 +7,8 @@ import { readContentFolder } from './readContentFolder';
 const data = process.env.GUIDE_TEST_DATA;
 const TRAILHEAD = { lat: 42.62192, lng: -72.38239 };
 
+jest.setTimeout(120_000);
+
 (data ? describe : describe.skip)('Erving State Forest', () => {
   let park, network;
   beforeAll(async () => {

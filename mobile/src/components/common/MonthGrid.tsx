@@ -2,7 +2,9 @@
 import { addDays } from '@guide/core/time';
 import { createContext, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import type { DateData } from 'react-native-calendars';
+// The package's own index would bundle its agenda and timeline too, with all of lodash.
+import Calendar from 'react-native-calendars/src/calendar';
 import { useWords } from '../../hooks/useWords';
 import { palette, radius, TOUCH_SIZE } from '../../theme';
 import { GlyphButton } from './GlyphButton';

@@ -7,7 +7,8 @@ import { useWords } from '../../hooks/useWords';
 import { loadParkNetwork } from '../../services/parkLines';
 import { VisitorError } from '../../services/prompts';
 import { saveStop } from '../../services/trips/tripEdits';
-import { Notice } from '../common';
+import { palette } from '../../theme';
+import { ActionButton, Panel, Txt } from '../common';
 import { closedNames } from './stopWords';
 
 export function ClosureNotice({ tripId, stop, walk }: { tripId: string; stop: TripStop; walk: PlannedWalk }) {
@@ -20,11 +21,10 @@ export function ClosureNotice({ tripId, stop, walk }: { tripId: string; stop: Tr
   if (!planned || !route) {
     const findAnother = () => navigation.navigate('SuggestWalk', { tripId, day: String(stop.day), stopId: stop.id });
     return (
-      <Notice
-        tone="error"
-        text={planned ? `${what} ${t('trips.closure.noWay')}` : what}
-        action={{ label: t('trips.closure.findAnother'), onPress: findAnother }}
-      />
+      <Panel edge={palette.destructiveText}>
+        <Txt role="alert">{planned ? `${what} ${t('trips.closure.noWay')}` : what}</Txt>
+        <ActionButton kind="outline" label={t('trips.closure.findAnother')} onPress={findAnother} />
+      </Panel>
     );
   }
 
@@ -38,10 +38,9 @@ export function ClosureNotice({ tripId, stop, walk }: { tripId: string; stop: Tr
     was: say.distance(planned.distanceM),
   });
   return (
-    <Notice
-      tone="warning"
-      text={`${what} ${rerouted}`}
-      action={{ label: t('trips.closure.keep'), onPress: () => keep(route) }}
-    />
+    <Panel edge={palette.warning}>
+      <Txt>{`${what} ${rerouted}`}</Txt>
+      <ActionButton kind="outline" icon="directions-fork" label={t('trips.closure.keep')} onPress={() => keep(route)} />
+    </Panel>
   );
 }

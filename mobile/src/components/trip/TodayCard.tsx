@@ -39,7 +39,6 @@ function VisitDay({ trip, plan, campsite }: { trip: Trip; plan: DayPlan; campsit
   ];
   const chosen = targets.find(({ id }) => id === chosenId) ?? targets.find(({ walk }) => walk?.route) ?? targets.at(0);
   const route = chosen?.walk?.route;
-  const parkId = chosen?.planned?.stop.parkId;
   const tooLate = route && chosen && lightLeft(nowMs, chosen.place).leftMs < route.minutes * 60_000;
   return (
     <Panel floating style={styles.card}>
@@ -76,8 +75,10 @@ function VisitDay({ trip, plan, campsite }: { trip: Trip; plan: DayPlan; campsit
       )}
       {chosen && (
         <ButtonRow>
-          {route && parkId ? (
-            <FollowButton walk={{ name: chosen.name, parkId, line: route.line, cues: route.cues }} />
+          {route ? (
+            <FollowButton
+              walk={{ name: chosen.name, line: route.line, cues: route.cues, segmentIds: route.segmentIds }}
+            />
           ) : (
             <GuideButton target={{ name: chosen.name, ...chosen.place }} />
           )}

@@ -189,6 +189,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   below: { flexGrow: 0, maxHeight: '45%' },
-  content: { paddingHorizontal: space.gutter, paddingTop: space.gap, gap: space.tight },
+  content: { paddingHorizontal: space.gutter, paddingVertical: space.small, gap: space.tight },
   parks: { paddingHorizontal: space.gutter },
 });

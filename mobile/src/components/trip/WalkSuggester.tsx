@@ -186,8 +186,8 @@ export function WalkSuggester(props: WalkToolProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 2 },
-  below: { flex: 3 },
+  map: { height: '36%' },
+  below: { flex: 1 },
   content: { padding: space.gutter, paddingTop: space.gap, gap: space.small },
   heading: { flexDirection: 'row', gap: space.small },
   grow: { flex: 1 },

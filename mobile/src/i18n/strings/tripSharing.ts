@@ -42,8 +42,6 @@ export const tripSharing = {
     send: ['Send the plan', 'Enviar el plan'],
     more: ['Other ways', 'Otras formas'],
     calendar: ['Add to my calendar', 'Añadir a mi calendario'],
-    added: ['Added to your calendar', 'Añadido a tu calendario'],
-    denied: ['The app may not use your calendar.', 'La app no tiene permiso para usar tu calendario.'],
     ics: ['Send a calendar file', 'Enviar un archivo de calendario'],
     icsHint: ['For someone else’s calendar', 'Para el calendario de otra persona'],
     gpx: ['Send a GPX file', 'Enviar un archivo GPX'],

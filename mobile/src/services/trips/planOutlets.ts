@@ -2,10 +2,7 @@
 import { CALENDAR_MIME, GPX_MIME, safeFileName, writeCalendar, writeGpx } from '@guide/core/formats';
 import type { Trip } from '@guide/core/model';
 import type { DayPlan } from '@guide/core/trip';
-import { calendar } from '../../device/calendar';
-import { links } from '../../device/links';
-import { t } from '../../i18n';
-import { toast } from '../prompts';
+import { addToCalendar } from '../calendarEntries';
 import { wording } from '../settings';
 import { shareOut } from '../sharing/shareOut';
 import { planCalendarEntry, planGpx, planText } from './planText';
@@ -26,8 +23,5 @@ export const sharePlanGpx = (trip: Trip, days: Days) =>
 
 export async function addPlanToCalendar(trip: Trip, days: Days): Promise<void> {
   const { note, location, ...entry } = planCalendarEntry(trip, days, wording.get());
-  const outcome = await calendar.add({ ...entry, notes: note, place: location });
-  if (outcome === 'added') toast(t('trips.leave.added'));
-  if (outcome === 'denied')
-    toast(t('trips.leave.denied'), { label: t('common.openSettings'), onPress: () => void links.openSettings() });
+  await addToCalendar({ ...entry, notes: note, place: location });
 }

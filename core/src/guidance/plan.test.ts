@@ -39,3 +39,20 @@ test('outside any park there is only a straight line, and with no places no plan
   });
   expect(plan([])).toBeNull();
 });
+
+test('the way back ends where it first passes close to the car, and not by a long way round', () => {
+  const hairpin = buildNetwork([
+    northward('road', 0, 1000),
+    segment('bend', [
+      [0, 1000],
+      [50, 1000],
+    ]),
+    northward('trail', 400, 1000, 50),
+  ]);
+  const wayTo = options => planWay(hairpin, at(0, 100), [at(50, 400)], options).route;
+  expect(wayTo({})).toMatchObject({ distanceM: expect.closeTo(1550, -1) });
+  expect(wayTo({ familiarEnd: true })).toMatchObject({
+    distanceM: expect.closeTo(300, 0),
+    endOffM: expect.closeTo(50, 0),
+  });
+});

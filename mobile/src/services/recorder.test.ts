@@ -95,6 +95,7 @@ test('carries on unbroken when only the app was killed and the service kept runn
     await launchWithNoScreen();
     await phone.runHeadlessLocationTask();
     expect(await pointsOf(live().id)).toHaveLength(21);
+    expect(require('./whereabouts').latestFix.get()).toMatchObject(step(20));
   }
   await launchApp();
   await walk(21, 30);

@@ -68,7 +68,7 @@ export function RouteSheet({ way, away, onClose }: { way: PlannedWay; away: bool
                 key={index}
                 icon={TURN_ICONS[cue.turn]}
                 title={cueTitle(cue, way, say)}
-                details={dotted(index > 0 && say.distance(cue.atM), blazeOf(cue))}
+                details={dotted(index > 0 && say.distance(cue.atM), blazeOf(cue, say))}
               />
             ))}
           </Panel>

@@ -15,6 +15,7 @@ import { useAppSelector } from '../../store/appStore';
 import { selectFacilities } from '../../store/catalogSelectors';
 import { palette, space } from '../../theme';
 import { GlyphButton, Panel, Txt } from '../common';
+import { sentenceCase } from './stepWords';
 
 export function WhereAmI({ fix }: { fix: Fix }) {
   const { t, say } = useWords();
@@ -30,7 +31,11 @@ export function WhereAmI({ fix }: { fix: Fix }) {
 
   const { park, trail, landmark, height } = around ?? {};
   const lies = (name: string, { distanceM, bearing }: Beeline) =>
-    t('guidance.where.lies', { name, distance: say.distance(distanceM), direction: say.direction(bearing) });
+    t('guidance.where.lies', {
+      name: sentenceCase(name),
+      distance: say.distance(distanceM),
+      direction: say.direction(bearing),
+    });
   function headline() {
     if (!trail || trail.way)
       return t(!around ? 'common.loading' : park ? 'guidance.where.offTrail' : 'guidance.where.noPark');

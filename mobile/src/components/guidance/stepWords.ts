@@ -44,8 +44,8 @@ export function cueTitle({ turn, name, kind, bearing }: Cue, way: PlannedWay, sa
   return along && turn !== 'back' ? t('guidance.cue.onto', { turn: words, name: along }) : words;
 }
 
-export const blazeOf = ({ blaze, turn }: Cue) =>
-  turn !== 'arrive' && blaze !== '' && t('guidance.blaze', { colour: blaze });
+export const blazeOf = ({ blaze, turn }: Cue, say: Wording) =>
+  turn !== 'arrive' && blaze !== '' && t('guidance.blaze', { colour: say.code('blaze', blaze).toLowerCase() });
 
 const pointing = ({ distanceM, bearing }: Beeline, say: Wording) =>
   t('guidance.heading', {
@@ -65,7 +65,7 @@ export function stepWords(instruction: Instruction, way: PlannedWay, say: Wordin
           : inM < AT_TURN_M
             ? t('guidance.now')
             : t('guidance.inDistance', { distance });
-      return { icon: TURN_ICONS[cue.turn], title: cueTitle(cue, way, say), details: dotted(when, blazeOf(cue)) };
+      return { icon: TURN_ICONS[cue.turn], title: cueTitle(cue, way, say), details: dotted(when, blazeOf(cue, say)) };
     }
     case 'join': {
       const { beeline } = instruction;

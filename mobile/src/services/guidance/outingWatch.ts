@@ -46,7 +46,7 @@ async function wayBack(fix: Fix, start: LatLng): Promise<TurnBackWarning> {
   const recording = liveRecording.get();
   const home = car ?? start;
   const byBike = recording?.activity === 'bike';
-  const route = planWay(await networkNear(fix), fix, [home], optionsNow(byBike))?.route;
+  const route = planWay(await networkNear(fix), fix, [home], { ...optionsNow(byBike), familiarEnd: true })?.route;
   const straightM = metresBetween(fix, home);
   const distanceM = route ? route.startOffM + route.distanceM + route.endOffM : straightM * WINDING;
   const minutes = walkingMinutes(distanceM, route?.climbM ?? null, byBike ? 'bike' : 'steady');

@@ -63,7 +63,7 @@ export async function planGoal(goal: WayGoal, from: LatLng | null, byBike: boole
     return { ...plain, goal: settled, walk, target, usesClosed: takesClosedTrail(walk) };
   }
 
-  const options = optionsNow(byBike);
+  const options = { ...optionsNow(byBike), familiarEnd: goal.homeward };
   const network = (from && (await networkNear(from))) ?? (await networkNear(goal.targets[0]));
   const plan = from && planWay(network, from, goal.targets, options);
   const target = plan?.place ?? goal.targets[0];

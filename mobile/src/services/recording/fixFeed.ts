@@ -42,10 +42,17 @@ export async function closeFeed() {
   await backgroundLocation.stop().catch(() => undefined);
 }
 
+/** In a launch with no screen, the queue is the rest of the app's only source of position. */
+export function reportNewest(fixes: readonly Fix[]) {
+  const newest = fixes[fixes.length - 1];
+  if (newest.t !== latestFix.get()?.t) reportFix(newest);
+}
+
 export async function feedRecording(recording: ActiveRecording, fix: Fix | null, now: ClockReading) {
   if (recording.inBackground) {
     const keep = (fixes: Fix[]) => {
       lastQueuedMs = now.steadyMs;
+      reportNewest(fixes);
       return recording.take(fixes, now);
     };
     // A queue that cannot be read falls silent, and the screen's receiver takes over.

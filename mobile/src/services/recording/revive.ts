@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@guide/core/time';
 import { readPoints } from '../../db/pointsTable';
 import { backgroundLocation } from '../../device/backgroundLocation';
 import { ActiveRecording, readClocks } from './ActiveRecording';
+import { reportNewest } from './fixFeed';
 import type { RecordingDraft } from './state';
 
 /** With a fix this recent, background recording never stopped. */
@@ -22,6 +23,7 @@ export async function reviveRecording(draft: RecordingDraft): Promise<ActiveReco
     await backgroundLocation.drain(fixes => {
       // Taken as of their own time, or the hours that the phone lay dead would count as elapsed.
       lastAliveMs = Math.min(now.wallMs, Math.max(lastAliveMs, fixes[fixes.length - 1].t));
+      reportNewest(fixes);
       return recording.take(fixes, clocksAt(lastAliveMs));
     });
     recording.inBackground = await backgroundLocation.isRunning();

@@ -3,7 +3,9 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 /** The number in E.164, or null if it cannot be dialled as one. With no country code it is taken to be American. */
 export function typedPhoneToE164(text: string): string | null {
-  const number = parsePhoneNumberFromString(text, { defaultCountry: 'US', extract: false });
+  // Address books wrap a number in direction marks, and space it with characters that only look ordinary.
+  const plain = text.replace(/^\s*tel:|[\s\u200e\u200f\u202a-\u202e\u2066-\u2069]+/gi, ' ').trim();
+  const number = parsePhoneNumberFromString(plain, { defaultCountry: 'US', extract: false });
   return number?.isPossible() && !number.ext ? number.number : null;
 }
 

@@ -26,8 +26,11 @@ export const syncStatus = observable<'idle' | 'syncing' | 'failed'>('idle');
 /** Content is read and replaced in turn, so that no list in memory is older than the one before it. */
 export const inContentTurn = oneAtATime();
 
+/** The kinds whose rows are newer than their lists in memory. */
+const changed = new Set<ContentKind>();
+
 /** Stores one page together with the cursor that follows it, and says whether there is more. */
-async function pullPage(changed: Set<ContentKind>): Promise<boolean> {
+async function pullPage(): Promise<boolean> {
   const cursor = syncCursor.get();
   const { data: page } = await serverClient.get<SyncPage>('/sync', { params: { since: cursor.since } });
   // A campground's sign-in page answers 200 to everything.
@@ -61,17 +64,17 @@ async function pullPage(changed: Set<ContentKind>): Promise<boolean> {
 }
 
 async function pullAll(): Promise<boolean> {
-  const changed = new Set<ContentKind>();
   let whole = false;
   syncStatus.set('syncing');
   try {
-    while (await pullPage(changed));
+    while (await pullPage());
     whole = true;
   } catch {
     // The local copy stays, and screens show when it was last updated.
   }
   try {
     await reloadCatalog([...changed]);
+    changed.clear();
   } catch {
     whole = false;
   }

@@ -15,8 +15,8 @@ export interface PushService {
   unregister(): void;
 }
 
-/** A little under five minutes, so that a closure has arrived by then. */
-const CHECK_EVERY_MS = 280_000;
+/** A closure must arrive within five minutes, and a proxy may hold it back for half of one. */
+const CHECK_EVERY_MS = 240_000;
 
 /** What each advisory said when it was last seen. Null until the first sync, whose advisories are not news. */
 const seen = persisted<Record<string, string> | null>('seenAdvisories', null);
@@ -27,6 +27,16 @@ const gistOf = ({ severity, title, body, endsAt, closedTrailIds }: Advisory) =>
 const concernsVisitor = ({ severity, parkId }: Advisory) =>
   severity === 'critical' ||
   (parkId === null ? favouriteParkIds.get().length > 0 : favouriteParkIds.get().includes(parkId));
+
+/** Whether the phone's advisories that have not ended are the server's. */
+function matchesPhone(published: readonly Advisory[]): boolean {
+  const gists = (advisories: readonly Advisory[]) =>
+    advisoriesInForce(advisories, Date.now(), Infinity)
+      .map(advisory => advisory.id + advisory.startsAt + gistOf(advisory))
+      .sort()
+      .join();
+  return gists(published) === gists(catalog.get().advisories);
+}
 
 function createLocalPushService(): PushService {
   const listeners = new Set<(advisory: Advisory) => void>();
@@ -49,12 +59,15 @@ function createLocalPushService(): PushService {
   async function check() {
     if (!appState.isForeground()) return;
     const reply = await serverClient
-      .get('/advisories', {
+      .get<{ advisories?: Advisory[] }>('/advisories', {
         headers: etag ? { 'If-None-Match': etag } : {},
         validateStatus: status => status === 200 || status === 304,
       })
       .catch(() => undefined);
-    if (reply?.status === 200 && (await syncContent())) etag = reply.headers.etag;
+    const published = reply?.data?.advisories;
+    if (published && !matchesPhone(published)) await syncContent();
+    // The tag is kept only once the change is here, since a sync can fail, or be answered from a proxy's cache.
+    if (published && matchesPhone(published)) etag = reply.headers.etag;
     // Also with no signal: an advisory that was dated ahead may have begun.
     raiseNew();
   }

@@ -1,11 +1,13 @@
 // The advisories that have been raised, and that the visitor has not yet opened or dismissed.
+import { catalog } from './catalog';
 import { persisted } from './persisted';
 import { attempt } from './prompts';
 import { pushService } from './pushService';
 
 export const raisedAdvisoryIds = persisted<string[]>('raisedAdvisories', []);
 
-const others = (id: string) => raisedAdvisoryIds.get().filter(other => other !== id);
+const isPublished = (id: string) => catalog.get().advisories.some(advisory => advisory.id === id);
+const others = (id: string) => raisedAdvisoryIds.get().filter(other => other !== id && isPublished(other));
 
 export async function dismissAdvisory(id: string): Promise<void> {
   if (raisedAdvisoryIds.get().includes(id)) await raisedAdvisoryIds.set(others(id));

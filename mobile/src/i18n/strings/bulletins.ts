@@ -56,10 +56,6 @@ export const bulletins = {
   },
   reserve: {
     button: ['Reserve', 'Reservar'],
-    offline: [
-      'Reservations are made on the park agency’s website.',
-      'Las reservas se hacen en el sitio web de la agencia de parques.',
-    ],
     failed: ['The reservation site did not load', 'El sitio de reservas no se cargó'],
     external: ['Reservations open on {{host}}.', 'Las reservas se abren en {{host}}.'],
     open: ['Open the reservation site', 'Abrir el sitio de reservas'],

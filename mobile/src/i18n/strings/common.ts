@@ -8,7 +8,6 @@ export const common = {
     trips: ['My Trips', 'Mis viajes'],
     more: ['More', 'Más'],
   },
-  add: ['Add', 'Añadir'],
   all: ['All', 'Todo'],
   back: ['Back', 'Atrás'],
   cancel: ['Cancel', 'Cancelar'],

@@ -128,7 +128,7 @@ test('hidden photos start out of a visit, and all unpinned ones out of a track',
   expect(trackSubject(track, waypointRecords.get()).leftOutIds).toEqual([plant, hidden]);
 });
 
-test.each(['<script>alert(1)</script>', '=1+1', '"><img src=x> {{park}} $t(common.add)'])(
+test.each(['<script>alert(1)</script>', '=1+1', '"><img src=x> {{park}} $t(common.save)'])(
   '%s stays text',
   async words => {
     const waypoints = [1, 2, 3].map(n => aWaypoint(n, { title: words, note: words, trailName: words }));

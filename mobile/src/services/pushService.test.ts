@@ -1,0 +1,89 @@
+// Advisories, from the server's loader to the open app.
+import { screen } from '@testing-library/react-native';
+import { launchApp } from '../../test/launchApp';
+import { phone } from '../../test/phone';
+import { useSmallGuide } from '../../test/smallGuide';
+import { tap } from '../../test/taps';
+
+const server = useSmallGuide();
+const FIVE_MINUTES = 300_000;
+const advisory = (id: string, parkId: string, severity: string, title: string, startsAt = '2020-01-01T00:00:00Z') =>
+  [id, parkId, severity, startsAt, '', title, 'Keep out.'].join();
+const FLOOD = advisory('flood', 'birch', 'critical', 'Park closed by flooding');
+const raised = () => require('./raisedAdvisories').raisedAdvisoryIds.get();
+const strips = () => screen.queryAllByRole('button', { name: 'Dismiss advisory' });
+
+/** In steps shorter than a request's time-out, since the server answers in real time. */
+async function fiveMinutesPass() {
+  for (let step = 0; step < 20; step++) await phone.wait(FIVE_MINUTES / 20);
+}
+
+jest.setTimeout(120_000);
+beforeEach(() => phone.reset());
+
+test('a closure reaches an open app within five minutes, once, again if it changes, and leaves when lifted', async () => {
+  await launchApp();
+  await server.publish({ advisories: [FLOOD] });
+  await fiveMinutesPass();
+  expect(await screen.findByText(/: Park closed by flooding$/)).toBeTruthy();
+  await tap('Dismiss advisory');
+
+  await phone.kill();
+  await launchApp();
+  phone.state.requests = [];
+  await fiveMinutesPass();
+  expect(strips().length).toBe(0);
+  expect(phone.state.requests).toEqual(['GET /advisories']);
+
+  await server.publish({ advisories: [FLOOD.replace('Keep out.', 'The bridge is gone.')] });
+  await phone.toBackground();
+  await phone.toForeground();
+  await screen.findByRole('button', { name: 'Dismiss advisory' });
+
+  await server.publish({});
+  await fiveMinutesPass();
+  expect(screen.queryAllByText(/flooding/).length).toBe(0);
+});
+
+test('lesser ones are raised for favourite parks alone, with notifications denied, and one dated ahead when it starts', async () => {
+  phone.state.permissions.notifications = 'denied';
+  await launchApp();
+  await require('./favourites').toggleFavourite('alder');
+  const soon = new Date(Date.now() + 2.5 * FIVE_MINUTES).toISOString();
+  await server.publish({
+    advisories: [
+      advisory('ice', 'alder', 'warning', 'Ice'),
+      advisory('mud', 'birch', 'warning', 'Mud'),
+      advisory('burn', 'birch', 'critical', 'Burn', soon),
+    ],
+  });
+  phone.state.intercept = (_method, path) => (path.startsWith('/sync') ? 503 : undefined);
+  await fiveMinutesPass();
+  phone.state.intercept = null;
+  await fiveMinutesPass();
+  expect(raised()).toEqual(['ice']);
+  await tap(/: Ice$/);
+  expect(await screen.findByText('Keep out.')).toBeTruthy();
+
+  await phone.goOffline();
+  await fiveMinutesPass();
+  await fiveMinutesPass();
+  expect(raised()).toEqual(['burn']);
+});
+
+test("a closure still arrives when a proxy's cache answers the first sync without it", async () => {
+  await launchApp();
+  const { serverClient } = require('./serverClient');
+  const cached = (
+    await serverClient.get('/sync', { params: { since: require('./contentSync').syncCursor.get().since } })
+  ).data;
+  await server.publish({ advisories: [FLOOD] });
+  const proxy = serverClient.interceptors.response.use(reply =>
+    reply.config.url === '/sync' ? { ...reply, data: cached } : reply,
+  );
+  await fiveMinutesPass();
+  expect(raised()).toEqual([]);
+  serverClient.interceptors.response.eject(proxy);
+  await fiveMinutesPass();
+  expect(raised()).toEqual(['flood']);
+});

@@ -1,6 +1,5 @@
 // Tracks, waypoints and trips.
 import type { Owned, OwnedKind } from '@guide/core/model';
-import { database } from '../device/database';
 import type { SqlStatement } from '../device/database.types';
 import { replaceRows, selectBodies } from './rows';
 

@@ -1,5 +1,6 @@
 // Track Detail.
 import { useNavigation } from '@react-navigation/native';
+import { BackupMark } from '../components/account/BackupMark';
 import {
   ActionButton,
   Failure,
@@ -41,6 +42,7 @@ export function TrackScreen({ route }: ScreenProps<'Track'>) {
       {points.loading && <Waiting />}
       {points.error !== undefined && <Failure error={points.error} onRetry={points.retry} />}
       {points.value && <TrackDetail track={track} points={points.value} />}
+      <BackupMark record={track} />
       <ActionButton kind="quietDestructive" icon="trash-can-outline" label={t('common.delete')} onPress={remove} />
       <RenameSheet {...rename.props} name={track.name} onSave={name => trackRecords.update(trackId, { name })} />
     </Page>

@@ -1,6 +1,7 @@
 // A planned trip.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { BackupMark } from '../components/account/BackupMark';
 import { ActionButton, ButtonRow, ItemCard, MissingPage, Page, ParkCover, Shade, Txt } from '../components/common';
 import { TripMenu } from '../components/trip/TripMenu';
 import { TripOverview } from '../components/trip/TripOverview';
@@ -71,6 +72,7 @@ export function TripScreen({ route }: ScreenProps<'Trip'>) {
         />
       )}
       <WithDays trip={trip}>{days => <TripOverview trip={trip} days={days} />}</WithDays>
+      <BackupMark record={trip} />
     </Page>
   );
 }

@@ -23,7 +23,6 @@ const inTurn = oneAtATime();
 let active: ActiveRecording | null = null;
 let restoring: Promise<void> | undefined;
 
-export const activeTrackId = (): string | null => active?.draft.id ?? null;
 export const recordedPoints = (): readonly TracePoint[] => active?.points ?? [];
 
 /** Runs a step on the recording, if there still is one, as of the moment that it was asked for. */

@@ -3,7 +3,7 @@ import type { User } from '@guide/core/model';
 import { useWords } from '../../hooks/useWords';
 import { throwInWords } from '../../services/account/refusals';
 import { renameAccount } from '../../services/account/signIn';
-import { signOut } from '../../services/account/signOut';
+import { endSignIn } from '../../services/account/waysOut';
 import { ask } from '../../services/prompts';
 import { selectBackupTally } from '../../store/account';
 import { useAppSelector } from '../../store/appStore';
@@ -28,7 +28,7 @@ export function AccountDetails({ user }: { user: User }) {
         { key: 'remove', label: t('account.out.remove') },
       ],
     });
-    if (choice) await signOut(choice);
+    if (choice) await endSignIn(choice);
   }
 
   return (

@@ -1,5 +1,6 @@
 // A code to copy or read out, large and spaced.
 import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
 import { Txt } from '../common';
 
 export const CodeText = ({ code }: { code: string }) => (
@@ -8,4 +9,4 @@ export const CodeText = ({ code }: { code: string }) => (
   </Txt>
 );
 
-const styles = StyleSheet.create({ code: { letterSpacing: 2 } });
+const styles = StyleSheet.create({ code: { letterSpacing: 1, paddingVertical: space.small } });

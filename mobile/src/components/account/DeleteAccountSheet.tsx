@@ -2,7 +2,7 @@
 import { AccountDeletionSchema } from '@guide/core/model';
 import { useState } from 'react';
 import { useWords } from '../../hooks/useWords';
-import { deleteAccount } from '../../services/account/signOut';
+import { deleteAccount } from '../../services/account/waysOut';
 import { toast } from '../../services/prompts';
 import { CheckRow, Txt } from '../common';
 import { FormSheet } from './FormSheet';

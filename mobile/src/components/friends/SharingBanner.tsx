@@ -1,6 +1,7 @@
 // The strips that stay on every screen for as long as anyone can see the visitor's position.
 import { useNavigation } from '@react-navigation/native';
 import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../hooks/useOnline';
 import { useWords } from '../../hooks/useWords';
 import { dismissNewcomers, stopSharing } from '../../services/friends/ownShares';
 import { groupNameIn, latestEnd } from '../../services/friends/state';
@@ -11,12 +12,13 @@ import { Strip } from '../common';
 export function SharingBanner() {
   const { t, say } = useWords();
   const { navigate } = useNavigation();
+  const online = useOnline();
   const nowMs = useNow();
   const friends = useAppSelector(selectFriends);
   const { shares, stops } = friends;
   const groupIds = shares.map(share => share.groupId);
   const newcomers = [...new Set(shares.flatMap(share => share.newcomers))];
-  const lingersUntil = latestEnd(stops.filter(stop => stop.overdue));
+  const lingersUntil = latestEnd(stops.filter(stop => stop.overdue || !online));
   const open = () => (groupIds.length === 1 ? navigate('FriendGroup', { groupId: groupIds[0] }) : navigate('Friends'));
   return (
     <>

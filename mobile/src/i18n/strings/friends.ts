@@ -39,7 +39,7 @@ export const friends = {
   },
   invite: {
     title: ['Invite code', 'Código de invitación'],
-    until: ['Anyone with it can join until {{time}}', 'Quien lo tenga puede unirse hasta: {{time}}'],
+    until: ['Anyone with it can join until {{time}}', 'Quien lo tenga puede unirse hasta el {{time}}'],
     expired: ['The code has expired.', 'El código venció.'],
     askOwner: [
       'The code has expired. The owner can make a new one.',
@@ -49,13 +49,13 @@ export const friends = {
     send: ['Invite', 'Invitar'],
     message: [
       'Join “{{name}}” in the park guide: open More, then Friends, and enter {{code}}. The code works until {{time}}',
-      'Únete a «{{name}}» en la guía de parques: abre Más, luego Amigos, y escribe {{code}}. El código vale hasta: {{time}}',
+      'Únete a «{{name}}» en la guía de parques: abre Más, luego Amigos, y escribe {{code}}. El código vale hasta el {{time}}',
     ],
   },
   share: {
     toggle: ['Sharing my location', 'Compartir mi ubicación'],
     off: ['Off', 'Desactivado'],
-    until: ['Sharing until {{time}}', 'Compartiendo hasta: {{time}}'],
+    until: ['Sharing until {{time}}', 'Compartiendo hasta las {{time}}'],
     length: ['How long to share', 'Cuánto tiempo compartir'],
     hours: ['{{count}} h', '{{count}} h'],
     how: [
@@ -72,24 +72,24 @@ export const friends = {
     ],
     elsewhere: [
       'Another of your phones is sharing with this group (last sent {{ago}}) until {{time}}',
-      'Otro de tus teléfonos comparte con este grupo (último envío {{ago}}) hasta: {{time}}',
+      'Otro de tus teléfonos comparte con este grupo (último envío {{ago}}) hasta las {{time}}',
     ],
     stop: ['Stop sharing', 'Dejar de compartir'],
   },
   banner: {
     sharing_one: [
       'Sharing your location until {{time}} with {{name}}',
-      'Compartes tu ubicación hasta: {{time}} · {{name}}',
+      'Compartes tu ubicación hasta las {{time}} · {{name}}',
     ],
     sharing_other: [
       'Sharing your location until {{time}} with {{count}} groups',
-      'Compartes tu ubicación hasta: {{time}} · {{count}} grupos',
+      'Compartes tu ubicación hasta las {{time}} · {{count}} grupos',
     ],
     joined_one: ['{{names}} joined and can see you', '{{names}} se unió y puede verte'],
     joined_other: ['{{names}} joined and can see you', '{{names}} se unieron y pueden verte'],
     lingering: [
-      'Stopped. Your last position stays visible until {{time}} or until you have signal.',
-      'Detenido. Tu última posición se verá hasta que tengas señal, o hasta: {{time}}',
+      'Until {{time}} your last position stays visible, unless you get signal.',
+      'Hasta las {{time}} se verá tu última posición, salvo que recuperes la señal.',
     ],
   },
   map: {

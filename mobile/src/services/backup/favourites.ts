@@ -7,6 +7,7 @@ import { persisted } from '../persisted';
 import { wording } from '../settings';
 
 interface Ledger {
+  userId?: string;
   /** What the server had at the last merge. */
   agreed: string[];
   /** Changes that were sent and may or may not have arrived. */
@@ -15,7 +16,8 @@ interface Ledger {
   unclaimed: string[];
 }
 
-export const favouriteLedger = persisted<Ledger>('favouriteLedger', { agreed: [], unsure: [], unclaimed: [] });
+const BLANK: Ledger = { agreed: [], unsure: [], unclaimed: [] };
+export const favouriteLedger = persisted('favouriteLedger', BLANK);
 
 const without = (ids: string[], unwanted: string[]) => ids.filter(id => !unwanted.includes(id));
 const joined = (...lists: string[][]) => [...new Set(lists.flat())];
@@ -24,8 +26,16 @@ const amend = (change: Partial<Ledger>) => favouriteLedger.set({ ...favouriteLed
 export const unclaimedFavourites = () =>
   favouriteLedger.get().unclaimed.filter(id => favouriteParkIds.get().includes(id));
 
-export const startFavouriteLedger = (user: User) =>
-  amend({ agreed: [], unsure: [], unclaimed: without(favouriteParkIds.get(), user.favouriteParkIds) });
+/** A returning user's favourites are still theirs. What was unstarred while they were away is not taken from them. */
+export function startFavouriteLedger(user: User): Promise<void> {
+  const onPhone = favouriteParkIds.get();
+  const last = favouriteLedger.get();
+  const agreed = last.userId === user.id ? last.agreed.filter(id => onPhone.includes(id)) : [];
+  const unclaimed = without(onPhone, joined(agreed, user.favouriteParkIds));
+  return favouriteLedger.set({ userId: user.id, agreed, unsure: [], unclaimed });
+}
+
+export const dropFavouriteLedger = () => favouriteLedger.set(BLANK);
 
 export const claimFavourites = () => amend({ unclaimed: [] });
 

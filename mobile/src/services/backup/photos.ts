@@ -23,7 +23,7 @@ export async function photosToUpload({ id, photos, uploadedPhotoIds = [] }: Held
   return waiting;
 }
 
-export async function uploadPhoto(session: AccountSession, waypointId: string, photoId: string): Promise<void> {
+export async function postWaypointPhoto(session: AccountSession, waypointId: string, photoId: string): Promise<void> {
   const form = new FormData();
   form.append('photo', await files.formPart(waypointPhotoPath(waypointId, photoId), 'image/jpeg'));
   // Without the header, axios labels the form as URL-encoded, which Android refuses to send.

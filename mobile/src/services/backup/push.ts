@@ -3,7 +3,7 @@ import type { Owned, Track } from '@guide/core/model';
 import { isAxiosError } from 'axios';
 import { putDeletion, readPendingDeletions, wasDeleted, type Deletion } from '../../db/deletionsTable';
 import { settleImport } from '../../db/importsTable';
-import { readPoints } from '../../db/pointsTable';
+import { readPointsInPages } from '../../db/pointPages';
 import { database } from '../../device/database';
 import type { AccountSession } from '../account/session';
 import { observable } from '../observable';
@@ -12,7 +12,7 @@ import { allRecords } from '../records';
 import { isPassing, refusalOf } from '../serverClient';
 import { takeDeletion, takeVersion } from './arrivals';
 import { giveNewId } from './newIds';
-import { photosToUpload, uploadPhoto, type HeldWaypoint } from './photos';
+import { photosToUpload, postWaypointPhoto, type HeldWaypoint } from './photos';
 import { SLOW_TRANSFER, type BackupRound } from './round';
 
 /** By record id. A refused version is not sent again until it is edited, the visitor asks, or the app restarts. */
@@ -36,7 +36,7 @@ async function sendPhotos(session: AccountSession, records: OwnedRecords<Owned>,
   if (photoIds.length === 0) return;
   let refusal: unknown;
   for (const photoId of photoIds) {
-    await uploadPhoto(session, held.id, photoId).catch((error: unknown) => {
+    await postWaypointPhoto(session, held.id, photoId).catch((error: unknown) => {
       if (codeOf(error) === 'bad_picture') refusal = error;
       // An edit on another phone may have just taken the photo out.
       else if (codeOf(error) !== 'not_found') throw error;
@@ -49,7 +49,7 @@ async function sendPhotos(session: AccountSession, records: OwnedRecords<Owned>,
 async function sendRecord(session: AccountSession, records: OwnedRecords<Owned>, id: string) {
   const { kind } = records;
   const { userId } = session;
-  const points = kind === 'tracks' ? await readPoints(id) : undefined;
+  const points = kind === 'tracks' ? await readPointsInPages(id) : undefined;
   const deletedBefore = await wasDeleted({ userId, kind, id });
   const record = records.find(id);
   if (!record || record.synced) return;

@@ -5,9 +5,7 @@ import { haptics } from '../../device/haptics';
 import { t } from '../../i18n';
 import { throwInWords } from '../account/refusals';
 import { accountSession } from '../account/session';
-import { connection } from '../connection';
 import { oneAtATime } from '../inTurn';
-import { attempt } from '../prompts';
 import { refusalOf } from '../serverClient';
 import { needLocation } from '../whereabouts';
 import { changeFriends, friendState, outside, type PendingStop } from './state';
@@ -34,7 +32,13 @@ async function flushStops() {
 /** Runs a request once the server has heard of every stop, so that a late stop cannot undo it. */
 export const afterStops = <T>(request: () => Promise<T>) => inTurn(() => flushStops().then(request));
 
-export const sendStops = () => inTurn(flushStops);
+const markOverdue = () => changeFriends(({ stops }) => ({ stops: stops.map(stop => ({ ...stop, overdue: true })) }));
+
+export const sendStops = () =>
+  inTurn(flushStops).catch(async (error: unknown) => {
+    await markOverdue();
+    throw error;
+  });
 
 export async function startSharing(group: FriendGroup, hours: ShareHours): Promise<void> {
   if (!(await needLocation(t('friends.needsLocation')))) return;
@@ -47,14 +51,12 @@ export async function startSharing(group: FriendGroup, hours: ShareHours): Promi
   }).catch(throwInWords);
 }
 
-const markOverdue = () => changeFriends(({ stops }) => ({ stops: stops.map(stop => ({ ...stop, overdue: true })) }));
-
 async function stop(groupIds: string[], leave: boolean) {
   const { shares, stops } = friendState.get();
   const added: PendingStop[] = groupIds.map(groupId => ({
     groupId,
     leave,
-    overdue: !connection.get().online,
+    overdue: false,
     endsAtMs: [...shares, ...stops].find(share => share.groupId === groupId)?.endsAtMs ?? 0,
   }));
   const others = ({ groupId }: { groupId: string }) => !groupIds.includes(groupId);
@@ -64,7 +66,7 @@ async function stop(groupIds: string[], leave: boolean) {
     groups: groups && groups.filter(({ id }) => !leave || others({ groupId: id })),
   }));
   // Sent alongside the write and not after it, so that a full disk cannot keep anyone visible.
-  sendStops().catch(() => attempt(markOverdue));
+  sendStops().catch(() => undefined);
   await stored;
 }
 

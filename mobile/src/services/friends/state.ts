@@ -18,7 +18,7 @@ export interface PendingStop {
   leave: boolean;
   /** Until when the group can still see the last position. Zero if there is none. */
   endsAtMs: number;
-  /** The first try failed, so the visitor must be told. */
+  /** A try has failed, so the visitor must be told. */
   overdue: boolean;
 }
 

@@ -4,7 +4,7 @@ import { gatherVisits } from '@guide/core/visit';
 import { dropDeletions } from '../../db/deletionsTable';
 import { t } from '../../i18n';
 import { inBackupTurn } from '../backup/backUp';
-import { removeBackedUpFavourites, removeOwnFavourites } from '../backup/favourites';
+import { dropFavouriteLedger, removeBackedUpFavourites, removeOwnFavourites } from '../backup/favourites';
 import { changeProgress, dropProgress } from '../backup/progress';
 import { noticeRestore } from '../backup/pull';
 import { findPark, zoneOf } from '../catalog';
@@ -32,7 +32,7 @@ function dropEditsOfLostVisits() {
 }
 
 /** What is not backed up always stays, and waits for this account's next sign-in. */
-export async function signOut(backedUpItems: 'keep' | 'remove'): Promise<void> {
+export async function endSignIn(backedUpItems: 'keep' | 'remove'): Promise<void> {
   const session = accountSession();
   const { userId } = session;
   const { shares, stops } = friendState.get();
@@ -72,6 +72,7 @@ export async function deleteAccount(password: string, keepOnPhone: boolean): Pro
       await dropEditsOfLostVisits();
     }
     await dropProgress(userId, [dropDeletions(userId)]);
+    await dropFavouriteLedger();
     await forgetOwner(userId);
   });
 }

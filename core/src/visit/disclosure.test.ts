@@ -58,6 +58,43 @@ describe('stops', () => {
   });
 });
 
+describe('detours', () => {
+  /** Due east from step 50, 8.5 m a step. */
+  const aside = n => ({ ...steps(50, 50)[0], lng: -77 + n / 1e4 });
+  const spur = length => Array.from({ length: 2 * length - 1 }, (_, i) => aside(length - Math.abs(length - 1 - i)));
+  const plantAt = ({ lat, lng }, more = {}) => [aWaypoint(1, { type: 'plant', lat, lng, ...more })];
+  const walkWith = length => [aTrack([...steps(1, 50), ...spur(length), ...steps(50, 100)])];
+
+  test('to a plant leave no point off the trail, however long they are', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 3, max: 33 }), length => {
+        const shown = disclose({ tracks: walkWith(length), waypoints: plantAt(aside(length)) });
+        const { points } = shown.tracks[0];
+        expect(shown.detoursWithheld).toBe(true);
+        expect(Math.max(...points.map(({ lng }) => lng))).toBeLessThanOrEqual(aside(1).lng);
+        expect(points.length).toBeGreaterThan(94);
+      }),
+      { seed: 7 },
+    );
+  });
+
+  test('a long walk there and back stops well short of the plant', () => {
+    const [tip] = steps(200, 200);
+    const { points } = disclose({ tracks: [aTrack([...steps(1, 200), ...steps(199, 1)])], waypoints: plantAt(tip) })
+      .tracks[0];
+    expect(Math.min(...points.map(point => metresBetween(point, tip)))).toBeGreaterThan(280);
+    expect(points.length).toBeGreaterThan(280);
+  });
+
+  test('stay when the place is told, or the plant is only passed', () => {
+    for (const waypoints of [plantAt(aside(20), { privacy: 'exact' }), plantAt(steps(20, 20)[0]), plantAt(aside(10))]) {
+      const shown = disclose({ tracks: walkWith(20), waypoints });
+      expect(shown.detoursWithheld).toBe(false);
+      expect(shown.tracks[0].points).toContainEqual(expect.objectContaining({ lng: aside(20).lng }));
+    }
+  });
+});
+
 describe('trimming', () => {
   test('leaves a track inside a park whole', () => {
     expect(disclose({ tracks: [aTrack(steps(1, 100))] })).toMatchObject({

@@ -1,8 +1,19 @@
 // The one gate between a visitor's records and anything shared: every picture, caption and file is made from its result.
 import { asPart, POINTS_A_STEP, type Work } from '../formats';
 import { metresBetween } from '../geo';
-import type { FullTrack, Park, PlacePrivacy, TracePoint, TrackActivity, Waypoint } from '../model';
+import {
+  isPlaced,
+  privacyOf,
+  type FullTrack,
+  type LatLng,
+  type Park,
+  type PlacePrivacy,
+  type TracePoint,
+  type TrackActivity,
+  type Waypoint,
+} from '../model';
 import { POINT_SPACING_M } from '../track';
+import { closingDetours } from './detours';
 import { measuring } from './measuring';
 import { evenHeights, outlining } from './outline';
 import { sightsOf, type Sight } from './sights';
@@ -32,6 +43,8 @@ export interface Disclosure {
   /** Some track has an end outside a park. */
   hasPrivateEnds: boolean;
   timesWithheld: boolean;
+  /** The way to some private place and back was taken out. */
+  detoursWithheld: boolean;
 }
 
 /** A pause that resumes this close is a stop on the way, and is closed up. */
@@ -50,10 +63,12 @@ function* hidingStops(points: readonly TracePoint[]): Work<TracePoint[]> {
   return kept;
 }
 
-function* disclosingTrack(track: FullTrack, ends: TracePoint[], withholdTimes: boolean) {
-  const shown = ends.length ? yield* asPart(trimming(track.id, track.points, ends), 0, 0.4) : track.points;
-  const figures = ends.length ? yield* asPart(measuring(shown), 0.4, 0.7) : track;
-  return { figures, points: withholdTimes ? yield* asPart(hidingStops(shown), 0.7, 1) : shown };
+function* disclosingTrack(track: FullTrack, ends: TracePoint[], privatePlaces: LatLng[], withholdTimes: boolean) {
+  const direct = yield* asPart(closingDetours(track.id, track.points, privatePlaces), 0, 0.1);
+  const shown = ends.length ? yield* asPart(trimming(track.id, direct, ends), 0.1, 0.4) : direct;
+  const figures = shown === track.points ? track : yield* asPart(measuring(shown), 0.4, 0.7);
+  const points = withholdTimes ? yield* asPart(hidingStops(shown), 0.7, 1) : shown;
+  return { figures, points, hadDetour: direct !== track.points };
 }
 
 export function* disclosing(
@@ -67,13 +82,22 @@ export function* disclosing(
   const tracks: Disclosure['tracks'] = [];
   const parkIds: (string | null)[] = [];
   const sum = { distanceM: 0, elapsedS: 0, climbM: 0 };
+  const privatePlaces = showsRoute
+    ? records.waypoints.filter(isPlaced).filter(waypoint => privacyOf(waypoint) !== 'exact')
+    : [];
   let hasPrivateEnds = false;
+  let detoursWithheld = false;
 
   for (const [index, track] of records.tracks.entries()) {
     const ends = showsRoute ? privateEnds(track.points, parks) : [];
     hasPrivateEnds ||= ends.length > 0;
-    const work = disclosingTrack(track, trimEnds ? ends : [], timesWithheld);
-    const { figures, points } = yield* asPart(work, index / records.tracks.length, (index + 1) / records.tracks.length);
+    const work = disclosingTrack(track, trimEnds ? ends : [], privatePlaces, timesWithheld);
+    const { figures, points, hadDetour } = yield* asPart(
+      work,
+      index / records.tracks.length,
+      (index + 1) / records.tracks.length,
+    );
+    detoursWithheld ||= hadDetour;
     for (const figure of ['distanceM', 'elapsedS', 'climbM'] as const) sum[figure] += figures[figure];
     if (!showsRoute || points.length === 0) continue;
     tracks.push({ name: track.name, activity: track.activity, points });
@@ -86,6 +110,7 @@ export function* disclosing(
     outline,
     sights,
     hasPrivateEnds,
+    detoursWithheld,
     heights: evenHeights(outline),
     figures: sum.distanceM > 0 ? sum : null,
     parkIds: [...new Set([...parkIds, ...sights.map(sight => sight.parkId)])].filter(id => id !== null),

@@ -8,7 +8,7 @@ export const PRIVATE_END_M = 200;
 const OFF_CENTRE_M = 150;
 
 /** A number from 0 up to 1 that a track keeps for life, so that sharing it twice reveals no more than once. */
-function secretShare(trackId: string, salt: number): number {
+export function secretShare(trackId: string, salt: number): number {
   let hash = salt;
   for (let i = 0; i < trackId.length; i++) hash = Math.imul(hash ^ trackId.charCodeAt(i), 0x01000193);
   return (hash >>> 0) / 2 ** 32;

@@ -32,6 +32,7 @@ export function PlaceOptions({ subject, shown, choices, onChange }: PlaceOptions
     const pins = pinned
       ? t('sharing.place.somePinned', { pinned, total: included.length })
       : t('sharing.place.nonePinned');
+    if (shown?.detoursWithheld) return `${pins} ${t('sharing.place.detourLeftOut')}`;
     return shown?.timesWithheld ? `${pins} ${t('sharing.place.routeStillShows')}` : pins;
   }
 

@@ -35,9 +35,10 @@ export const sharing = {
     oneExact: ['Anyone who gets this can find the spot.', 'Quien lo reciba podrá encontrar el lugar.'],
     onePark: ['The park is named, and nothing closer.', 'Se nombra el parque y nada más preciso.'],
     oneHidden: ['No place is named.', 'No se nombra ningún lugar.'],
-    routeStillShows: [
-      'The route still shows everywhere you walked, detours included.',
-      'La ruta sigue mostrando por dónde pasaste, incluidos los desvíos.',
+    routeStillShows: ['The route still shows where you walked.', 'La ruta sigue mostrando por dónde pasaste.'],
+    detourLeftOut: [
+      'Your way to a private place and back is left out of the route and its figures.',
+      'Tu ida y vuelta a un lugar privado se omite de la ruta y de sus cifras.',
     ],
   },
   photos: {

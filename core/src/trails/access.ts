@@ -16,6 +16,8 @@ export interface RouteOptions {
   reachM?: number;
   /** Lets someone who stands on a closed or forbidden trail walk off it by the shortest way. */
   leaveClosed?: boolean;
+  /** The place is one that the visitor walked away from, so the route may end on any line that passes close to it. */
+  familiarEnd?: boolean;
   /** Ground already walked, which is repeated only to save a long way round. */
   walked?: readonly Stretch[];
 }

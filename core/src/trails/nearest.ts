@@ -25,14 +25,19 @@ function toTrailPoint(network: TrailNetwork, { segment, mark, offM }: Foot): Tra
 }
 
 /** The nearest spot on each of the closest lines, open or not, nearest first. */
-export function pointsNear(network: TrailNetwork, place: LatLng, reachM = DEFAULT_REACH_M): TrailPoint[] {
+export function pointsNear(
+  network: TrailNetwork,
+  place: LatLng,
+  reachM = DEFAULT_REACH_M,
+  alsoNearM = ALSO_NEAR_M,
+): TrailPoint[] {
   const x = place.lng * network.metresPerLng;
   const y = place.lat * METRES_PER_DEGREE;
   const hasLength = ({ segment }: Foot) => network.firstEdge[segment + 1] > network.firstEdge[segment];
   if (!network.index || !Number.isFinite(x + y)) return [];
-  for (let radiusM = 2 * ALSO_NEAR_M; ; radiusM *= 3) {
+  for (let radiusM = 2 * alsoNearM; ; radiusM *= 3) {
     const feet = feetNear(network, x, y, Math.min(radiusM, reachM)).filter(hasLength);
-    const enoughM = (feet[0]?.offM ?? Infinity) + ALSO_NEAR_M;
+    const enoughM = (feet[0]?.offM ?? Infinity) + alsoNearM;
     if (enoughM <= radiusM || radiusM >= reachM) {
       return feet.filter(foot => foot.offM <= enoughM).map(foot => toTrailPoint(network, foot));
     }

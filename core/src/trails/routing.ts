@@ -10,6 +10,10 @@ import { arcsTo, pathLengthM, spread, stretchOfArc, type Seed, type Stretch } fr
 
 /** Makes a line other than the nearest a last resort, so that no route cuts across country to save a few steps. */
 const OFF_TRAIL_COST = 1000;
+/** The same towards a familiar place: a car beside a road is not reached by a long way round to its trail. */
+const FAMILIAR_OFF_TRAIL_COST = 5;
+/** About the width of a car park. */
+const FAMILIAR_NEAR_M = 60;
 /** Makes the way off a closed trail as short as it can be. */
 const CLOSED_COST = 50;
 /** What each metre walked a second time costs on top. */
@@ -20,11 +24,14 @@ interface Gate extends TrailPoint {
 }
 
 /** The places where a route may join or leave the network near a place. */
-function gatesNear(network: TrailNetwork, place: LatLng, options: RouteOptions, orClosed = false): Gate[] {
-  const near = pointsNear(network, place, options.reachM);
+function gatesNear(network: TrailNetwork, place: LatLng, options: RouteOptions, side: 'start' | 'end'): Gate[] {
+  const orClosed = side === 'start' && options.leaveClosed;
+  const familiar = side === 'end' && options.familiarEnd;
+  const offCost = familiar ? FAMILIAR_OFF_TRAIL_COST : OFF_TRAIL_COST;
+  const near = pointsNear(network, place, options.reachM, familiar ? FAMILIAR_NEAR_M : undefined);
   const open = near.filter(point => isOpen(point.segment, options));
   const usable = open.length === 0 && orClosed ? near.slice(0, 1) : open;
-  return usable.map(point => ({ ...point, cost: (point.offM - usable[0].offM) * OFF_TRAIL_COST }));
+  return usable.map(point => ({ ...point, cost: (point.offM - usable[0].offM) * offCost }));
 }
 
 /** Opens, at a price, the closed edges that can be reached from this one without meeting an open trail. */
@@ -54,7 +61,7 @@ function sharedM(stretches: readonly Stretch[], edge: number, a: number, b: numb
 function pathsTo(network: TrailNetwork, from: LatLng, places: readonly LatLng[], options: RouteOptions) {
   const { arcNode, arcMark, edgeLengthM } = network;
   const edgeCost = openLengths(network, options);
-  const starts = gatesNear(network, from, options, options.leaveClosed);
+  const starts = gatesNear(network, from, options, 'start');
   if (starts.length > 0 && edgeCost[starts[0].edge] === Infinity) openWayOut(network, edgeCost, starts[0].edge);
 
   const plainCost = edgeCost.slice();
@@ -68,7 +75,7 @@ function pathsTo(network: TrailNetwork, from: LatLng, places: readonly LatLng[],
       cost: gate.cost + costBetween(gate.edge, gate.mark, arcMark[arc]),
     }));
   const seeds = starts.flatMap(endsOf);
-  const finishes = places.map(place => gatesNear(network, place, options));
+  const finishes = places.map(place => gatesNear(network, place, options, 'end'));
 
   // With one place, the search can stop as soon as nothing left could beat the best way found.
   const goals = places.length === 1 ? finishes[0].flatMap(endsOf) : [];

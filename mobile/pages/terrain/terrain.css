@@ -19,6 +19,13 @@ body,
   outline: none;
 }
 
+/* At fractional zooms tiles overlap by part of a pixel, which Leaflet's additive blending draws as a white line. */
+#map img.leaflet-tile {
+  width: 256.5px !important;
+  height: 256.5px !important;
+  mix-blend-mode: normal;
+}
+
 .pin > span {
   position: absolute;
   inset: 0;

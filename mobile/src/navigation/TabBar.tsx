@@ -7,6 +7,7 @@ import { Strip } from '../components/common/Strip';
 import { Tap } from '../components/common/Tap';
 import { useOnline } from '../hooks/useOnline';
 import { useWords } from '../hooks/useWords';
+import { toastClearance } from '../services/prompts';
 import { palette } from '../theme';
 import { FEATURES } from './features';
 import { TABS } from './tabs';
@@ -34,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     if (index !== state.index) navigation.navigate(route.name, route.params);
   };
   return (
-    <View style={typing && styles.hidden}>
+    <View style={typing && styles.hidden} onLayout={event => toastClearance.set(event.nativeEvent.layout.height)}>
       {FEATURES.map(({ Banner }, index) => Banner && <Banner key={index} />)}
       {!online && <Strip tone="warning" icon="cloud-off-outline" text={t('common.offline')} />}
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

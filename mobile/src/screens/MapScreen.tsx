@@ -1,9 +1,8 @@
 // The Map tab: where the visitor is, what is around them, and the tools for finding the way.
 import type { LatLng } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSheet } from '../components/common';
 import { FindWaySheet } from '../components/guidance/FindWaySheet';
 import { TurnCard } from '../components/guidance/TurnCard';
@@ -16,15 +15,17 @@ import { FixStatus } from '../components/mapTab/FixStatus';
 import { LayersSheet } from '../components/mapTab/LayersSheet';
 import { LocationBanner } from '../components/mapTab/LocationBanner';
 import { MapFoot } from '../components/mapTab/MapFoot';
-import { pickPin, pickTrail } from '../components/mapTab/picked';
+import { FIRST_INSETS, MapOverlay } from '../components/mapTab/MapOverlay';
+import { pickPin, pickTrail, type Picked } from '../components/mapTab/picked';
 import { PickedCard } from '../components/mapTab/PickedCard';
 import { PlacesInViewSheet } from '../components/mapTab/PlacesInViewSheet';
 import { SaveMapButton } from '../components/mapTab/SaveMapButton';
-import { RAIL_WIDTH, ToolRail, type MapTool } from '../components/mapTab/ToolRail';
+import type { MapTool } from '../components/mapTab/ToolRail';
 import { useGround } from '../components/mapTab/useGround';
 import { useMapCamera } from '../components/mapTab/useMapCamera';
 import { useMapTabLayers } from '../components/mapTab/useMapTabLayers';
 import { usePicked } from '../components/mapTab/usePicked';
+import { useTappedInView } from '../components/mapTab/useTappedInView';
 import { RecordButton } from '../components/recording/RecordButton';
 import { MapSearchBar } from '../components/search/MapSearchBar';
 import { TodayCard } from '../components/trip/TodayCard';
@@ -38,15 +39,18 @@ import { captureWaypoint } from '../services/waypoints/capture';
 import { needLocation } from '../services/whereabouts';
 import { useAppSelector } from '../store/appStore';
 import { selectMapChoices } from '../store/mapSelectors';
-import { space } from '../theme';
+
+/** A place that a link leads to is shown before its card has been measured. */
+const FIRST_CARD_INSETS = { ...FIRST_INSETS, bottom: 200 };
 
 export function MapScreen({ route }: ScreenProps<'Map'>) {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const { top } = useSafeAreaInsets();
   const [view, setView] = useState<SceneView>();
-  const [messagesHeight, setMessagesHeight] = useState(90);
-  const [footHeight, setFootHeight] = useState(80);
+  const [covered, setCovered] = useState(FIRST_INSETS);
+  // Kept apart from the above, since a card that opens must not move the map without need.
+  const [coveredByCard, setCoveredByCard] = useState(FIRST_CARD_INSETS);
+  const [tapped, setTapped] = useState<{ place?: LatLng; params: typeof route.params }>();
   const [layersSheet, listSheet, waySheet] = [useSheet(), useSheet(), useSheet()];
   const choices = useAppSelector(selectMapChoices);
   const parks = useParksInView(view);
@@ -58,13 +62,14 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
     () => (way.simulatedFix ? dotOf(way.simulatedFix, 'simulated') : realDot),
     [way.simulatedFix, realDot],
   );
-  const { camera, following, follow, letGo, show } = useMapCamera(dot, Object.values(route.params ?? {}).some(Boolean));
+  const sentSomewhere = Object.values(route.params ?? {}).some(Boolean);
+  const { camera, following, follow, letGo, show, frame } = useMapCamera({ dot, view, covered, sentSomewhere });
   const [picked, setPicked] = usePicked(route.params, show);
   useEffect(() => {
     if (!way.frame) return;
     setPicked(undefined);
-    show({ bbox: way.frame });
-  }, [way.frame, show, setPicked]);
+    frame(way.frame);
+  }, [way.frame, frame, setPicked]);
   useEffect(() => {
     if (!way.following) return;
     setPicked(undefined);
@@ -74,18 +79,26 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const own = useMapTabLayers(picked, view, realDot);
   const visitLayers = useVisitLayers();
   const visitFrame = useVisitFrame(visitLayers);
-  useEffect(() => void (visitFrame && show({ bbox: visitFrame })), [visitFrame, show]);
+  const frameVisit = useEffectEvent(() => visitFrame && !way.active && frame(visitFrame));
+  useEffect(() => void frameVisit(), [visitFrame]);
   const layers = useMemo(
     () => [...own.below, ...visitLayers, ...way.layers, ...own.above],
     [own, visitLayers, way.layers],
   );
-  const pressLine = (id: string, place?: LatLng) => void attempt(async () => setPicked(await pickTrail(id, place)));
+
+  const tappedPlace = picked && tapped?.params === route.params ? tapped?.place : undefined;
+  useTappedInView(tappedPlace, view, coveredByCard.bottom, show);
+  function pickAt(place: LatLng | undefined, found: Picked | undefined) {
+    setTapped({ place, params: route.params });
+    setPicked(found);
+  }
+  const pressLine = (id: string, place?: LatLng) => void attempt(async () => pickAt(place, await pickTrail(id, place)));
 
   function pressPin(id: string, layerId: string) {
     if (layerId === 'trails') return pressLine(id);
     const pin = layers.find(layer => layer.id === layerId)?.pins?.find(candidate => candidate.id === id);
-    if (layerId !== 'picked')
-      setPicked(pickPin(layerId, id) ?? (pin && { kind: 'point', place: pin, name: pin.spoken }));
+    const found = pickPin(layerId, id) ?? (pin && { kind: 'point', place: pin, name: pin.spoken });
+    if (layerId !== 'picked') pickAt(found?.kind === 'facility' ? found.facility : pin, found);
   }
 
   const tools: MapTool[] = [
@@ -111,51 +124,47 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
         showDot={dot}
         base={ground.base}
         parkDetail={choices}
-        insets={{
-          top: top + Math.max(messagesHeight + 32, 110),
-          left: 20,
-          right: RAIL_WIDTH + 16,
-          bottom: Math.max(footHeight + 24, picked || way.active ? 250 : 0),
-        }}
+        insets={picked ? coveredByCard : covered}
         onViewChange={setView}
         onDrag={letGo}
         onPress={() => setPicked(undefined)}
-        onLongPress={place => setPicked({ kind: 'point', place })}
+        onLongPress={place => pickAt(place, { kind: 'point', place })}
         onLinePress={(id, _layerId, place) => pressLine(id, place)}
         onPinPress={pressPin}
       />
-      <View style={[styles.overlay, { top: top + space.mapInset }]}>
-        <View style={styles.upper}>
-          <View style={styles.messages} onLayout={event => setMessagesHeight(event.nativeEvent.layout.height)}>
+      <MapOverlay
+        tools={tools}
+        foldable={way.active && !picked}
+        onInsetsChange={picked ? setCoveredByCard : setCovered}
+        messages={
+          <>
             {way.active ? <TurnCard /> : <MapSearchBar />}
             <FixStatus dot={dot} ground={ground.status} />
-            {ground.status === 'unsaved' && !way.active && (
+            {ground.status === 'unsaved' && !way.active && !picked && (
               <SaveMapButton park={parkNear(view?.center ?? parks[0]) ?? parks[0]} />
             )}
             {!picked && <LocationBanner />}
-          </View>
-          <ToolRail tools={tools} />
-        </View>
-        <View style={styles.lower} onLayout={event => setFootHeight(event.nativeEvent.layout.height)}>
+          </>
+        }
+        foot={foldButton => (
           <MapFoot
             view={view}
             parks={parks}
             following={following}
             onFollow={async () => (dot || (await needLocation(t('map.location.reason')))) && follow()}
           >
-            <RecordButton />
+            {foldButton ?? (!picked && <RecordButton />)}
           </MapFoot>
-          <ScrollView style={styles.card}>
-            {picked ? (
-              <PickedCard picked={picked} from={realDot} onClose={() => setPicked(undefined)} />
-            ) : way.active ? (
-              <WayPanel />
-            ) : (
-              <TodayCard />
-            )}
-          </ScrollView>
-        </View>
-      </View>
+        )}
+      >
+        {picked ? (
+          <PickedCard picked={picked} from={realDot} onClose={() => setPicked(undefined)} />
+        ) : way.active ? (
+          <WayPanel />
+        ) : (
+          <TodayCard />
+        )}
+      </MapOverlay>
       <LayersSheet {...layersSheet.props} onList={() => [layersSheet.close(), listSheet.open()]} />
       {listSheet.props.visible && view && (
         <PlacesInViewSheet
@@ -170,25 +179,4 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  overlay: {
-    position: 'absolute',
-    left: space.mapInset,
-    right: space.mapInset,
-    bottom: 6,
-    gap: space.small,
-    pointerEvents: 'box-none',
-  },
-  upper: {
-    flex: 1,
-    minHeight: 110,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.small,
-    pointerEvents: 'box-none',
-  },
-  messages: { flex: 1, gap: space.small, pointerEvents: 'box-none' },
-  lower: { flexShrink: 1, maxHeight: '72%', gap: 6, pointerEvents: 'box-none' },
-  card: { flexGrow: 0 },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -20,6 +20,8 @@ export interface Toast {
 
 export const openQuestion = observable<(Question & { answer(key: string | null): void }) | null>(null);
 export const openToast = observable<Toast | null>(null);
+/** The height of the tab bar and its strips, which a toast stays above. */
+export const toastClearance = observable(0);
 
 const inTurn = oneAtATime();
 

@@ -1,5 +1,6 @@
 // The phone's real position. The receiver runs only while something holds it.
 import type { Fix } from '@guide/core/model';
+import { HOUR_MS } from '@guide/core/time';
 import { links } from '../device/links';
 import { location } from '../device/location';
 import type { LocationStatus } from '../device/location.types';
@@ -11,6 +12,8 @@ import { askYesOrNo, toast } from './prompts';
 /** An older fix no longer says where the visitor is. */
 export const FRESH_FIX_MS = 30_000;
 const KEEP_EVERY_MS = 15_000;
+/** The saver outlasts a restart on the trail, but not the outing. */
+const SAVER_KEPT_MS = 12 * HOUR_MS;
 
 /** The newest fix, which may be from an earlier launch: check its age. */
 export const latestFix = observable<Fix | null>(null);
@@ -19,6 +22,7 @@ export const locationStatus = observable<LocationStatus>('askable');
 export const locationSaver = observable(false);
 
 const keptFix = persisted<Fix | null>('lastFix', null);
+const saverSince = persisted('saverSince', 0);
 let holders = 0;
 let stopWatching: (() => void) | undefined;
 
@@ -47,7 +51,12 @@ function restartWatch() {
   stopPrevious?.();
 }
 
-locationSaver.subscribe(restartWatch);
+const saverKept = () => Date.now() - saverSince.get() < SAVER_KEPT_MS;
+
+locationSaver.subscribe(on => {
+  restartWatch();
+  if (on !== saverKept()) saverSince.set(on ? Date.now() : 0).catch(() => undefined);
+});
 
 /** Keeps fixes coming until the returned function is called. It never prompts. */
 export function holdLocation(): () => void {
@@ -61,6 +70,7 @@ export function holdLocation(): () => void {
 
 export async function refreshWhereabouts(): Promise<void> {
   latestFix.set(latestFix.get() ?? keptFix.get());
+  if (saverKept()) locationSaver.set(true);
   locationStatus.set(await location.status());
   const known = await location.lastKnown();
   if (known && known.t > (latestFix.get()?.t ?? 0)) reportFix(known);

@@ -17,3 +17,10 @@ export const TEXT_STYLES = {
   small: { ...sized(12, 16), color: palette.secondary },
   label: { ...sized(12, 16), fontWeight: '700', color: palette.heading, letterSpacing: 1, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
+
+/** What `maxFontSizeMultiplier` does on a phone, as a style for the browser. */
+export function scaledAtMost(variant: keyof typeof TEXT_STYLES, limit: number): TextStyle | null {
+  if (Platform.OS !== 'web') return null;
+  const capped = (rem: number) => `min(${rem}, ${parseFloat(String(rem)) * 16 * limit}px)` as unknown as number;
+  return { fontSize: capped(TEXT_STYLES[variant].fontSize), lineHeight: capped(TEXT_STYLES[variant].lineHeight) };
+}

@@ -1,8 +1,9 @@
 // Shows the questions and brief messages that services/prompts raises.
+import { useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useWords } from '../../hooks/useWords';
-import { openToast } from '../../services/prompts';
+import { openToast, toastClearance } from '../../services/prompts';
 import { useAppSelector } from '../../store/appStore';
 import { selectQuestion, selectToast } from '../../store/phoneSelectors';
 import { palette, TOUCH_SIZE } from '../../theme';
@@ -17,6 +18,7 @@ export function PromptHost() {
   const { t } = useWords();
   const question = useAppSelector(selectQuestion);
   const message = useAppSelector(selectToast);
+  const bottom = useSyncExternalStore(toastClearance.subscribe, toastClearance.get);
   return (
     <>
       {question && (
@@ -44,7 +46,7 @@ export function PromptHost() {
             duration={readingTimeMs(message.text)}
             onDismiss={() => openToast.set(null)}
             action={message.action && { ...message.action, textColor: palette.primary, contentStyle: styles.action }}
-            wrapperStyle={styles.aboveTabs}
+            wrapperStyle={[styles.wrapper, { bottom }]}
             style={!message.action && styles.passive}
           >
             {message.text}
@@ -56,7 +58,7 @@ export function PromptHost() {
 }
 
 const styles = StyleSheet.create({
-  aboveTabs: { bottom: 64 },
+  wrapper: { paddingBottom: 0 },
   action: { minHeight: TOUCH_SIZE },
   passive: { pointerEvents: 'none' },
 });

@@ -1,6 +1,7 @@
 // All text. `title`, `display` and `label` are headings to a screen reader.
+import { createContext, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { palette, TEXT_STYLES } from '../../theme';
+import { palette, scaledAtMost, TEXT_STYLES } from '../../theme';
 
 interface TxtProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -10,13 +11,26 @@ interface TxtProps extends TextProps {
 
 const HEADINGS = ['display', 'title', 'label'];
 
-export function Txt({ variant = 'body', tone, centred, style, ...rest }: TxtProps) {
+const FULL_SCALE = 2;
+
+/** How far the text inside may grow with the phone's text size. Sheets are drawn outside it, and grow in full. */
+export const TextScaleLimit = createContext(FULL_SCALE);
+
+export function Txt({ variant = 'body', tone, centred, style, maxFontSizeMultiplier, ...rest }: TxtProps) {
+  const inherited = useContext(TextScaleLimit);
+  const limit = maxFontSizeMultiplier ?? inherited;
   return (
     <Text
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={limit}
       {...rest}
-      style={[styles[variant], tone && { color: palette[tone] }, centred && styles.centred, style]}
+      style={[
+        styles[variant],
+        limit < FULL_SCALE && scaledAtMost(variant, limit),
+        tone && { color: palette[tone] },
+        centred && styles.centred,
+        style,
+      ]}
     />
   );
 }

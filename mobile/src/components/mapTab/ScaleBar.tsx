@@ -14,10 +14,12 @@ function roundDown(limit: number): number {
   return power * ([5, 2].find(step => step * power <= limit) ?? 1);
 }
 
+export const metresPerPointOf = (view: SceneView) =>
+  (2 * Math.PI * EARTH_RADIUS_M * Math.cos(view.center.lat * RADIANS_PER_DEGREE)) / (256 * 2 ** view.zoom);
+
 export function ScaleBar({ view }: { view: SceneView }) {
   const { t, say } = useWords();
-  const metresPerPoint =
-    (2 * Math.PI * EARTH_RADIUS_M * Math.cos(view.center.lat * RADIANS_PER_DEGREE)) / (256 * 2 ** view.zoom);
+  const metresPerPoint = metresPerPointOf(view);
   const limitM = WIDTH_MAX * metresPerPoint;
   const long = limitM >= say.longUnitM;
   const unitM = long ? say.longUnitM : say.units === 'metric' ? 1 : METRES_PER_FOOT;

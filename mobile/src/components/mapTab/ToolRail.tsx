@@ -1,9 +1,12 @@
-// The square labelled tools down the right of the map.
-import { ScrollView, StyleSheet, Text } from 'react-native';
+// The square labelled tools down the right of the map. Those that do not fit open from the last one.
+import { StyleSheet, Text, View } from 'react-native';
+import { useWords } from '../../hooks/useWords';
 import { palette, radius, type IconName } from '../../theme';
-import { Glyph, Tap } from '../common';
+import { Glyph, ItemRow, Sheet, Tap, useSheet } from '../common';
 
 export const RAIL_WIDTH = 60;
+const TOOL_HEIGHT = 52;
+const GAP = 6;
 
 export interface MapTool {
   icon: IconName;
@@ -13,10 +16,24 @@ export interface MapTool {
   onPress: () => unknown;
 }
 
-export function ToolRail({ tools }: { tools: MapTool[] }) {
+export function ToolRail({ tools, height }: { tools: MapTool[]; height: number }) {
+  const { t } = useWords();
+  const sheet = useSheet();
+  const room = Math.max(1, Math.floor((height + GAP) / (TOOL_HEIGHT + GAP)));
+  const more: MapTool = {
+    icon: 'dots-horizontal',
+    label: t('map.tools.more'),
+    spoken: t('map.tools.moreSpoken'),
+    onPress: sheet.open,
+  };
+  const shown = tools.length <= room ? tools : [...tools.slice(0, room - 1), more];
+  const choose = (tool: MapTool) => {
+    sheet.close();
+    return tool.onPress();
+  };
   return (
-    <ScrollView style={styles.rail} contentContainerStyle={styles.tools} showsVerticalScrollIndicator={false}>
-      {tools.map(({ icon, label, spoken, active, onPress }) => (
+    <View style={styles.rail}>
+      {shown.map(({ icon, label, spoken, active, onPress }) => (
         <Tap key={icon} aria-label={spoken ?? label} onPress={onPress} style={[styles.tool, active && styles.active]}>
           <Glyph name={icon} color={active ? palette.onFill : palette.text} />
           <Text allowFontScaling={false} numberOfLines={1} style={styles.label}>
@@ -24,15 +41,21 @@ export function ToolRail({ tools }: { tools: MapTool[] }) {
           </Text>
         </Tap>
       ))}
-    </ScrollView>
+      <Sheet {...sheet.props} title={t('map.tools.moreSpoken')}>
+        {tools
+          .filter(tool => !shown.includes(tool))
+          .map(tool => (
+            <ItemRow key={tool.icon} icon={tool.icon} title={tool.spoken ?? tool.label} onPress={() => choose(tool)} />
+          ))}
+      </Sheet>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { width: RAIL_WIDTH, maxHeight: '100%', flexGrow: 0 },
-  tools: { gap: 6 },
+  rail: { width: RAIL_WIDTH, gap: GAP },
   tool: {
-    height: 52,
+    height: TOOL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,

@@ -44,6 +44,10 @@ export const map = {
     shareSpoken: ['Share position', 'Enviar posición'],
     follow: ['Follow my position', 'Seguir mi posición'],
     sos: ['SOS', 'SOS'],
+    more: ['Tools', 'Más'],
+    moreSpoken: ['More map tools', 'Más herramientas del mapa'],
+    unfold: ['Show the whole card', 'Ver toda la tarjeta'],
+    fold: ['Show more of the map', 'Ver más mapa'],
   },
   layers: {
     title: ['Layers and legend', 'Capas y leyenda'],

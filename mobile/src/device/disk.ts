@@ -1,4 +1,5 @@
 // The phone's file system.
+import DeviceInfo from 'react-native-device-info';
 import RNFS from 'react-native-fs';
 import { asBase64 } from './content';
 import type { Disk } from './disk.types';
@@ -67,7 +68,7 @@ export const disk: Disk = {
     }),
 
   sha256: path => RNFS.hash(absolutePath(path), 'sha256'),
-  freeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
+  freeBytes: () => DeviceInfo.getFreeDiskStorage(),
   // React Native's FormData streams a part of this shape from disk.
   formPart: async (path, type) => ({ uri: disk.uri(path), type, name: path.split('/').pop() }) as unknown as Blob,
 };

@@ -92,7 +92,6 @@ defineModule(
       fs.rmSync(file, { recursive: true });
     },
     hash: (file, algorithm) => createHash(algorithm).update(fs.readFileSync(file)).digest('hex'),
-    getFSInfo: () => ({ freeSpace: state.freeBytes, totalSpace: 64e9 }),
     transfer: downloadFile,
   },
   {

@@ -20,7 +20,11 @@ defineModule('GuideSystem', IOS ? {} : { describeContent }, {
   randomUuid: () => (IOS ? randomUUID().toUpperCase() : randomUUID()),
 });
 
-defineModule('RNDeviceInfo', { isLocationEnabled: () => state.locationSwitch, getPowerState: () => state.battery });
+defineModule('RNDeviceInfo', {
+  isLocationEnabled: () => state.locationSwitch,
+  getPowerState: () => state.battery,
+  getFreeDiskStorage: () => state.freeBytes,
+});
 defineModule('RNCClipboard', {}, { setString: text => (state.clipboard = text) });
 defineModule('DeviceEventManager', {}, { invokeDefaultBackPressHandler: () => (state.foreground = false) });
 

@@ -6,6 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
 import { downloadPack } from '../../services/packs/downloads';
 import { useAppSelector } from '../../store/appStore';
+import { selectMapPacks, selectSyncStatus } from '../../store/catalogSelectors';
 import { selectPackStatus } from '../../store/packs';
 import { space } from '../../theme';
 import { ActionButton, ItemRow, Panel, Txt } from '../common';
@@ -19,6 +20,8 @@ export function PackButton({ parkId }: { parkId: string }) {
   const online = useOnline();
   const park = usePark(parkId);
   const status = useAppSelector(state => selectPackStatus(state, parkId));
+  // The park list that ships with the app names no packs, so none is known until a sync has ended.
+  const sync = useAppSelector(state => (selectMapPacks(state).length === 0 ? selectSyncStatus(state) : 'idle'));
   const { state, published } = status;
   const name = park ? say.prose(park.name) : t('packs.unlisted');
 
@@ -34,7 +37,13 @@ export function PackButton({ parkId }: { parkId: string }) {
         />
         {(!online || !published) && (
           <Txt variant="detail" centred>
-            {online ? t('packs.unpublished') : t('common.needsConnection')}
+            {t(
+              !online || sync === 'failed'
+                ? 'common.needsConnection'
+                : sync === 'syncing'
+                  ? 'common.loading'
+                  : 'packs.unpublished',
+            )}
           </Txt>
         )}
       </View>

@@ -2,9 +2,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import { CrashGuard } from '../components/common/CrashGuard';
 import { MissingPage } from '../components/common/Page';
 import { FEATURES } from './features';
+import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
 import { withScreenRouting } from './tabRouting';
 import { startsATab, tabName, TABS } from './tabs';
@@ -24,7 +24,7 @@ function stackFrom(first: string) {
       <Screens.Navigator
         initialRouteName={first}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        screenLayout={({ navigation, children }) => <ScreenFrame navigation={navigation}>{children}</ScreenFrame>}
       >
         {names.map(name => (
           <Screens.Screen key={name} name={name} component={SCREENS[name] ?? MissingPage} />

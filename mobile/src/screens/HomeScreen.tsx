@@ -7,6 +7,7 @@ import { Headlines } from '../components/home/Headlines';
 import { LastUpdated } from '../components/home/LastUpdated';
 import { NoParksYet } from '../components/home/NoParksYet';
 import { ParkShelves } from '../components/home/ParkShelves';
+import { AfterFirstFrame } from '../components/park/AfterFirstFrame';
 import { UpcomingEvents } from '../components/park/UpcomingEvents';
 import { NextTripCard } from '../components/trip/NextTripCard';
 import { useNearbyOrigin } from '../hooks/useNearbyOrigin';
@@ -43,11 +44,13 @@ export function HomeScreen() {
       <AdvisoryBanner />
       <NextTripCard />
       {!online && <LastUpdated />}
-      <ParkShelves origin={origin} />
-      <UpcomingEvents />
-      <Headlines />
-      {guide.sample && <Notice text={t('parks.home.sample')} />}
-      {online && <LastUpdated />}
+      <AfterFirstFrame>
+        <ParkShelves origin={origin} />
+        <UpcomingEvents />
+        <Headlines />
+        {guide.sample && <Notice text={t('parks.home.sample')} />}
+        {online && <LastUpdated />}
+      </AfterFirstFrame>
     </Page>
   );
 }

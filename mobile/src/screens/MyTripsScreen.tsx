@@ -1,5 +1,6 @@
 // My Trips: the journal, and the visitor's tracks, waypoints and maps.
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Choice, GlyphButton, Page, useSheet } from '../components/common';
 import { FilesSheet } from '../components/journal/FilesSheet';
@@ -17,6 +18,8 @@ export function MyTripsScreen({ route }: ScreenProps<'MyTrips'>) {
   const navigation = useNavigation();
   const filesSheet = useSheet();
   const section = SECTIONS.find(name => name === route.params?.section) ?? 'journal';
+  // The choice answers the tap, and its list follows.
+  const listed = useDeferredValue(section);
   const actions = (
     <>
       <GlyphButton icon="swap-vertical" label={t('journal.files')} onPress={filesSheet.open} />
@@ -32,10 +35,10 @@ export function MyTripsScreen({ route }: ScreenProps<'MyTrips'>) {
         onChange={chosen => navigation.dispatch(CommonActions.setParams({ section: chosen }))}
         style={styles.sections}
       />
-      {section === 'journal' && <JournalList onOpenFiles={filesSheet.open} />}
-      {section === 'tracks' && <TrackList />}
-      {section === 'waypoints' && <WaypointBrowser />}
-      {section === 'maps' && (
+      {listed === 'journal' && <JournalList onOpenFiles={filesSheet.open} />}
+      {listed === 'tracks' && <TrackList />}
+      {listed === 'waypoints' && <WaypointBrowser />}
+      {listed === 'maps' && (
         <ScrollView focusable contentContainerStyle={styles.maps}>
           <StorageCard />
         </ScrollView>

@@ -5,6 +5,7 @@ import { ReserveButton } from '../components/bulletins/ReserveButton';
 import { WeatherCard } from '../components/bulletins/WeatherCard';
 import { ActionButton, ButtonRow, Notice, Page, Txt } from '../components/common';
 import { PackButton } from '../components/packs/PackButton';
+import { AfterFirstFrame } from '../components/park/AfterFirstFrame';
 import { CodePills } from '../components/park/CodePills';
 import { ContentPending } from '../components/park/ContentPending';
 import { FavouriteButton } from '../components/park/FavouriteButton';
@@ -66,19 +67,21 @@ export function ParkScreen({ route }: ScreenProps<'Park'>) {
         />
       </ButtonRow>
       <PackButton parkId={parkId} />
-      <WeatherCard parkId={parkId} />
-      <CodePills title={t('parks.park.activities')} group="activity" codes={park.activities} />
-      <ParkTrails parkId={parkId} />
-      <ParkMaps park={park} />
-      <UpcomingEvents parkId={parkId} />
-      <ParkFacts park={park} />
-      <ActionButton
-        kind="quiet"
-        icon="compare-horizontal"
-        label={t('parks.park.compare')}
-        onPress={() => navigation.navigate('Compare', { parkIds: parkId })}
-      />
-      {park.sample && <Notice text={t('parks.park.sample')} />}
+      <AfterFirstFrame>
+        <WeatherCard parkId={parkId} />
+        <CodePills title={t('parks.park.activities')} group="activity" codes={park.activities} />
+        <ParkTrails parkId={parkId} />
+        <ParkMaps park={park} />
+        <UpcomingEvents parkId={parkId} />
+        <ParkFacts park={park} />
+        <ActionButton
+          kind="quiet"
+          icon="compare-horizontal"
+          label={t('parks.park.compare')}
+          onPress={() => navigation.navigate('Compare', { parkIds: parkId })}
+        />
+        {park.sample && <Notice text={t('parks.park.sample')} />}
+      </AfterFirstFrame>
     </Page>
   );
 }

@@ -6,8 +6,9 @@ import { replaceRows, selectBodies } from './rows';
 export const readContent = <Kind extends ContentKind>(kind: Kind) =>
   selectBodies<ContentOf<Kind>>('SELECT body FROM content WHERE kind = ?', [kind]);
 
+// Without the plus, SQLite takes its order from the primary key, and walks every park's trails to find one park's.
 export const readParkSegments = (parkId: string) =>
-  selectBodies<ContentOf<'trails'>>("SELECT body FROM content WHERE kind = 'trails' AND park_id = ? ORDER BY id", [
+  selectBodies<ContentOf<'trails'>>("SELECT body FROM content WHERE kind = 'trails' AND park_id = ? ORDER BY +id", [
     parkId,
   ]);
 

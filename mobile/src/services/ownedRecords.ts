@@ -31,10 +31,22 @@ export function ownedRecords<T extends Owned>(kind: OwnedKind, rules: Rules<T>) 
     list.set(keyed.sort((a, b) => Number(a.key < b.key) - Number(a.key > b.key)).map(({ record }) => record));
   }
 
+  /** One record that is new, or that keeps its place, needs no sort. A backup writes thousands one by one. */
+  function publishOne(record: T, old: T | undefined) {
+    const key = rules.sortKey(record);
+    if (old && rules.sortKey(old) !== key) return publish();
+    const next = list.get().slice();
+    const at = old ? next.indexOf(old) : next.findIndex(other => rules.sortKey(other) < key);
+    next.splice(at < 0 ? next.length : at, old ? 1 : 0, record);
+    list.set(next);
+  }
+
   async function write(records: T[], together: SqlStatement[]) {
     await database.batch([...together, ...putOwned(kind, records)]);
+    const old = byId.get(records[0]?.id);
     for (const record of records) byId.set(record.id, record);
-    publish();
+    if (records.length === 1) publishOne(records[0], old);
+    else publish();
     return records;
   }
 
@@ -107,6 +119,16 @@ export function ownedRecords<T extends Owned>(kind: OwnedKind, rules: Rules<T>) 
       inTurn(async () => {
         const record = await decide(byId.get(id));
         return record && (await write([record], together))[0];
+      }),
+    /** The same for several that arrive together, in one write. */
+    reconcileEach: (
+      arrivals: readonly T[],
+      decide: (arrival: T, record: T | undefined) => T | undefined,
+      together: (written: T) => SqlStatement[],
+    ) =>
+      inTurn(async () => {
+        const changed = arrivals.flatMap(arrival => decide(arrival, byId.get(arrival.id)) ?? []);
+        if (changed.length > 0) await write(changed, changed.flatMap(together));
       }),
     /** The same for every record, in one write. */
     reconcileAll: (decide: (record: T) => T | undefined) =>

@@ -20,6 +20,8 @@ import { allRecords, trackRecords, tripRecords, waypointRecords } from '../recor
 import { valueRestorers } from './archivedValues';
 import { photoFilesOf } from './exportArchive';
 
+const WAYPOINTS_A_WRITE = 100;
+
 export interface OpenArchive {
   zip: OpenZip;
   index: ArchiveIndex;
@@ -34,12 +36,12 @@ export async function openArchive(path: string): Promise<OpenArchive> {
 
 const isNewer = (there: Owned, here: Owned | undefined) => !here || here.revision < there.revision;
 
-const restore = <T extends Owned>(records: OwnedRecords<T>, record: T, together: SqlStatement[] = []) =>
-  records.reconcile(
-    record.id,
-    here =>
-      isNewer(record, here) ? { ...record, userId: here ? here.userId : currentOwnerId(), synced: false } : undefined,
-    records.find(record.id) ? together : [...together, markImported(record.id)],
+const restore = <T extends Owned>(records: OwnedRecords<T>, archived: T[], together: SqlStatement[] = []) =>
+  records.reconcileEach(
+    archived,
+    (there, here) =>
+      isNewer(there, here) ? { ...there, userId: here ? here.userId : currentOwnerId(), synced: false } : undefined,
+    ({ id }) => (records.find(id) ? together : [...together, markImported(id)]),
   );
 
 /** Leaves out what an earlier import already brought back under a new id, and points the rest at it. */
@@ -55,16 +57,21 @@ export async function importArchive({ zip, index: whole }: OpenArchive, onProgre
   const index = await withoutRevived(whole);
   const total = index.tracks.length + index.waypoints.length;
   let done = 0;
-  for (const trip of index.trips) await restore(tripRecords, trip);
+  await restore(tripRecords, index.trips);
 
   for (const track of index.tracks) {
     onProgress?.(done++ / total);
     if (!isNewer(track, trackRecords.find(track.id))) continue;
     const entry = archivedPointsName(track.id);
     const points = await inSlices(readingArchivedPoints(await zip.bytesOf(entry), entry));
-    await restore(trackRecords, { ...track, state: 'saved' }, [deletePoints(track.id), ...putPoints(track.id, points)]);
+    await restore(
+      trackRecords,
+      [{ ...track, state: 'saved' }],
+      [deletePoints(track.id), ...putPoints(track.id, points)],
+    );
   }
 
+  const ready: typeof index.waypoints = [];
   for (const waypoint of index.waypoints) {
     onProgress?.(done++ / total);
     const here = waypointRecords.find(waypoint.id);
@@ -72,8 +79,9 @@ export async function importArchive({ zip, index: whole }: OpenArchive, onProgre
     for (const path of photoFilesOf(here && !isNewer(waypoint, here) ? here : waypoint)) {
       if (zip.has(path) && !(await files.exists(path))) await files.writeBytes(path, await zip.bytesOf(path));
     }
-    await restore(waypointRecords, waypoint);
+    if (ready.push(waypoint) === WAYPOINTS_A_WRITE) await restore(waypointRecords, ready.splice(0));
   }
+  await restore(waypointRecords, ready);
   for (const restoreValue of valueRestorers(index.values)) await restoreValue();
   noteOutboxChange();
 }

@@ -3,6 +3,9 @@ import type { LatLng } from '../model';
 
 export const coordinateText = ({ lat, lng }: LatLng): string => `${lat.toFixed(5)},${lng.toFixed(5)}`;
 
+/** For screens, where the space keeps a line from breaking inside a number. */
+export const spacedCoordinates = (place: LatLng): string => coordinateText(place).replace(',', ', ');
+
 /** For people to open; the app never requests it. */
 export const mapLinkTo = (place: LatLng): string => `https://maps.google.com/?q=${coordinateText(place)}`;
 

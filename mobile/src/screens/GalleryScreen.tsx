@@ -1,10 +1,9 @@
 // A park's pictures, or its printed maps, at full size.
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GlyphButton, Page, Picture, Txt } from '../components/common';
+import { GlyphButton, Picture, Txt } from '../components/common';
 import { ContentPending } from '../components/park/ContentPending';
-import { Pager } from '../components/park/Pager';
-import { ZoomView } from '../components/park/ZoomView';
+import { PictureViewer } from '../components/park/PictureViewer';
 import { useOnline } from '../hooks/useOnline';
 import { usePark } from '../hooks/usePark';
 import { useWords } from '../hooks/useWords';
@@ -20,45 +19,30 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
   const park = usePark(route.params.parkId);
   const all = useAppSelector(state => selectParkPhotos(state, park?.id));
   const [photoId, setPhotoId] = useState(route.params.photoId);
-  const [zoomed, setZoomed] = useState(false);
   const photo = all.find(({ id }) => id === photoId) ?? all[0];
   if (!park || !photo) return <ContentPending />;
 
   const photos = all.filter(other => isScenery(other) === isScenery(photo));
   const page = photos.indexOf(photo);
-  const turnTo = (next: number) => {
-    setZoomed(false);
-    setPhotoId(photos[next].id);
-  };
+  const turnTo = (next: number) => setPhotoId(photos[next].id);
   const caption = say.prose(photo.caption);
-  const zoomButton = (
-    <GlyphButton
-      icon={zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-      label={t(zoomed ? 'parks.gallery.zoomOut' : 'parks.gallery.zoomIn')}
-      onPress={() => setZoomed(!zoomed)}
-    />
-  );
 
   return (
-    <Page fixed title={say.prose(park.name)} actions={zoomButton}>
-      <Pager
-        items={photos}
-        page={page}
-        onPageChange={turnTo}
-        locked={zoomed}
-        style={styles.fill}
-        renderPage={item => (
-          <ZoomView zoomed={zoomed && item === photo} onZoomChange={setZoomed}>
-            <Picture
-              picture={item}
-              width={1600}
-              fit="contain"
-              label={say.prose(item.caption) || t(`parks.gallery.${item.kind}`)}
-              style={styles.fill}
-            />
-          </ZoomView>
-        )}
-      />
+    <PictureViewer
+      title={say.prose(park.name)}
+      items={photos}
+      page={page}
+      onPageChange={turnTo}
+      renderPicture={item => (
+        <Picture
+          picture={item}
+          width={1600}
+          fit="contain"
+          label={say.prose(item.caption) || t(`parks.gallery.${item.kind}`)}
+          style={styles.fill}
+        />
+      )}
+    >
       <View style={styles.foot}>
         {photos.length > 1 && (
           <GlyphButton
@@ -92,7 +76,7 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
           />
         )}
       </View>
-    </Page>
+    </PictureViewer>
   );
 }
 

@@ -4,7 +4,7 @@ import { isPlaced, type LatLng, type Waypoint } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, Field, Glyph, ItemRow, MissingPage, Page, Panel } from '../components/common';
+import { ActionButton, Field, Glyph, MissingPage, Page, Panel, Txt } from '../components/common';
 import { overviewCamera } from '../components/map/overview';
 import type { SceneCamera } from '../components/map/scene';
 import { SceneMap } from '../components/map/SceneMap';
@@ -94,10 +94,11 @@ function Placer({ waypoint }: { waypoint: Unsaved<Waypoint> }) {
         <View style={styles.centre} />
       </View>
       <Panel floating style={styles.hint}>
-        <ItemRow
-          leading={<WaypointThumb waypoint={waypoint} size={48} />}
-          title={t(tooFar ? 'waypoints.place.zoomIn' : 'waypoints.place.hint')}
-        />
+        <WaypointThumb waypoint={waypoint} size={48} />
+        {/* Any larger, and it would cover the cross on a small phone. */}
+        <Txt variant="detail" tone="text" maxFontSizeMultiplier={1.2} style={styles.hintText}>
+          {t(tooFar ? 'waypoints.place.zoomIn' : 'waypoints.place.hint')}
+        </Txt>
       </Panel>
     </Page>
   );
@@ -117,7 +118,11 @@ const styles = StyleSheet.create({
     left: space.mapInset,
     right: space.mapInset,
     paddingVertical: space.tight,
-    paddingLeft: 10,
+    paddingLeft: space.tight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
     pointerEvents: 'none',
   },
+  hintText: { flex: 1 },
 });

@@ -43,7 +43,13 @@ export function SosScreen() {
       <View style={styles.pinned}>
         <CoordinatesPanel fix={fix} now={now} />
       </View>
-      <ScrollView focusable keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {/* Adding the first contact returns to the top, where the button to write to them appears. */}
+      <ScrollView
+        key={String(contacts.length > 0)}
+        focusable
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {!locating && (
           <Notice
             tone="warning"

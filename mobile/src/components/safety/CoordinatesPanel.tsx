@@ -1,5 +1,5 @@
 // The visitor's coordinates, large enough to read out to a dispatcher.
-import { coordinateText } from '@guide/core/geo';
+import { coordinateText, spacedCoordinates } from '@guide/core/geo';
 import type { Fix } from '@guide/core/model';
 import { StyleSheet, View } from 'react-native';
 import { clipboard } from '../../device/clipboard';
@@ -11,6 +11,9 @@ import { isFresh } from '../../services/whereabouts';
 import { palette, space } from '../../theme';
 import { GlyphButton, Panel, Txt } from '../common';
 
+/** The panel never scrolls away, so at large text sizes it must leave room for the rest. */
+const PINNED_SCALE_MAX = 1.2;
+
 export function CoordinatesPanel({ fix, now }: { fix: Fix | null; now: number }) {
   const { t, say } = useWords();
   const park = fix && parkNear(fix);
@@ -18,12 +21,14 @@ export function CoordinatesPanel({ fix, now }: { fix: Fix | null; now: number })
   return (
     <Panel style={styles.panel}>
       <View style={styles.text}>
-        <Txt variant="label">{t('safety.sos.yourLocation')}</Txt>
-        <Txt variant="display" role={undefined} selectable maxFontSizeMultiplier={1.3}>
-          {fix ? coordinateText(fix).replace(',', ', ') : t('safety.sos.unknown')}
+        <Txt variant="label" maxFontSizeMultiplier={PINNED_SCALE_MAX}>
+          {t('safety.sos.yourLocation')}
+        </Txt>
+        <Txt variant="display" role={undefined} selectable maxFontSizeMultiplier={PINNED_SCALE_MAX}>
+          {fix ? spacedCoordinates(fix) : t('safety.sos.unknown')}
         </Txt>
         {fix && (
-          <Txt variant="detail" tone={old ? 'warning' : 'secondary'}>
+          <Txt variant="detail" maxFontSizeMultiplier={PINNED_SCALE_MAX} tone={old ? 'warning' : 'secondary'}>
             {dotted(
               say.accuracy(fix.acc),
               old && t('safety.sos.lastKnown', { ago: say.ago(fix.t, now) }),

@@ -17,7 +17,7 @@ import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { WaypointThumb } from './WaypointThumb';
 
 /** The large photo keeps its own shape, within these. */
-const SHAPES = { viewing: { narrowest: 1, widest: 1.8 }, editing: { narrowest: 1.6, widest: 1.8 } };
+const SHAPES = { viewing: { narrowest: 1.2, widest: 1.8 }, editing: { narrowest: 1.6, widest: 1.8 } };
 
 export function PhotoStage({
   waypoint,

@@ -1,5 +1,5 @@
 // Where a waypoint is and how that is known, or the question if it has no place yet.
-import { coordinateText } from '@guide/core/geo';
+import { coordinateText, spacedCoordinates } from '@guide/core/geo';
 import type { Waypoint } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -59,16 +59,15 @@ export function PlacePanel({ waypoint }: { waypoint: Unsaved<Waypoint> }) {
     );
   }
 
-  const coordinates = coordinateText({ lat, lng });
   const age =
     placedBy === 'fix' &&
     fixAgeMs !== undefined &&
     t('waypoints.place.age', { count: Math.max(0, Math.round(fixAgeMs / 1000)) });
-  const copy = () => clipboard.copy(coordinates).then(() => toast(t('common.copied')));
+  const copy = () => clipboard.copy(coordinateText({ lat, lng })).then(() => toast(t('common.copied')));
   return (
     <Panel style={styles.placed}>
       <ItemRow
-        title={coordinates}
+        title={spacedCoordinates({ lat, lng })}
         details={dotted(placedBy && t(`waypoints.place.by.${placedBy}`), accM !== null && say.accuracy(accM), age)}
         trailing={
           <>

@@ -1,5 +1,5 @@
 // One waypoint in a list, or as a tile of a photo grid.
-import { coordinateText } from '@guide/core/geo';
+import { spacedCoordinates } from '@guide/core/geo';
 import { isPlaced, type Waypoint } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -15,17 +15,15 @@ export function WaypointCard({ waypoint }: { waypoint: Waypoint }) {
   const { t, say } = useWords();
   const navigation = useNavigation();
   const park = usePark(waypoint.parkId);
+  const thisYear = new Date(waypoint.createdAt).getFullYear() === new Date().getFullYear();
+  const day = (thisYear ? say.day : say.date)(waypoint.createdAt, zoneOf(park));
   return (
     <ItemCard
       edge={isPlaced(waypoint) ? palette.accent : palette.warning}
       leading={<WaypointThumb waypoint={waypoint} size={68} />}
       title={waypoint.title}
-      details={dotted(
-        say.code('waypoint', waypoint.type),
-        say.day(waypoint.createdAt, zoneOf(park)),
-        park && say.parkName(park),
-      )}
-      highlight={isPlaced(waypoint) ? coordinateText(waypoint) : t('waypoints.place.missing')}
+      details={dotted(say.code('waypoint', waypoint.type), day, park && say.parkName(park))}
+      highlight={isPlaced(waypoint) ? spacedCoordinates(waypoint) : t('waypoints.place.missing')}
       onPress={() => navigation.navigate('Waypoint', { waypointId: waypoint.id })}
     />
   );

@@ -50,7 +50,7 @@ export function settleWaypoint(id: string, fixes: readonly Fix[], shutterMs: num
   stopSettling(id);
   let state = startSettling(fixes, shutterMs);
 
-  async function use(fix: Fix) {
+  async function placeAt(fix: Fix) {
     await placeWaypoint(id, placingByFix(fix));
     if (findDraft(id)) await changeDraft(id, () => ({ fixAgeMs: shutterMs - fix.t }));
   }
@@ -62,7 +62,7 @@ export function settleWaypoint(id: string, fixes: readonly Fix[], shutterMs: num
       const { best } = state;
       if (fix) state = settle(state, fix);
       const better = state.best !== best && state.best;
-      if (better) void attempt(() => use(better));
+      if (better) void attempt(() => placeAt(better));
       if (state.done || !draftOrSaved(id)) stopSettling(id);
     });
     stoppers.set(id, () => {
@@ -74,5 +74,5 @@ export function settleWaypoint(id: string, fixes: readonly Fix[], shutterMs: num
     });
     settlingIds.set([...stoppers.keys()]);
   }
-  return state.best ? use(state.best) : Promise.resolve();
+  return state.best ? placeAt(state.best) : Promise.resolve();
 }

@@ -71,8 +71,15 @@ function* disclosingTrack(track: FullTrack, ends: TracePoint[], privatePlaces: L
   return { figures, points, hadDetour: direct !== track.points };
 }
 
+export interface SharedRecords {
+  tracks: readonly FullTrack[];
+  waypoints: readonly Waypoint[];
+  /** Made on the same outing but not sent. The route must not give their places away either. */
+  leftOut?: readonly Waypoint[];
+}
+
 export function* disclosing(
-  records: { tracks: readonly FullTrack[]; waypoints: readonly Waypoint[] },
+  records: SharedRecords,
   { limit, trimEnds }: ShareChoices,
   parks: readonly Park[],
 ): Work<Disclosure> {
@@ -83,7 +90,9 @@ export function* disclosing(
   const parkIds: (string | null)[] = [];
   const sum = { distanceM: 0, elapsedS: 0, climbM: 0 };
   const privatePlaces = showsRoute
-    ? records.waypoints.filter(isPlaced).filter(waypoint => privacyOf(waypoint) !== 'exact')
+    ? [...records.waypoints, ...(records.leftOut ?? [])]
+        .filter(isPlaced)
+        .filter(waypoint => privacyOf(waypoint) !== 'exact')
     : [];
   let hasPrivateEnds = false;
   let detoursWithheld = false;

@@ -49,16 +49,21 @@ function tilesOf(parkId: string): PosterTiles[] {
 
 export async function draftShare(subject: Subject, choices: DraftChoices, onProgress?: OnProgress): Promise<Draft> {
   const waypoints = await Promise.all(withoutLeftOut(subject.waypoints, choices.leftOutIds).map(withPhotosOnDisk));
+  const leftOut = subject.waypoints.filter(({ id }) => !waypoints.some(sent => sent.id === id));
   const tracks = await withPoints(subject.tracks);
   const shown = await inSlices(
-    disclosing({ tracks, waypoints }, choices, catalog.get().parks),
+    disclosing({ tracks, waypoints, leftOut }, choices, catalog.get().parks),
     stretchOf(onProgress, 0.3, 0.9),
   );
   const context = storyContext();
   const story = tellStory(subject.heading, shown, await trailsWalked(shown.outline, shown.parkIds), context);
   const segments = (await Promise.all(shown.parkIds.map(loadParkSegments))).flat();
   const packs = shown.parkIds.flatMap(tilesOf);
-  return { story, map: posterMapOf(story, segments, packs, context.say), sources: sourcesOf(tracks, waypoints) };
+  return {
+    story,
+    map: posterMapOf(story, segments, packs, context.say),
+    sources: sourcesOf(tracks, subject.waypoints),
+  };
 }
 
 /** Gives the picture's path, which is the caller's to remove. */

@@ -128,6 +128,20 @@ test('hidden photos start out of a visit, and all unpinned ones out of a track',
   expect(trackSubject(track, waypointRecords.get()).leftOutIds).toEqual([plant, hidden]);
 });
 
+test('the way to a private place stays out of the route when its photo is left out', async () => {
+  const aside = n => ({ ...steps(50, 50)[0], lng: -77 + n / 1e4 });
+  const spur = Array.from({ length: 39 }, (_, i) => aside(20 - Math.abs(19 - i)));
+  const { lat, lng } = aside(20);
+  const { track, waypoints } = await saveOuting({
+    track: aTrack([...steps(1, 50), ...spur, ...steps(50, 100)]),
+    waypoints: [aWaypoint(1, { type: 'plant', lat, lng, trackId: uuid(1) })],
+  });
+  const subject = trackSubject(track, waypoints);
+  const { story } = await draftShare(subject, { limit: 'exact', trimEnds: true, leftOutIds: subject.leftOutIds });
+  expect(story.sights).toEqual([]);
+  expect(Math.max(...story.shown.tracks[0].points.map(point => point.lng))).toBeLessThanOrEqual(aside(1).lng);
+});
+
 test.each(['<script>alert(1)</script>', '=1+1', '"><img src=x> {{park}} $t(common.save)'])(
   '%s stays text',
   async words => {

@@ -186,3 +186,13 @@ test('edits and deletions settle the same way in whatever order they arrive', as
   });
   await fc.assert(property, { seed: 1, numRuns: 40 });
 });
+
+test.each([
+  ['text/plain', 'a walk'],
+  ['application/json', '"a walk"'],
+  ['application/json', '[1, 2]'],
+])('a %s body of %s is refused as it is', async (type, payload) => {
+  const headers = { authorization: `Bearer ${ana.accessToken}`, 'content-type': type };
+  const reply = await server.app.inject({ method: 'PUT', url: `/tracks/${randomUUID()}`, headers, payload });
+  expect([reply.statusCode, reply.json().error.message]).toEqual([400, 'The body must be a JSON object']);
+});

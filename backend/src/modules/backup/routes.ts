@@ -62,8 +62,12 @@ function addRecordRoutes(api: Api, context: Context, kind: OwnedKind) {
       ),
       bodyLimit: BODY_BYTES_MAX[kind],
       // The address already gives the id, so the body may leave it out.
-      preValidation: async request =>
-        void (request.body = { id: request.params.id, ...(request.body as object) } as never),
+      preValidation: async request => {
+        const given: unknown = request.body;
+        // Spreading a long text or list would make millions of keys, and stall the server.
+        if (typeof given !== 'object' || Array.isArray(given)) throw badInput('The body must be a JSON object');
+        request.body = { id: request.params.id, ...given } as never;
+      },
     },
     async (request, reply) => {
       if (request.body.id !== request.params.id) throw badInput('id must be the one in the address', 'id');

@@ -2,7 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useProgress } from '../../hooks/useProgress';
 import { useWords } from '../../hooks/useWords';
+import { EMERGENCY_CONTACTS_MAX } from '../../services/emergencyContacts';
 import { toast } from '../../services/prompts';
+import { contactsLeftOut } from '../../services/sharing/archivedValues';
 import type { OpenArchive } from '../../services/sharing/importArchive';
 import { restoreArchive } from '../../services/sharing/receiveFile';
 import { ActionButton, Figures, ItemRow, Notice, Page, Panel } from '../common';
@@ -12,7 +14,10 @@ export function ArchivePreview({ archive }: { archive: OpenArchive }) {
   const { t, say } = useWords();
   const navigation = useNavigation();
   const { progress, run } = useProgress();
-  const { exportedAt, trips, tracks, waypoints } = archive.index;
+  const { exportedAt, trips, tracks, waypoints, values } = archive.index;
+  const names = contactsLeftOut(values)
+    .map(contact => contact.name)
+    .join(', ');
   const photos = waypoints.reduce((count, waypoint) => count + waypoint.photos.length, 0);
 
   async function restore() {
@@ -43,6 +48,12 @@ export function ArchivePreview({ archive }: { archive: OpenArchive }) {
         />
       </Panel>
       <Notice text={t('sharing.archive.merges')} />
+      {names !== '' && (
+        <Notice
+          tone="warning"
+          text={t('sharing.archive.noRoomForContacts', { limit: EMERGENCY_CONTACTS_MAX, names })}
+        />
+      )}
     </Page>
   );
 }

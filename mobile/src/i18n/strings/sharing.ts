@@ -238,6 +238,10 @@ export const sharing = {
       'Nothing on this phone is removed. Where both hold an item, the later edit stays.',
       'No se elimina nada de este teléfono. Si un elemento está en ambos, se conserva la edición más reciente.',
     ],
+    noRoomForContacts: [
+      'This phone keeps {{limit}} emergency contacts at most, so these will not be imported: {{names}}',
+      'Este teléfono guarda {{limit}} contactos de emergencia como máximo, así que estos no se importarán: {{names}}',
+    ],
     restore: ['Import everything', 'Importar todo'],
     restoring: ['Importing…', 'Importando…'],
     restored: ['The archive is imported.', 'El archivo se importó.'],

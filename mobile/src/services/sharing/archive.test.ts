@@ -86,6 +86,16 @@ test('the archive is complete, and says so', () => {
   ]);
 });
 
+test('an emergency contact that there is no room for is named beforehand', async () => {
+  const { values } = JSON.parse(strFromU8(unzipSync(archive)['archive.json']));
+  const { saveEmergencyContact } = require('../emergencyContacts');
+  for (const n of [1, 2, 3, 4, 5]) {
+    expect(app().contactsLeftOut(values)).toEqual([]);
+    await saveEmergencyContact({ id: uuid(20 + n), name: `Friend ${n}`, phone: `+1202555010${n}`, email: null });
+  }
+  expect(app().contactsLeftOut(values)).toMatchObject([{ name: 'Ana' }]);
+});
+
 test('a later edit on the phone stays', async () => {
   await restore(archive);
   await app().trackRecords.update(uuid(1), { name: 'Renamed' });

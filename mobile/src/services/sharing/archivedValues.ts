@@ -24,9 +24,19 @@ const unlessChosen = <T>(here: T, there: T) => here ?? there;
 
 const ContactSchema = v.object({ id: v.string(), name: v.string(), phone: E164Schema, email: v.nullable(v.string()) });
 
+const ContactsSchema = v.array(ContactSchema);
+
+const allContacts = (here: EmergencyContact[], there: EmergencyContact[]) => [
+  ...here,
+  ...there.filter(({ id, phone }) => !here.some(kept => kept.id === id || kept.phone === phone)),
+];
+
 const joinContacts = (here: EmergencyContact[], there: EmergencyContact[]) =>
-  [...here, ...there.filter(({ id, phone }) => !here.some(kept => kept.id === id || kept.phone === phone))].slice(
-    0,
+  allContacts(here, there).slice(0, EMERGENCY_CONTACTS_MAX);
+
+/** The contacts in an opened archive that this phone has no room for. */
+export const contactsLeftOut = (values: Record<string, unknown>): EmergencyContact[] =>
+  allContacts(emergencyContacts.get(), v.parse(ContactsSchema, values.emergencyContacts ?? [])).slice(
     EMERGENCY_CONTACTS_MAX,
   );
 
@@ -34,7 +44,7 @@ const VALUES = Object.entries({
   language: archived(chosenLanguage, v.nullable(LanguageSchema), unlessChosen),
   units: archived(chosenUnits, v.nullable(v.picklist(['metric', 'imperial'])), unlessChosen),
   favourites: archived(favouriteParkIds, v.array(IdSchema), (here, there) => [...new Set([...here, ...there])]),
-  emergencyContacts: archived(emergencyContacts, v.array(ContactSchema), joinContacts),
+  emergencyContacts: archived(emergencyContacts, ContactsSchema, joinContacts),
   visitEdits: archived(visitEdits, v.record(v.string(), VisitEditsSchema), (here, there) => ({ ...there, ...here })),
 });
 

@@ -3,7 +3,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { GuideError } from '../../errors';
 import { isInputFault } from '../../modules/loading/faults';
 import type { Cells } from '../../modules/loading/fields/field';
-import { applyImport, previewImport } from '../../modules/loading/importing/plan';
+import { applyImport, previewImport, type ImportOutcome, type ImportPlan } from '../../modules/loading/importing/plan';
 import { idFrom } from '../../modules/loading/layers/featureIds';
 import { LAYER_BYTES_MAX, MEGABYTE, TABLE_BYTES_MAX } from '../../modules/loading/limits';
 import { logChange } from '../changeLog';
@@ -67,6 +67,12 @@ async function receiveUpload(visit: Visit) {
   );
 }
 
+/** Times of change are left out. A replacer would visit every coordinate, at several times the cost. */
+function digestOf({ parks, trails, facilities, ...rest }: ImportPlan, { counts }: ImportOutcome) {
+  const unstamped = [...parks, ...trails, ...facilities].map(record => ({ ...record, updatedAt: undefined }));
+  return idFrom('preview', unstamped, rest, counts);
+}
+
 async function previewOf(visit: Visit, file: ImportFile, cells: Cells) {
   try {
     // A large file takes a second or so at each stage, and phones' requests go in between.
@@ -74,8 +80,8 @@ async function previewOf(visit: Visit, file: ImportFile, cells: Cells) {
     const plan = await planImport(visit, file, cells);
     await letOthersRun();
     const outcome = await previewImport(visit.context, plan);
-    const unstamped = JSON.stringify(plan, (key, value) => (key === 'updatedAt' ? undefined : value));
-    return { plan, outcome, digest: idFrom('preview', unstamped, outcome.counts) };
+    await letOthersRun();
+    return { plan, outcome, digest: digestOf(plan, outcome) };
   } catch (error) {
     if (!isInputFault(error)) throw error;
     return { fault: faultText(error, file.name) };

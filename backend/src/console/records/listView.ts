@@ -35,6 +35,8 @@ function searchText(entity: Entity, { entry, title, details }: Row): string {
   return folded([title, details, ...prose, entry.visible ? '' : 'unpublished'].join(' '));
 }
 
+const holdsAll = (text: string, words: string[]) => words.every(word => text.includes(word));
+
 function rowView(visit: Visit, entity: Entity, { entry, title, details }: Row): Html {
   const { record } = entry;
   const picture = entity.pictureOf?.(record);
@@ -60,7 +62,7 @@ export async function sendList(visit: Visit, entity: Entity) {
   const all = await entity.store.list(visit.context.db, (hasParks && park) || undefined);
   const found = all
     .map(entry => rowOf(visit, entity, entry))
-    .filter(row => words.every(word => searchText(entity, row).includes(word)))
+    .filter(row => words.length === 0 || holdsAll(searchText(entity, row), words))
     .sort((a, b) => compare?.(a.entry.record, b.entry.record) || alphabet.compare(a.title, b.title));
 
   const lastPage = Math.max(1, Math.ceil(found.length / PAGE_LENGTH));

@@ -1,6 +1,7 @@
 // Reads content. Pass a transaction as `db` to see its own writes.
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { ContentKind, ContentOf, GuideInfo } from '@guide/core/model';
-import { readSetting, type Db } from '../../db';
+import { inBatches, readSetting, type Db } from '../../db';
 
 export const isoOf = (stamp: number) => new Date(stamp).toISOString();
 
@@ -29,10 +30,14 @@ function rowsOf(db: Db, kind: ContentKind, { parkId, ids }: ContentFilter) {
 
 /** What editors see: every record that is not deleted. */
 export async function listEntries<Kind extends ContentKind>(db: Db, kind: Kind, filter: ContentFilter = {}) {
-  const rows = await rowsOf(db, kind, filter).execute();
-  return rows.map(
-    (row): ContentEntry<Kind> => ({ record: JSON.parse(jsonOf(row)), published: !!row.published, visible: !!row.visible }),
-  );
+  const entries: ContentEntry<Kind>[] = [];
+  for (const batch of inBatches(await rowsOf(db, kind, filter).execute())) {
+    // A whole state's trails take most of a second to parse, and phones' requests go in between.
+    if (entries.length > 0) await letOthersRun();
+    for (const row of batch)
+      entries.push({ record: JSON.parse(jsonOf(row)), published: !!row.published, visible: !!row.visible });
+  }
+  return entries;
 }
 
 export const findEntry = async <Kind extends ContentKind>(db: Db, kind: Kind, id: string) =>

@@ -1,4 +1,5 @@
 // Plans the import of a GIS layer into a park.
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Park, Trail } from '@guide/core/model';
 import type { Context } from '../../../context';
 import { storedElevation } from '../../packs';
@@ -42,6 +43,7 @@ export async function planLayer(
   { park, layer, source, replace }: LayerImport,
 ): Promise<ImportPlan> {
   const taken = takeFeatures(features, source, layer, park);
+  await letOthersRun();
   const plan = emptyPlan(features.length, features.length - taken.length);
   const making = { parkId: park.id, updatedAt: park.updatedAt };
 

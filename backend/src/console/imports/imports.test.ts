@@ -58,6 +58,17 @@ test('a layer is previewed, applied, and then updated rather than duplicated', a
   expect((await browser.get('/log')).text).toContain('b.geojson as trails of Park a: 1 added, 1 changed, 1 removed');
 });
 
+test('water that is imported again is compared with what the park has', async () => {
+  const [brook, creek, river] = [0, 1, 2].map(n => line('', 'Stream', n));
+  const water = { target: 'water', park_id: 'a' };
+  await (await preview('a.geojson', geoJson(brook, creek), water)).apply();
+  await built('a');
+  expect((await preview('a.geojson', geoJson(brook, creek), water)).text).toContain('0 added 0 changed 2 unchanged');
+  expect((await preview('b.geojson', geoJson(creek, river), water)).text).toContain(
+    '1 added 0 changed 1 unchanged 0 skipped 1 removed',
+  );
+});
+
 test('only what was previewed can be applied', async () => {
   const shown = await preview('a.geojson', geoJson(line('Oak', 'Trail', 0)), TRAILS);
   expect((await shown.apply({ target: 'roads' })).status).toBe(409);

@@ -1,7 +1,12 @@
 // What an import would do: its counts, and its shapes on the park's map.
 import { toPosition } from '@guide/core/geo';
 import type { Position } from '@guide/core/model';
-import type { ImportCounts, ImportOutcome, ImportPlan } from '../../modules/loading/importing/plan';
+import {
+  waterIdAt,
+  type ImportCounts,
+  type ImportOutcome,
+  type ImportPlan,
+} from '../../modules/loading/importing/plan';
 import { html, type Html } from '../views/html';
 import { mapView, type PreviewShape } from '../views/mapView';
 import { trailTitle } from '../views/trailPicker';
@@ -17,8 +22,8 @@ export const countsText = (counts: ImportCounts): string =>
     .join(', ');
 
 function shapesOf(plan: ImportPlan, { addedIds, changedIds }: ImportOutcome, isBoundary: boolean): PreviewShape[] {
-  const shape = (id: string | null, label: string, line: Position[]): PreviewShape => ({
-    outcome: id === null || addedIds.has(id) ? 'added' : changedIds.has(id) ? 'changed' : 'unchanged',
+  const shape = (id: string, label: string, line: Position[]): PreviewShape => ({
+    outcome: addedIds.has(id) ? 'added' : changedIds.has(id) ? 'changed' : 'unchanged',
     label,
     line,
   });
@@ -30,8 +35,8 @@ function shapesOf(plan: ImportPlan, { addedIds, changedIds }: ImportOutcome, isB
         shape(park.id, park.name.en, line),
       ),
     ),
-    ...(plan.water?.features ?? []).map(water =>
-      shape(null, 'Water', water.type === 'Polygon' ? water.coordinates[0] : water.coordinates),
+    ...(plan.water?.features ?? []).map((water, at) =>
+      shape(waterIdAt(at), 'Water', water.type === 'Polygon' ? water.coordinates[0] : water.coordinates),
     ),
   ];
   const step = Math.ceil(shapes.reduce((sum, { line }) => sum + line.length, 0) / POINTS_SHOWN_MAX);

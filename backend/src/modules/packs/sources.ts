@@ -28,7 +28,7 @@ export async function storedElevation(context: Context, parkId: string): Promise
   return file && (await import('./elevation/readElevation')).readElevation(file);
 }
 
-async function storedWater(context: Context, parkId: string): Promise<WaterFeature[]> {
+export async function storedWater(context: Context, parkId: string): Promise<WaterFeature[]> {
   return JSON.parse(String((await readSource(context, parkId, WATER_FILE)) ?? '[]'));
 }
 

@@ -2,7 +2,7 @@
 import type { Facility, Park, Trail } from '@guide/core/model';
 import type { Context } from '../../../context';
 import { editContent, type ContentEdit } from '../../content';
-import { refreshPack } from '../../packs';
+import { refreshPack, storedWater } from '../../packs';
 import type { WaterFeature } from '../../packs/render/scene';
 import { replaceTrails } from '../applying/closures';
 import { furnishParks } from '../applying/newParks';
@@ -41,22 +41,37 @@ async function write(edit: ContentEdit, plan: ImportPlan) {
     await edit.put('facilities', plan.facilities),
   ];
   await edit.remove('facilities', plan.removedFacilityIds);
+  return results;
+}
+
+/** Water has no ids of its own, so a preview knows it by its place in the file. */
+export const waterIdAt = (at: number) => `water ${at}`;
+
+/** A shape that has moved counts as one added and one removed. */
+async function compareWater(context: Context, { water }: ImportPlan) {
+  const old = new Set(water && (await storedWater(context, water.parkId)).map(shape => JSON.stringify(shape)));
+  const shapes = water?.features.map(shape => JSON.stringify(shape)) ?? [];
+  const idsWhere = (isOld: boolean) => shapes.flatMap((shape, at) => (old.has(shape) === isOld ? waterIdAt(at) : []));
+  const removedCount = old.size - new Set(shapes.filter(shape => old.has(shape))).size;
+  return { added: idsWhere(false), changed: [], unchanged: idsWhere(true), removedCount };
+}
+
+/** The very write that `applyImport` makes, rolled back. */
+export async function previewImport(context: Context, plan: ImportPlan) {
+  const water = await compareWater(context, plan);
+  const results = [...(await editContent(context, edit => write(edit, plan), { dryRun: true })), water];
   const idsOf = (outcome: 'added' | 'changed' | 'unchanged') => results.flatMap(result => result[outcome]);
   const counts: ImportCounts = {
-    added: idsOf('added').length + (plan.water?.features.length ?? 0),
+    added: idsOf('added').length,
     changed: idsOf('changed').length,
     unchanged: idsOf('unchanged').length,
     skipped: plan.skipped,
-    removed: plan.removedTrailIds.length + plan.removedFacilityIds.length,
+    removed: plan.removedTrailIds.length + plan.removedFacilityIds.length + water.removedCount,
   };
   return { counts, addedIds: new Set(idsOf('added')), changedIds: new Set(idsOf('changed')) };
 }
 
-export type ImportOutcome = Awaited<ReturnType<typeof write>>;
-
-/** The very write that `applyImport` makes, rolled back. */
-export const previewImport = (context: Context, plan: ImportPlan): Promise<ImportOutcome> =>
-  editContent(context, edit => write(edit, plan), { dryRun: true });
+export type ImportOutcome = Awaited<ReturnType<typeof previewImport>>;
 
 /** All or nothing. Map packs catch up in the background. */
 export async function applyImport(

@@ -9,11 +9,11 @@ const unescaped = (text: string) => text.replace(/&#(\d+);/g, (_, code) => Strin
 type Fields = Record<string, string>;
 type Files = Record<string, Uint8Array | string>;
 
-export function consoleBrowser({ app }: TestServer) {
+export function consoleBrowser({ app }: TestServer, remoteAddress?: string) {
   const cookies: Fields = {};
 
   async function send(url: string, options = {}) {
-    const response = await app.inject({ url, cookies, ...options });
+    const response = await app.inject({ url, cookies, remoteAddress, ...options });
     for (const { name, value } of response.cookies) cookies[name] = value;
     const hidden = [...response.body.matchAll(/<input type="hidden" name="(\w+)" value="([^"]*)"/g)];
     return {

@@ -29,7 +29,8 @@ function editorsPages(api: Api, context: Context): Pages {
     const editor = await signedInEditor(context, request);
     if (editor) return void editors.set(request, editor);
     const next = request.method === 'GET' && request.url !== '/console' ? request.url : null;
-    return reply.redirect(consoleUrl('/sign-in', { next }), 303);
+    const unsaved = request.method === 'POST' && request.url !== '/console/sign-out' ? 1 : null;
+    return reply.redirect(consoleUrl('/sign-in', { next, unsaved }), 303);
   }
 
   const add = (

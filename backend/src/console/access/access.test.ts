@@ -89,11 +89,35 @@ test('signing in sets a guarded cookie, and leads only into the console', async 
   expect((await signIn('//elsewhere.example')).headers.location).toBe('/console');
 });
 
-test('guessing is slowed down', async () => {
+test.each(['sign-in', 'setup'])('a stranger cannot post a long form to %s', async page => {
+  const fields = { email: 'a'.repeat(30_000) };
+  expect((await consoleBrowser(server).post(`/console/${page}`, fields)).status).toBe(413);
+});
+
+test('guessing is slowed down, and does not lock the editor out elsewhere', async () => {
   await signedInBrowser(server);
   const browser = consoleBrowser(server);
   for (let guess = 0; guess < 10; guess++) await browser.fill('/sign-in', { email: EMAIL, password: 'wrong' });
   expect((await browser.fill('/sign-in', { email: EMAIL, password: PASSWORD })).status).toBe(429);
+  const elsewhere = consoleBrowser(server, '192.0.2.7');
+  expect((await elsewhere.fill('/sign-in', { email: EMAIL, password: PASSWORD })).status).toBe(303);
+});
+
+test('a form that opened can be saved for most of a day, however old the session', async () => {
+  const browser = await signedInBrowser(server);
+  server.advanceClock(12.9 * DAY_MS);
+  const form = await browser.get('/news/new');
+  server.advanceClock(DAY_MS);
+  expect((await browser.get('/news/new')).status).toBe(303);
+  expect((await browser.submit(form, { title: 'A' })).headers.location).toBe('/console/news');
+});
+
+test('a form sent after signing out is not taken for saved', async () => {
+  const browser = await signedInBrowser(server);
+  const form = await browser.get('/news/new');
+  await browser.press('/sign-out');
+  const { headers } = await browser.submit(form, { title: 'A' });
+  expect((await browser.get(headers.location!)).text).toContain('your last change was not saved');
 });
 
 test.each([

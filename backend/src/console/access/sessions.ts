@@ -7,6 +7,8 @@ import { hashOfToken, type Editor } from './editors';
 
 const SESSION_COOKIE = 'console_session';
 const SESSION_LIFE_MS = 14 * DAY_MS;
+/** A session's last day saves forms but opens none, so that it never runs out under someone's typing. */
+const SAVING_ONLY_MS = DAY_MS;
 
 export const cookieOptions = ({ config }: Context) =>
   ({
@@ -44,7 +46,7 @@ export const signedInEditor = ({ db, now }: Context, request: FastifyRequest): P
     .innerJoin('editors', 'editors.email', 'editor_sessions.email')
     .select(['editors.email', 'editors.name'])
     .where('token_hash', '=', hashOfToken(sessionTokenOf(request)))
-    .where('expires_at', '>', now())
+    .where('expires_at', '>', now() + (request.method === 'POST' ? 0 : SAVING_ONLY_MS))
     .executeTakeFirst();
 
 /** Ties a form's CSRF token to the session that it was shown to. */

@@ -1,8 +1,9 @@
 // The pages that need no session: signing in, and choosing a password from a one-time link.
-import { MINUTE_MS } from '@guide/core/time';
+import { HOUR_MS, MINUTE_MS } from '@guide/core/time';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
-import { countAttempt, forgiveAttempt, type Api } from '../../http';
+import { GuideError } from '../../errors';
+import { limitFailures, networkOf, type Api } from '../../http';
 import type { RecordShape } from '../../modules/loading/fields/field';
 import { readCells } from '../../modules/loading/fields/readCells';
 import { formOf } from '../postedForm';
@@ -12,8 +13,15 @@ import { sendPlainPage } from '../views/layout';
 import { editorWithPassword, emailKey, PASSWORD_MIN, passwordFault, requireLink, saveEditor } from './editors';
 import { startSession } from './sessions';
 
-const PER_EDITOR = { attempts: 10, windowMs: 15 * MINUTE_MS };
-const PER_ADDRESS = { attempts: 50, windowMs: 15 * MINUTE_MS };
+// The tight limit is on one editor from one address, so that a stranger's guesses do not lock a ranger out.
+const AT_ONE_EDITOR = { attempts: 10, windowMs: 15 * MINUTE_MS };
+const FROM_ONE_ADDRESS = { attempts: 50, windowMs: 15 * MINUTE_MS };
+const FROM_EVERYWHERE = { attempts: 100, windowMs: HOUR_MS };
+
+/** Anyone can post here, so the room that an editor's long forms get is not given. */
+const SHORT_FORM = { bodyLimit: 20_000 };
+
+const UNSAVED = 'You had been signed out, so your last change was not saved. Sign in and make it again.';
 
 const EDITOR_SHAPE: RecordShape = {
   fields: [
@@ -61,18 +69,28 @@ const setupPage = (reply: FastifyReply, state: FormState, isEmailFixed: boolean)
 
 export function addSignInPages(api: Api, context: Context) {
   api.get('/console/sign-in', (request, reply) =>
-    signInPage(reply, { cells: { next: queryText(request, 'next') }, faults: {} }),
+    signInPage(reply, {
+      cells: { next: queryText(request, 'next') },
+      faults: queryText(request, 'unsaved') ? { '': UNSAVED } : {},
+    }),
   );
 
-  api.post('/console/sign-in', async (request, reply) => {
+  api.post('/console/sign-in', SHORT_FORM, async (request, reply) => {
     const { cells } = formOf(request);
     const email = emailKey(cells.email ?? '');
-    const subjects = [`console:${request.ip}`, `console:${email}`];
-    await countAttempt(context, subjects[0], PER_ADDRESS);
-    await countAttempt(context, subjects[1], PER_EDITOR);
-    const editor = await editorWithPassword(context, email, cells.password ?? '');
-    if (!editor) return signInPage(reply.status(401), { cells, faults: { '': 'The email or the password is wrong.' } });
-    for (const subject of subjects) await forgiveAttempt(context, subject);
+    const network = networkOf(request);
+    const limits = {
+      [`editor ${email} from ${network}`]: AT_ONE_EDITOR,
+      [`editors from ${network}`]: FROM_ONE_ADDRESS,
+      [`editor ${email}`]: FROM_EVERYWHERE,
+    };
+    const wrong = new GuideError(401, 'wrong_credentials', 'The email or the password is wrong.');
+    const editor = await limitFailures(
+      context,
+      limits,
+      async () => (await editorWithPassword(context, email, cells.password ?? '')) || Promise.reject(wrong),
+    ).catch(error => (error === wrong ? null : Promise.reject(error)));
+    if (!editor) return signInPage(reply.status(wrong.status), { cells, faults: { '': wrong.message } });
     await startSession(context, reply, editor);
     return reply.redirect(/^\/console[/?][!-~]*$/.test(cells.next) ? cells.next : '/console', 303);
   });
@@ -83,7 +101,7 @@ export function addSignInPages(api: Api, context: Context) {
     return setupPage(reply, { cells: { token, email: email ?? '' }, faults: {} }, email !== null);
   });
 
-  api.post('/console/setup', async (request, reply) => {
+  api.post('/console/setup', SHORT_FORM, async (request, reply) => {
     const { token = '', password = '', name, email } = formOf(request).cells;
     const link = await requireLink(context, token);
     const cells = { token, name, email: link.email ?? email };

@@ -1,6 +1,6 @@
 // A file from outside, on its way in: read and previewed first, and kept only when the visitor says so.
 import { checkGpxSize, FileFault, gpxByteReader, ZIP_BYTES_MAX } from '@guide/core/formats';
-import type { TracePoint } from '@guide/core/model';
+import type { TracePoint, Track } from '@guide/core/model';
 import { outlining, receiving, type Received } from '@guide/core/visit';
 import { putPoints } from '../../db/pointsTable';
 import { documentPicker } from '../../device/documentPicker';
@@ -96,20 +96,16 @@ export async function listenForFiles(): Promise<void> {
   await take(await links.initial());
 }
 
+/** A route with no times is as long as its own reverse, so only its name tells the two apart. */
+const isSameTrack = (kept: Track, track: Received['tracks'][number]) =>
+  kept.imported &&
+  kept.distanceM === track.distanceM &&
+  kept.elapsedS === track.elapsedS &&
+  (track.elapsedS > 0 ? kept.startedAt === track.startedAt : kept.name === track.name);
+
 /** What the phone lacks, so that opening a file twice doubles nothing. */
 export const notYetKept = ({ tracks, waypoints }: Received): Received => ({
-  tracks: tracks.filter(
-    track =>
-      !trackRecords
-        .get()
-        .some(
-          kept =>
-            kept.imported &&
-            kept.distanceM === track.distanceM &&
-            kept.elapsedS === track.elapsedS &&
-            (track.distanceM > 0 || kept.name === track.name),
-        ),
-  ),
+  tracks: tracks.filter(track => !trackRecords.get().some(kept => isSameTrack(kept, track))),
   waypoints: waypoints.filter(
     place =>
       !waypointRecords

@@ -3,11 +3,13 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import * as v from 'valibot';
+import { inBatches } from '../../db';
+import { allSettled } from '../loading/applying/fewAtOnce';
 
 export const MANIFEST_FILE = 'backup.json';
 export const DATABASE_FILE = 'guide.db';
 export const FILES_FOLDER = 'files';
-export const FILES_AT_ONCE = 8;
+const FILES_AT_ONCE = 8;
 
 export const ManifestSchema = v.object({
   takenAt: v.string(),
@@ -27,3 +29,7 @@ export async function digestOfFile(path: string) {
 
 /** `a/b/c` lies in `a/` and `a/b/`. */
 export const foldersOf = (key: string) => [...key.matchAll(/\//g)].map(({ index }) => key.slice(0, index + 1));
+
+export async function forEachFile(keys: string[], copy: (key: string) => Promise<unknown>) {
+  for (const batch of inBatches(keys, FILES_AT_ONCE)) await allSettled(batch.map(copy));
+}

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { copyFile, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../../context';
-import { inBatches, migrate, withLease, withLock, withSqlite, writeSetting, type Db } from '../../db';
+import { migrate, withLease, withLock, withSqlite, writeSetting, type Db } from '../../db';
 import { badInput, parseInput } from '../../errors';
 import { BACKUP_LEASE, discardFiles, sweepFiles } from '../../storage';
 import { diskStore } from '../../storage/disk';
@@ -13,9 +13,9 @@ import {
   DATABASE_FILE,
   digestOf,
   digestOfFile,
-  FILES_AT_ONCE,
   FILES_FOLDER,
   foldersOf,
+  forEachFile,
   MANIFEST_FILE,
   ManifestSchema,
   type Manifest,
@@ -44,9 +44,7 @@ async function verify(dir: string): Promise<Manifest> {
 async function replaceAll({ db, files }: Context, copy: Db, dir: string, keys: string[]) {
   await migrate(copy);
   const tables = await lastingTables(copy);
-  for (const batch of inBatches(keys, FILES_AT_ONCE)) {
-    await Promise.all(batch.map(async key => files.put(key, await readFile(join(dir, FILES_FOLDER, key)))));
-  }
+  await forEachFile(keys, async key => files.put(key, await readFile(join(dir, FILES_FOLDER, key))));
   const wanted = new Set(keys.flatMap(foldersOf));
   const unwanted = (await files.list('')).flatMap(
     key =>

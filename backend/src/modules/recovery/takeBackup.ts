@@ -3,7 +3,7 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { inBatches, isPostgres, migrate, withLease, withSqlite, type Db } from '../../db';
+import { isPostgres, migrate, withLease, withSqlite, type Db } from '../../db';
 import { badInput } from '../../errors';
 import { BACKUP_LEASE } from '../../storage';
 import { diskStore } from '../../storage/disk';
@@ -13,9 +13,9 @@ import {
   DATABASE_FILE,
   digestOf,
   digestOfFile,
-  FILES_AT_ONCE,
   FILES_FOLDER,
   foldersOf,
+  forEachFile,
   MANIFEST_FILE,
   type Manifest,
 } from './manifest';
@@ -59,7 +59,7 @@ async function fill({ db, files, now }: Context, dir: string): Promise<Manifest>
     await folder.put(`${FILES_FOLDER}/${key}`, bytes);
     manifest.files[key] = digestOf(bytes);
   }
-  for (const batch of inBatches(keys, FILES_AT_ONCE)) await Promise.all(batch.map(copyFile));
+  await forEachFile(keys, copyFile);
   await folder.put(MANIFEST_FILE, Buffer.from(JSON.stringify(manifest, null, 1)));
   return manifest;
 }

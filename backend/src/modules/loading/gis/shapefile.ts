@@ -1,4 +1,6 @@
 // Reads the shapefiles in a zip.
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- The scripts that import the loader need these types too.
+/// <reference path="./shpjs.d.ts" />
 import { basename } from 'node:path';
 import type * as Shp from 'shpjs';
 import { InputFault, within } from '../faults';

@@ -81,3 +81,14 @@ test('a place tapped low on the screen is moved clear of its card', async ({ vis
     .poll(() => isInTheOpen(visitor, visitor.map().getByRole('button', { name: 'Punto marcado' })))
     .toBe(true);
 });
+
+test('a double tap on a sheet’s button does not reach the tab beneath it', async ({ visitor, server, page }) => {
+  await openAtTrailhead(visitor, server);
+  await visitor.tap('SOS');
+  await visitor.tap(/a mano/);
+  await page.getByRole('textbox', { name: /Nombre/ }).fill('Ana');
+  await page.getByRole('textbox', { name: /teléfono/ }).fill('301 555 0123');
+  await page.getByRole('dialog').getByRole('button', { name: 'Guardar' }).dblclick();
+  await expect(page.getByRole('checkbox', { name: /Ana/ })).toBeVisible();
+  await expect(page).toHaveURL(/Sos/);
+});

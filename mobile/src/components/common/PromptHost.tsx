@@ -9,6 +9,7 @@ import { selectQuestion, selectToast } from '../../store/phoneSelectors';
 import { palette, TOUCH_SIZE } from '../../theme';
 import { ActionButton } from './ActionButton';
 import { Sheet } from './Sheet';
+import { TapShield } from './TapShield';
 import { Txt } from './Txt';
 
 /** Long enough to read it twice. */
@@ -21,6 +22,7 @@ export function PromptHost() {
   const bottom = useSyncExternalStore(toastClearance.subscribe, toastClearance.get);
   return (
     <>
+      <TapShield />
       {question && (
         <Sheet key={question.title} visible title={question.title} onClose={() => question.answer(null)}>
           {question.body ? <Txt>{question.body}</Txt> : null}

@@ -1,6 +1,6 @@
 // A panel that rises from the bottom, over the whole app.
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../hooks/useWords';
 import { palette, radius, space } from '../../theme';
 import { GlyphButton } from './GlyphButton';
+import { raiseTapShield } from './TapShield';
 import { Txt } from './Txt';
 
 interface SheetProps {
@@ -26,6 +27,7 @@ export function Sheet({ visible, title, onClose, holdsTyping, footer, children }
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  useLayoutEffect(() => (visible ? raiseTapShield : undefined), [visible]);
   if (!visible) return null;
   // Drawn in a portal and not as a system modal, of which iOS shows one at a time and none beside the share sheet.
   return (

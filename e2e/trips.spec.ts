@@ -159,3 +159,32 @@ for (const [language, locale, timezoneId] of [
     });
   });
 }
+
+test('suggestions show without scrolling, and a bike shortens the time to one that the park can fill', async ({
+  visitor,
+  page,
+}) => {
+  await visitor.open('/park/heron-lake');
+  await visitor.tap('Plan a trip');
+  await visitor.tap(/^Next$/);
+  await visitor.tap('Suggest a walk');
+  const firstName = page
+    .getByRole('radio')
+    .filter({ visible: true })
+    .first()
+    .getByText(/^Loop by/);
+  await expect(firstName).toBeInViewport({ ratio: 1 });
+  await page.getByRole('checkbox', { name: 'By bike' }).click();
+  await expect(page.getByRole('checkbox', { name: '2 h' })).not.toBeChecked();
+  await expect(visitor.button(/^Add to Saturday/)).toBeVisible();
+});
+
+test('Start visit shows the day, in place of a card left open on the map', async ({ visitor, server }) => {
+  const lot = (await server.published()).facilities.find(({ name }) => name === 'Beach Lot')!;
+  await visitor.open(`/app/Map?facilityId=${lot.id}`);
+  await visitor.tap('Add to trip');
+  await visitor.tap(/^Next$/);
+  await visitor.tap('Skip');
+  await visitor.tap('Start visit');
+  await expect(visitor.button('End visit')).toBeVisible();
+});

@@ -79,8 +79,12 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const own = useMapTabLayers(picked, view, realDot);
   const visitLayers = useVisitLayers();
   const visitFrame = useVisitFrame(visitLayers);
-  const frameVisit = useEffectEvent(() => visitFrame && !way.active && frame(visitFrame));
-  useEffect(() => void frameVisit(), [visitFrame]);
+  const frameVisit = useEffectEvent(() => {
+    if (!visitFrame || sentSomewhere || way.active) return;
+    setPicked(undefined);
+    frame(visitFrame);
+  });
+  useEffect(() => frameVisit(), [visitFrame, sentSomewhere]);
   const layers = useMemo(
     () => [...own.below, ...visitLayers, ...way.layers, ...own.above],
     [own, visitLayers, way.layers],

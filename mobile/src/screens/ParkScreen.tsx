@@ -1,5 +1,6 @@
 // Everything about one park.
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { AdvisoryCard } from '../components/bulletins/AdvisoryCard';
 import { ReserveButton } from '../components/bulletins/ReserveButton';
 import { WeatherCard } from '../components/bulletins/WeatherCard';
@@ -44,7 +45,7 @@ export function ParkScreen({ route }: ScreenProps<'Park'>) {
       ))}
       {summary ? <Txt>{summary}</Txt> : null}
       {guide.sample && !park.sample && <Txt variant="small">{t('parks.park.unverified')}</Txt>}
-      <ButtonRow>
+      <ButtonRow style={styles.fromTop}>
         <ActionButton
           icon="calendar-plus"
           label={t('parks.park.plan')}
@@ -85,3 +86,6 @@ export function ParkScreen({ route }: ScreenProps<'Park'>) {
     </Page>
   );
 }
+
+// The note under a disabled Reserve must not stretch the button beside it.
+const styles = StyleSheet.create({ fromTop: { alignItems: 'flex-start' } });

@@ -5,16 +5,19 @@ import { useEffect, useEffectEvent } from 'react';
 import type { SceneCamera, SceneView } from '../map/scene';
 import { metresPerPointOf } from './ScaleBar';
 
+/** The map's bottom inset reaches this far above the card, where a pin can still be seen. */
+const ABOVE_CARD = 40;
+
 export function useTappedInView(
   place: LatLng | undefined,
   view: SceneView | undefined,
-  cardHeight: number,
+  bottomInset: number,
   show: (camera: SceneCamera) => void,
 ) {
   const reveal = useEffectEvent(() => {
     if (!place || !view || !bboxContains(view.bbox, place)) return;
     const fromBottom = ((place.lat - view.bbox[1]) * METRES_PER_DEGREE) / metresPerPointOf(view);
-    if (fromBottom < cardHeight) show({ center: { lat: place.lat, lng: place.lng } });
+    if (fromBottom < bottomInset - ABOVE_CARD) show({ center: { lat: place.lat, lng: place.lng } });
   });
-  useEffect(() => reveal(), [place, cardHeight]);
+  useEffect(() => reveal(), [place, bottomInset]);
 }

@@ -4,7 +4,7 @@ import type { LatLng, TripStop } from '@guide/core/model';
 import { permits } from '@guide/core/trails';
 import { mainNameOf, suggestWalks, walkOfRoute, type SuggestedWalk } from '@guide/core/trip';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
@@ -17,7 +17,6 @@ import { selectParkFacilities } from '../../store/catalogSelectors';
 import { mapInk, palette, space } from '../../theme';
 import {
   ActionButton,
-  Choice,
   Glyph,
   ItemCard,
   NothingHere,
@@ -55,11 +54,22 @@ export function WalkSuggester(props: WalkToolProps) {
   const start = chosenStart ?? starts.at(0);
   const { lat, lng } = start ?? {};
 
-  const walks = useMemo(() => {
-    if (!network || lat === undefined || lng === undefined) return [];
-    const sights = facilities.filter(({ type }) => type === 'viewpoint');
-    return suggestWalks(network, { ...options, from: { lat, lng }, minutes, use, sights });
-  }, [network, options, lat, lng, minutes, use, facilities]);
+  const suggest = useCallback(
+    (wanted: { minutes: number; use: TripStop['use'] }) => {
+      if (!network || lat === undefined || lng === undefined) return [];
+      const sights = facilities.filter(({ type }) => type === 'viewpoint');
+      return suggestWalks(network, { ...options, ...wanted, from: { lat, lng }, sights });
+    },
+    [network, options, lat, lng, facilities],
+  );
+  const walks = useMemo(() => suggest({ minutes, use }), [suggest, minutes, use]);
+  /** A bike covers a small park sooner, so the time drops to the longest that its trails can fill. */
+  function switchUse() {
+    const next = use === 'bike' ? 'hike' : 'bike';
+    const shorter = DURATIONS.filter(each => each <= minutes).reverse();
+    setUse(next);
+    setMinutes(shorter.find(each => suggest({ minutes: each, use: next }).length > 0) ?? minutes);
+  }
   const selected = walks.find(walk => walk === chosen) ?? walks.at(0);
 
   const layer = useMemo(() => {
@@ -141,18 +151,14 @@ export function WalkSuggester(props: WalkToolProps) {
           />
         )}
         <PillRow scrolls>
+          {(use === 'bike' ||
+            network?.segments.some(segment => segment.kind === 'trail' && permits(segment, 'bike'))) && (
+            <Pill icon="bike" label={t('trips.suggest.bike')} on={use === 'bike'} onPress={switchUse} />
+          )}
           {DURATIONS.map(each => (
             <Pill key={each} label={say.duration(each * 60)} on={each === minutes} onPress={() => setMinutes(each)} />
           ))}
         </PillRow>
-        {network?.segments.some(segment => segment.kind === 'trail' && permits(segment, 'bike')) && (
-          <Choice
-            label={t('trips.suggest.how')}
-            value={use}
-            onChange={setUse}
-            options={(['hike', 'bike'] as const).map(value => ({ value, label: t(`trips.suggest.${value}`) }))}
-          />
-        )}
         {!network && <Waiting />}
         {network && walks.length === 0 && (
           <NothingHere icon="clock-alert-outline" title={t('trips.suggest.none')} body={t('trips.suggest.noneBody')} />

@@ -53,8 +53,6 @@ export const tripWalks = {
     tapped: ['Point on the map', 'Punto del mapa'],
     here: ['My position', 'Mi posición'],
     sameStart: ['The same start', 'El mismo inicio'],
-    how: ['On foot or by bike', 'A pie o en bici'],
-    hike: ['On foot', 'A pie'],
     bike: ['By bike', 'En bici'],
     loopNamed: ['Loop by {{name}}', 'Circuito por {{name}}'],
     thereAndBackNamed: ['{{name}} and back', '{{name}}, ida y vuelta'],

@@ -103,6 +103,7 @@ export async function visitArchive({
   });
   const entries: [string, string | Uint8Array][] = [];
   for (const [n, { id, photos }] of waypoints.entries()) {
+    if (photos.length === 0) continue;
     const photo = await photoNumber(n, realPhotos);
     entries.push([`photos/${id}/${photos[0].id}.jpg`, photo]);
     entries.push([`photos/${id}/${photos[0].id}-thumb.jpg`, await sharp(photo).resize(480).toBuffer()]);

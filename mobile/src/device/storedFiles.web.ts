@@ -3,8 +3,12 @@
 /** The service worker answers addresses under this with the stored file. */
 export const STORED_FILES_URL = '/files/';
 
+/** Kept, since every step along a path is a round trip to the browser's own process. */
+let root: FileSystemDirectoryHandle | undefined;
+
 export async function openFolder(path: string, create = false): Promise<FileSystemDirectoryHandle> {
-  let folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('files', { create: true });
+  root ??= await (await navigator.storage.getDirectory()).getDirectoryHandle('files', { create: true });
+  let folder = root;
   for (const name of path.split('/').filter(Boolean)) folder = await folder.getDirectoryHandle(name, { create });
   return folder;
 }

@@ -1,5 +1,7 @@
 // Advisories, from the server's loader to the open app.
+import { TripSchema } from '@guide/core/model';
 import { screen } from '@testing-library/react-native';
+import * as v from 'valibot';
 import { launchApp } from '../../test/launchApp';
 import { phone } from '../../test/phone';
 import { useSmallGuide } from '../../test/smallGuide';
@@ -10,6 +12,14 @@ const FIVE_MINUTES = 300_000;
 const advisory = (id: string, parkId: string, severity: string, title: string, startsAt = '2020-01-01T00:00:00Z') =>
   [id, parkId, severity, startsAt, '', title, 'Keep out.'].join();
 const FLOOD = advisory('flood', 'birch', 'critical', 'Park closed by flooding');
+const TRIP = {
+  id: '00000000-0000-4000-8000-000000000001',
+  name: 'Camping',
+  parkIds: ['birch'],
+  startDate: '2099-07-04',
+  endDate: '2099-07-05',
+  createdAt: '2020-01-01T00:00:00Z',
+};
 const raised = () => require('./raisedAdvisories').raisedAdvisoryIds.get();
 const strips = () => screen.queryAllByRole('button', { name: 'Dismiss advisory' });
 
@@ -45,7 +55,7 @@ test('a closure reaches an open app within five minutes, once, again if it chang
   expect(screen.queryAllByText(/flooding/).length).toBe(0);
 });
 
-test('lesser ones are raised for favourite parks alone, with notifications denied, and one dated ahead when it starts', async () => {
+test('a lesser one is raised for a favourite park and not another, with notifications denied, and one dated ahead when it starts', async () => {
   phone.state.permissions.notifications = 'denied';
   await launchApp();
   await require('./favourites').toggleFavourite('alder');
@@ -69,6 +79,19 @@ test('lesser ones are raised for favourite parks alone, with notifications denie
   await fiveMinutesPass();
   await fiveMinutesPass();
   expect(raised()).toEqual(['burn']);
+});
+
+test.each([
+  ['that the visitor is in', () => require('./whereabouts').reportFix({ lat: 40.5, lng: -77, acc: 5, t: Date.now() })],
+  ['of a coming trip', () => require('./records').tripRecords.save(v.parse(TripSchema, TRIP))],
+])('a lesser one is also raised for the park %s', async (name, arrange) => {
+  await launchApp();
+  await server.publish({
+    advisories: [advisory('bear', 'birch', 'warning', name), advisory('wasps', 'alder', 'warning', name)],
+  });
+  await arrange();
+  await require('./contentSync').syncContent();
+  expect(raised()).toEqual(['bear']);
 });
 
 test("a closure still arrives when a proxy's cache answers the first sync without it", async () => {

@@ -5,8 +5,12 @@ import { catalog } from './catalog';
 import { onReconnect } from './connection';
 import { syncContent, syncCursor, syncStatus } from './contentSync';
 import { favouriteParkIds } from './favourites';
+import { recentFix } from './guide';
+import { parkNear } from './parkNear';
 import { persisted } from './persisted';
+import { tripRecords } from './records';
 import { serverClient } from './serverClient';
+import { todayAt } from './trips/tripEdits';
 
 export interface PushService {
   register(): void;
@@ -24,9 +28,16 @@ const seen = persisted<Record<string, string> | null>('seenAdvisories', null);
 const gistOf = ({ severity, title, body, endsAt, closedTrailIds }: Advisory) =>
   JSON.stringify([severity, title.en, body.en, endsAt, closedTrailIds]);
 
+/** Favourites, the parks of trips that have not ended, and the park that the visitor is in. */
+function visitorsParkIds(): string[] {
+  const fix = recentFix();
+  const here = fix && parkNear(fix);
+  const planned = tripRecords.get().filter(trip => trip.endDate >= todayAt(trip));
+  return [...favouriteParkIds.get(), ...planned.flatMap(trip => trip.parkIds), ...(here ? [here.id] : [])];
+}
+
 const concernsVisitor = ({ severity, parkId }: Advisory) =>
-  severity === 'critical' ||
-  (parkId === null ? favouriteParkIds.get().length > 0 : favouriteParkIds.get().includes(parkId));
+  severity === 'critical' || visitorsParkIds().some(id => parkId === null || id === parkId);
 
 /** Whether the phone's advisories that have not ended are the server's. */
 function matchesPhone(published: readonly Advisory[]): boolean {

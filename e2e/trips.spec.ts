@@ -88,6 +88,7 @@ for (const [language, locale, timezoneId] of [
         await look('packing');
         await next();
         await visitor.tap(pick(/^Finish$/, /^Terminar$/));
+        await expect(visitor.button(pick('Start visit', 'Iniciar visita'))).toBeVisible();
       });
 
       await test.step('note the campsite and get ready', async () => {

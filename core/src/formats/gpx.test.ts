@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
-import { gpxByteReader, readGpx } from './gpxReader';
+import { readGpx } from './gpxReader';
 import { writeGpx } from './gpxWriter';
 
 const DATA = process.env.GUIDE_TEST_DATA;
@@ -93,18 +93,6 @@ describe('reading', () => {
     [track(''), 'nothingInside'],
   ])('refuses %j as %s', (file, code) => {
     expect(() => readGpx(file)).toThrow(expect.objectContaining({ code }));
-  });
-
-  test.each([
-    ['UTF-8', 'utf8'],
-    ['ISO-8859-1', 'latin1'],
-    ['windows-1252', 'latin1'],
-  ] as const)('reads the accents of a file that declares %s', (declared, encoding) => {
-    const file = gpx('<wpt lat="1" lon="2"><name>Cañón del Café</name></wpt>');
-    const bytes = Buffer.from(file.replace('?>', ` encoding="${declared}"?>`), encoding);
-    const reader = gpxByteReader();
-    for (let at = 0; at < bytes.length; at += 50) reader.write(bytes.subarray(at, at + 50));
-    expect(reader.end().waypoints[0].name).toBe('Cañón del Café');
   });
 
   test('refuses what is past a limit', () => {

@@ -1,7 +1,7 @@
 // Reads GPX 1.0 and 1.1 as a stream of tags, so that a large file never becomes a tree in memory.
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- Workspaces that import core need these types too.
 /// <reference path="./saxen.d.ts" />
-import { DecodeUTF8, strFromU8 } from 'fflate';
+import { DecodeUTF8 } from 'fflate';
 import { Parser } from 'saxen';
 import { TRACK_POINTS_MAX, type TracePoint } from '../model';
 import { FileFault } from './fault';
@@ -158,20 +158,9 @@ export function readGpx(xml: string): GpxDocument {
   return reader.end();
 }
 
-const LATIN_1_DECLARED = /^\s*<\?xml[^>]*encoding\s*=\s*["'](iso-8859-1|windows-1252)["']/i;
-const DECLARATION_BYTES = 200;
-
-/** The same for a file's bytes: UTF-8, or the Latin-1 that older GPS units declare. The first piece holds the declaration. */
+/** The same for a file's bytes, which are UTF-8. */
 export function gpxByteReader() {
   const { write, end } = gpxReader();
   const decoder = new DecodeUTF8(write);
-  let isLatin1: boolean | undefined;
-  return {
-    write(bytes: Uint8Array) {
-      isLatin1 ??= LATIN_1_DECLARED.test(strFromU8(bytes.subarray(0, DECLARATION_BYTES), true));
-      if (isLatin1) write(strFromU8(bytes, true));
-      else decoder.push(bytes);
-    },
-    end,
-  };
+  return { write: (bytes: Uint8Array) => decoder.push(bytes), end };
 }

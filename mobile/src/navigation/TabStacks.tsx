@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { Platform, type ViewStyle } from 'react-native';
 import { MissingPage } from '../components/common/Page';
 import { FEATURES } from './features';
 import { ScreenFrame } from './ScreenFrame';
@@ -34,13 +35,19 @@ function stackFrom(first: string) {
   };
 }
 
+/** In a browser the other tabs lie behind the open one, where the keyboard could still reach them. */
+const OUT_OF_VIEW = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+
 const STACKS = TABS.map(({ first }) => ({ name: tabName(first), component: stackFrom(first) }));
 
 export function TabStacks() {
   return (
     <Tabs.Navigator
       backBehavior="history"
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ navigation }) => ({
+        headerShown: false,
+        sceneStyle: navigation.isFocused() ? undefined : OUT_OF_VIEW,
+      })}
       tabBar={props => <TabBar {...props} />}
       UNSTABLE_router={withScreenRouting}
     >

@@ -38,6 +38,12 @@ function detourAt(points: readonly TracePoint[], at: number, place: LatLng, long
   return detour;
 }
 
+/** The ends of a track that lie at a private place, where its start or finish mark would stand for a pin. */
+export const endsAt = (points: readonly TracePoint[], places: readonly LatLng[]): TracePoint[] =>
+  [points[0], points[points.length - 1]].filter(
+    end => end && places.some(place => metresBetween(end, place) <= REACHES_M),
+  );
+
 /** Gives the same array back when there is no detour. */
 export function* closingDetours(trackId: string, points: TracePoint[], places: readonly LatLng[]): Work<TracePoint[]> {
   const longestM = LONGEST_M * (1 + secretShare(trackId, 3));

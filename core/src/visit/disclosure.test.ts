@@ -86,6 +86,15 @@ describe('detours', () => {
     expect(points.length).toBeGreaterThan(280);
   });
 
+  test.each([1, 200])('a track that starts or ends at the plant stops well short of it (step %d)', step => {
+    const [end] = steps(step, step);
+    const records = { tracks: [aTrack(steps(1, 200))], waypoints: plantAt(end) };
+    const shown = disclose(records, { trimEnds: false });
+    expect(shown.detoursWithheld).toBe(true);
+    expect(Math.min(...shown.tracks[0].points.map(point => metresBetween(point, end)))).toBeGreaterThan(200);
+    expect(shown.tracks[0].points.length).toBeGreaterThan(150);
+  });
+
   test('stay when the place is told, or the plant is only passed', () => {
     for (const waypoints of [plantAt(aside(20), { privacy: 'exact' }), plantAt(steps(20, 20)[0]), plantAt(aside(10))]) {
       const shown = disclose({ tracks: walkWith(20), waypoints });

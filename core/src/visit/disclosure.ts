@@ -13,7 +13,7 @@ import {
   type Waypoint,
 } from '../model';
 import { POINT_SPACING_M } from '../track';
-import { closingDetours } from './detours';
+import { closingDetours, endsAt } from './detours';
 import { measuring } from './measuring';
 import { evenHeights, outlining } from './outline';
 import { sightsOf, type Sight } from './sights';
@@ -65,10 +65,12 @@ function* hidingStops(points: readonly TracePoint[]): Work<TracePoint[]> {
 
 function* disclosingTrack(track: FullTrack, ends: TracePoint[], privatePlaces: LatLng[], withholdTimes: boolean) {
   const direct = yield* asPart(closingDetours(track.id, track.points, privatePlaces), 0, 0.1);
-  const shown = ends.length ? yield* asPart(trimming(track.id, direct, ends), 0.1, 0.4) : direct;
+  const giveaways = endsAt(direct, privatePlaces);
+  const cuts = [...ends, ...giveaways];
+  const shown = cuts.length ? yield* asPart(trimming(track.id, direct, cuts), 0.1, 0.4) : direct;
   const figures = shown === track.points ? track : yield* asPart(measuring(shown), 0.4, 0.7);
   const points = withholdTimes ? yield* asPart(hidingStops(shown), 0.7, 1) : shown;
-  return { figures, points, hadDetour: direct !== track.points };
+  return { figures, points, hadDetour: direct !== track.points || giveaways.length > 0 };
 }
 
 export interface SharedRecords {

@@ -37,7 +37,7 @@ export const sharing = {
     oneHidden: ['No place is named.', 'No se nombra ningún lugar.'],
     routeStillShows: ['The route still shows where you walked.', 'La ruta sigue mostrando por dónde pasaste.'],
     detourLeftOut: [
-      'Your way to a private place and back is left out of the route and its figures.',
+      'Your way to and from a private place is left out of the route and its figures.',
       'Tu ida y vuelta a un lugar privado se omite de la ruta y de sus cifras.',
     ],
   },

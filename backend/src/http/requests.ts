@@ -17,9 +17,9 @@ export function networkOf({ ip }: { ip: string }) {
   return [...head, ...zeros, ...(tail ?? [])].slice(0, 4).join(':');
 }
 
-/** `since` is the `updatedAt` of the last page, or blank at first. */
+/** `since` is the `updatedAt` of the last page, or blank or 0 at first. */
 export const CursorQuery = v.object({
-  since: v.optional(v.union([InstantSchema, v.literal('')], 'must be an ISO time')),
+  since: v.optional(v.union([InstantSchema, v.picklist(['', '0'])], 'must be an ISO time')),
 });
 
-export const stampOf = ({ since }: { since?: string }) => (since ? Date.parse(since) : 0);
+export const stampOf = ({ since }: { since?: string }) => (since && since !== '0' ? Date.parse(since) : 0);

@@ -115,3 +115,9 @@ test('/advisories answers 304 until one changes or ends', async () => {
 test('a bad cursor names its field', async () => {
   expect(await sync('yesterday')).toMatchObject({ error: { code: 'invalid', field: 'since' } });
 });
+
+test('a cursor of 0 means the start, as a blank one does', async () => {
+  const first = await sync();
+  expect(first.epoch).toEqual(expect.any(String));
+  expect(await sync('0')).toEqual(first);
+});

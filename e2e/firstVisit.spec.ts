@@ -52,7 +52,7 @@ for (const { content, id, name } of PARKS) {
       await visitor.reload();
       await visitor.tab('My Trips');
       await page.getByRole('radio', { name: 'Waypoints' }).click();
-      await expect(visitor.text(`${lat.toFixed(5)},${lng.toFixed(5)}`)).toBeVisible();
+      await expect(visitor.text(`${lat.toFixed(5)}, ${lng.toFixed(5)}`)).toBeVisible();
       await visitor.shot(`${id}-waypoints`);
       await visitor.tap(/^Plant, /);
       await expect(visitor.button('Enlarge the photo').locator('img').last()).toHaveJSProperty('naturalWidth', 800);

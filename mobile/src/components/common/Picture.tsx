@@ -34,7 +34,7 @@ export function usePictureUri(url: string | undefined, width: PictureWidth): str
 
 export function Picture({ picture, width, label, fit = 'cover', style, children }: PictureProps) {
   const uri = usePictureUri(picture?.url, width);
-  const hash = picture && !savedPicturePath(picture.url, width) && picture.thumbhash;
+  const hash = !uri && picture?.thumbhash;
   const blur = useMemo(() => hash && thumbHashToDataURL(toByteArray(hash)), [hash]);
   return (
     <View style={[fit === 'cover' && styles.frame, style]}>

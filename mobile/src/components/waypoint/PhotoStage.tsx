@@ -23,7 +23,7 @@ export function PhotoStage({
   waypoint,
   editing,
 }: {
-  waypoint: Pick<Waypoint, 'id' | 'type' | 'photos'>;
+  waypoint: Pick<Waypoint, 'id' | 'type' | 'photos' | 'photoUrl'>;
   editing?: boolean;
 }) {
   const { t } = useWords();
@@ -72,7 +72,7 @@ export function PhotoStage({
         >
           {[waypointThumbPath, waypointPhotoPath].map((pathOf, layer) => (
             <Image
-              key={layer}
+              key={`${layer} ${waypoint.photoUrl}`}
               source={{ uri: files.uri(pathOf(id, photo.id)) }}
               aria-hidden
               style={StyleSheet.absoluteFill}

@@ -7,7 +7,7 @@ import { palette, radius, WAYPOINT_ICONS } from '../../theme';
 import { Glyph } from '../common';
 
 interface WaypointThumbProps {
-  waypoint: Pick<Waypoint, 'id' | 'type' | 'photos'>;
+  waypoint: Pick<Waypoint, 'id' | 'type' | 'photos' | 'photoUrl'>;
   /** Without it, a square as wide as its parent. */
   size?: number;
   photoId?: string;
@@ -19,6 +19,8 @@ export function WaypointThumb({ waypoint, size, photoId = waypoint.photos[0]?.id
       <Glyph name={WAYPOINT_ICONS[waypoint.type]} size={26} color={palette.outline} />
       {photoId && (
         <Image
+          // A restored photo can arrive after its waypoint, and an image that failed never tries again.
+          key={waypoint.photoUrl}
           source={{ uri: files.uri(waypointThumbPath(waypoint.id, photoId)) }}
           aria-hidden
           style={StyleSheet.absoluteFill}

@@ -43,7 +43,7 @@ test('a long press measures from the visitor, and the map follows them until it 
   };
   await expect(page.getByRole('img', { name: 'Scale: 500 ft' })).toBeVisible();
   // The dot settles in the middle of what the buttons leave open.
-  await expect.poll(async () => Math.abs((await centreOfDot())[1] - 442)).toBeLessThan(8);
+  await expect.poll(async () => Math.abs((await centreOfDot())[1] - 422)).toBeLessThan(8);
   const [x, y] = await centreOfDot();
 
   // At this zoom and latitude a pixel is 2.6 m, so 150 px is a quarter of a mile.

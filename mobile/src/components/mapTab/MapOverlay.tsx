@@ -20,8 +20,6 @@ const BOTTOM = 6;
 const SETTLE_MS = 100;
 /** Room for a pin at the edge of what is framed. */
 const CLEAR = 20;
-/** The foot's buttons are at the sides, so the map shows between them. */
-const FOOT_SHOWS = 40;
 
 export const FIRST_INSETS: SceneInsets = { top: 120, right: RAIL_WIDTH + 16, bottom: 80, left: CLEAR };
 
@@ -63,7 +61,7 @@ export function MapOverlay({ messages, tools, foot, foldable, onInsetsChange, ch
   const measured = height !== Infinity;
   useEffect(() => {
     if (!measured) return;
-    const next = { top: top + messagesHeight + CLEAR, bottom: BOTTOM + lowerHeight + CLEAR - FOOT_SHOWS };
+    const next = { top: top + messagesHeight + CLEAR, bottom: BOTTOM + lowerHeight + CLEAR };
     const report = () =>
       onInsetsChange(last => (last.top === next.top && last.bottom === next.bottom ? last : { ...last, ...next }));
     const timer = setTimeout(report, SETTLE_MS);

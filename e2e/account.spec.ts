@@ -175,3 +175,37 @@ for (const { locale, width, height, textScale } of PROFILES) {
     expect(faults).toEqual([]);
   });
 }
+
+test('an owner replaces the code, removes a member, and deletes the account', async ({ visitor: ana, server }) => {
+  await ana.open('/app/Friends');
+  await signUp(ana, 'Ana');
+  await ana.tap('I have saved it');
+  await ana.tap('New group');
+  await fill(ana, 'Group name', 'Family');
+  await ana.tap('Create group');
+  const asAna = await callerFor(server.url, 'Ana');
+  const group = async () => (await asAna('GET', '/groups')).groups[0];
+  await expect(ana.button('New code')).toBeVisible();
+  const first = (await group()).inviteCode;
+  await ana.tap('New code');
+  await expect.poll(async () => (await group()).inviteCode).not.toBe(first);
+
+  const asBo = await callerFor(server.url, 'Bo', '/auth/signup');
+  expect((await asBo('POST', '/groups/join', { code: first })).error.code).toBe('unknown_code');
+  await asBo('POST', '/groups/join', { code: (await group()).inviteCode });
+  await ana.reload();
+  await ana.tap('Remove Bo');
+  await ana.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Remove/ })
+    .click();
+  await expect(ana.text(/^Only you so far/)).toBeVisible();
+  expect((await asBo('GET', '/groups')).groups).toEqual([]);
+
+  await ana.open('/app/Account');
+  await ana.tap('Delete account');
+  await fill(ana, 'Password', PASSWORD);
+  await ana.tap('Delete for good');
+  await expect(ana.text('Your account has been deleted.')).toBeVisible();
+  expect((await asAna('GET', '/account')).error.code).toBe('unauthorized');
+});

@@ -74,3 +74,12 @@ test('the compass turns with the phone and points at a chosen place', async ({ v
   await expect(visitor.page.getByRole('group', { name: /^Turn: \d+° left/ })).toBeVisible();
   expect(await visitor.seriousAccessibilityFaults()).toEqual([]);
 });
+
+test('one tap leads to the nearest restroom by trail', async ({ visitor, server }) => {
+  const walk = await openViewpoint(visitor, server);
+  await stepTo(visitor, walk.placeAt(300));
+  await visitor.tap(/^Guide$/);
+  await visitor.tap(/Nearest restroom/);
+  await expect(visitor.text(/^Head [NESW]+ on /)).toBeVisible();
+  await expect(visitor.text('0.2 mi to Beach House')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 // Where the terrain page finds each pack's tiles: on the phone if saved, else on our server while online.
 import { useMemo } from 'react';
 import { useOnline } from '../../hooks/useOnline';
+import { packFolder } from '../../services/packs/packFolders';
 import { serverAddress } from '../../services/serverClient';
 import { useAppSelector } from '../../store/appStore';
 import { selectMapPacks } from '../../store/catalogSelectors';
@@ -19,7 +20,7 @@ export function useTileSources(parks: readonly Park[]): TileSource[] {
     );
     return [
       ...streamed.map(pack => source(pack, serverAddress(`/packs/${pack.id}/tiles/{z}/{x}/{y}?v=${pack.version}`))),
-      ...saved.map(pack => source(pack, `maps/${pack.id}/${pack.version}/{z}/{x}/{y}.webp`)),
+      ...saved.map(pack => source(pack, `${packFolder(pack)}/{z}/{x}/{y}.webp`)),
     ];
   }, [online, saved, published, parks]);
 }

@@ -1,3 +1,4 @@
 export * from './areas';
 export * from './coordinates';
+export * from './flat';
 export * from './sphere';

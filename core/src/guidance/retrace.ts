@@ -1,6 +1,5 @@
 // Recorded tracks as walks to follow, forwards or back.
-import simplify from 'simplify-js';
-import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from '../geo';
+import { cornersOf, flatten, metresBetween } from '../geo';
 import type { Position, TracePoint } from '../model';
 import { trackFigures } from '../track';
 import { cuesAtBends, type Walk } from './walk';
@@ -14,11 +13,6 @@ const SHORTEST_WALK_M = 20;
 const STRAIGHTENED_M = 2;
 /** A longer step crossed a pause, or a loss of signal, by an unknown way. */
 const GAP_M = { acrossPause: 30, recording: 150 };
-
-function flatten(points: readonly TracePoint[]) {
-  const metresPerLng = METRES_PER_DEGREE * Math.cos(points[0].lat * RADIANS_PER_DEGREE);
-  return points.map(point => ({ x: point.lng * metresPerLng, y: point.lat * METRES_PER_DEGREE, point }));
-}
 
 /** Null for a track too short to follow. Its noisy heights are left out. */
 export function walkAlongTrack(points: readonly TracePoint[]): Walk | null {
@@ -34,8 +28,7 @@ export function walkAlongTrack(points: readonly TracePoint[]): Walk | null {
   const gaps: number[] = [];
   for (const run of runs) {
     if (line.length > 0) gaps.push(line.length - 1);
-    const kept = simplify(flatten(run), STRAIGHTENED_M) as ReturnType<typeof flatten>;
-    for (const { point } of kept) line.push([point.lng, point.lat]);
+    for (const point of cornersOf(run, STRAIGHTENED_M)) line.push([point.lng, point.lat]);
   }
   return { line, gaps, cues: cuesAtBends(line) };
 }

@@ -1,66 +1,70 @@
-// Takes out the stretch where a track turns aside to a private place and comes back, since its tip would mark the place.
+// Puts a passer-by's way in place of each stretch where a track turns aside to a private place, or stops at one.
 import type { Work } from '../formats';
-import { METRES_PER_DEGREE, metresBetween } from '../geo';
+import { metresBetween } from '../geo';
 import type { LatLng, TracePoint } from '../model';
+import type { TrailNetwork } from '../trails';
+import { bypass } from './bypass';
+import { passAt, type Pass } from './passes';
+import { reaches } from './privatePlaces';
+import { metresAlong, unbrokenRuns } from './shape';
 import { secretShare } from './trimming';
 
-/** A track this close to a place has been to it. */
-const REACHES_M = 40;
-/** The way there and the way back are the same while they run this close together. */
-const SAME_WAY_M = 25;
-const RING_M = 10;
-/** A track that has not doubled back by this far from a place only passes it. */
-const TIP_M = 60;
-/** A longer walk there and back loses between one and two times this, by an amount that only the track knows. */
+/** A longer detour loses between one and two times this each way, by an amount that only the track knows. */
 const LONGEST_M = 300;
+/** A bypass that changes the length by less than this has only tidied a stop. */
+const DETOUR_M = 25;
 
-/** The last point inside a ring round the place, going one way along the track, and where the track crosses the ring. */
-function leaving(points: readonly TracePoint[], from: number, step: 1 | -1, place: LatLng, radiusM: number) {
-  let index = from;
-  while (points[index + step] && metresBetween(points[index + step], place) <= radiusM) index += step;
-  const [inside, outside = inside] = [points[index], points[index + step]];
-  const insideM = metresBetween(inside, place);
-  const share = outside === inside ? 0 : Math.max(0, radiusM - insideM) / (metresBetween(outside, place) - insideM);
-  const between = (key: keyof LatLng) => inside[key] + (outside[key] - inside[key]) * share;
-  return { index, lat: between('lat'), lng: between('lng') };
-}
-
-/** The first and last points of the detour through the point `at`, if it is one. */
-function detourAt(points: readonly TracePoint[], at: number, place: LatLng, longestM: number) {
-  let detour: { first: number; last: number } | null = null;
-  let [first, last] = [at, at];
-  for (let radiusM = metresBetween(points[at], place) + 2 * RING_M; radiusM <= longestM; radiusM += RING_M) {
-    const [there, back] = [leaving(points, first, -1, place, radiusM), leaving(points, last, 1, place, radiusM)];
-    [first, last] = [there.index, back.index];
-    if (metresBetween(there, back) <= SAME_WAY_M) detour = { first, last };
-    else if (radiusM >= TIP_M) break;
-  }
-  return detour;
-}
-
-/** The ends of a track that lie at a private place, where its start or finish mark would stand for a pin. */
-export const endsAt = (points: readonly TracePoint[], places: readonly LatLng[]): TracePoint[] =>
-  [points[0], points[points.length - 1]].filter(
-    end => end && places.some(place => metresBetween(end, place) <= REACHES_M),
-  );
-
-/** Gives the same array back when there is no detour. */
-export function* closingDetours(trackId: string, points: TracePoint[], places: readonly LatLng[]): Work<TracePoint[]> {
-  const longestM = LONGEST_M * (1 + secretShare(trackId, 3));
-  const cut = new Set<number>();
-  for (const [done, place] of places.entries()) {
-    const awayM = (i: number) =>
-      Math.abs(points[i].lat - place.lat) * METRES_PER_DEGREE > REACHES_M ? Infinity : metresBetween(points[i], place);
-    for (let i = 0; i < points.length; i++) {
-      if (awayM(i) > REACHES_M) continue;
-      let nearest = i;
-      for (; i < points.length && awayM(i) <= REACHES_M; i++) if (awayM(i) < awayM(nearest)) nearest = i;
-      const detour = detourAt(points, nearest, place, longestM);
-      if (detour) for (let index = detour.first; index <= detour.last; index++) cut.add(index);
+/** The point nearest to the place, each time that the run comes to it. */
+function arrivalsAt(run: readonly TracePoint[], place: LatLng): number[] {
+  const arrivals: number[] = [];
+  for (let i = 0; i < run.length; i++) {
+    if (!reaches(run[i], place)) continue;
+    let nearest = i;
+    for (; i < run.length && reaches(run[i], place); i++) {
+      if (metresBetween(run[i], place) < metresBetween(run[nearest], place)) nearest = i;
     }
-    yield done / places.length;
+    arrivals.push(nearest);
   }
-  if (cut.size === 0) return points;
-  const kept = points.filter((_, index) => !cut.has(index));
-  return kept.length > 1 ? kept : [];
+  return arrivals;
+}
+
+function joined(passes: Pass[]): Pass[] {
+  const apart: Pass[] = [];
+  for (const pass of passes.sort((a, b) => a.first - b.first)) {
+    const before: Pass | undefined = apart[apart.length - 1];
+    if (before && pass.first < before.last) before.last = Math.max(before.last, pass.last);
+    else apart.push({ ...pass });
+  }
+  return apart;
+}
+
+const lengthOf = (line: readonly LatLng[]) => metresAlong(line).pop() ?? 0;
+
+export function* closingDetours(
+  trackId: string,
+  points: readonly TracePoint[],
+  places: readonly LatLng[],
+  networks: readonly TrailNetwork[],
+): Work<{ points: TracePoint[]; hadDetour: boolean }> {
+  const longestM = LONGEST_M * (1 + secretShare(trackId, 3));
+  const parts: TracePoint[][] = [];
+  let hadDetour = false;
+  const runs = unbrokenRuns(points);
+  for (const [done, run] of runs.entries()) {
+    const passes: Pass[] = [];
+    for (const [index, place] of places.entries()) {
+      for (const at of arrivalsAt(run, place)) passes.push(passAt(run, at, place, networks, longestM));
+      yield (done + index / places.length) / runs.length;
+    }
+    let from = 0;
+    for (const { first, last } of joined(passes).filter(pass => pass.last > pass.first + 1)) {
+      const way = bypass(networks, run[first], run[last]);
+      hadDetour ||=
+        Math.abs(lengthOf(run.slice(first, last + 1)) - lengthOf([run[first], ...way, run[last]])) > DETOUR_M;
+      parts.push(run.slice(from, first + 1), way);
+      from = last;
+    }
+    parts.push(run.slice(from));
+  }
+  return { points: parts.flat(), hadDetour };
 }

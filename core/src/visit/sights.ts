@@ -6,7 +6,7 @@ export interface SightPlace extends LatLng {
   elevationM: number | null;
   trailName: string | null;
   /** The time of day is part of the place: beside a track it gives the spot away. */
-  t: number;
+  t: number | null;
 }
 
 export interface Sight extends Pick<Waypoint, 'id' | 'title' | 'type' | 'note' | 'photos'> {

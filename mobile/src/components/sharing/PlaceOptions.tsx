@@ -32,8 +32,7 @@ export function PlaceOptions({ subject, shown, choices, onChange }: PlaceOptions
     const pins = pinned
       ? t('sharing.place.somePinned', { pinned, total: included.length })
       : t('sharing.place.nonePinned');
-    if (shown?.detoursWithheld) return `${pins} ${t('sharing.place.detourLeftOut')}`;
-    return shown?.timesWithheld ? `${pins} ${t('sharing.place.routeStillShows')}` : pins;
+    return shown?.timesWithheld && !shown.detoursWithheld ? `${pins} ${t('sharing.place.routeStillShows')}` : pins;
   }
 
   const trimState = !trimEnds ? 'off' : shown?.tracks.length ? 'on' : 'nothingLeft';
@@ -47,6 +46,7 @@ export function PlaceOptions({ subject, shown, choices, onChange }: PlaceOptions
           onChange={on => onChange({ trimEnds: on })}
         />
       )}
+      {shown?.detoursWithheld && <Txt variant="detail">{t('sharing.place.detourLeftOut')}</Txt>}
       {subject.waypoints.length > 0 && (
         <Group title={t('sharing.place.photos')}>
           <PrivacyOptions

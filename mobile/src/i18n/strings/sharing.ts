@@ -37,8 +37,8 @@ export const sharing = {
     oneHidden: ['No place is named.', 'No se nombra ningún lugar.'],
     routeStillShows: ['The route still shows where you walked.', 'La ruta sigue mostrando por dónde pasaste.'],
     detourLeftOut: [
-      'Your way to and from a private place is left out of the route and its figures.',
-      'Tu ida y vuelta a un lugar privado se omite de la ruta y de sus cifras.',
+      'Your detour to a private place is left out of the route and its figures.',
+      'Tu desvío a un lugar privado se omite de la ruta y de sus cifras.',
     ],
   },
   photos: {
@@ -67,8 +67,8 @@ export const sharing = {
     attachTrack: ['Attach the track as a GPX file', 'Adjuntar el recorrido como archivo GPX'],
     attachPlaces: ['Attach the place as a GPX file', 'Adjuntar el lugar como archivo GPX'],
     noTimes: [
-      'Its times are left out, so that a stop cannot mark an unpinned photo.',
-      'Se omiten sus horas para que una parada no delate una foto sin marcar.',
+      'Its times are left out, so that a stop cannot mark a private place.',
+      'Se omiten sus horas para que una parada no delate un lugar privado.',
     ],
   },
   other: {

@@ -9,7 +9,8 @@ import { inSlices, stretchOf, type OnProgress } from '../inSlices';
 import { trailsWalked, withPoints } from '../journal/recap';
 import { packFolder } from '../packs/packFolders';
 import { savedPacks } from '../packs/savedPacks';
-import { loadParkSegments } from '../parkLines';
+import { loadParkNetwork, loadParkSegments } from '../parkLines';
+import { waypointRecords } from '../records';
 import { serverAddress } from '../serverClient';
 import { runInStudio } from '../studio/studio';
 import type { PictureShape, PosterMap, PosterTiles } from '../studio/studioProtocol';
@@ -49,10 +50,12 @@ function tilesOf(parkId: string): PosterTiles[] {
 
 export async function draftShare(subject: Subject, choices: DraftChoices, onProgress?: OnProgress): Promise<Draft> {
   const waypoints = await Promise.all(withoutLeftOut(subject.waypoints, choices.leftOutIds).map(withPhotosOnDisk));
-  const leftOut = subject.waypoints.filter(({ id }) => !waypoints.some(sent => sent.id === id));
+  const others = waypointRecords.get().filter(({ id }) => !waypoints.some(sent => sent.id === id));
   const tracks = await withPoints(subject.tracks);
+  const parkIds = new Set(tracks.flatMap(track => track.parkId ?? []));
+  const ground = { parks: catalog.get().parks, networks: await Promise.all([...parkIds].map(loadParkNetwork)) };
   const shown = await inSlices(
-    disclosing({ tracks, waypoints, leftOut }, choices, catalog.get().parks),
+    disclosing({ tracks, waypoints, others }, choices, ground),
     stretchOf(onProgress, 0.3, 0.9),
   );
   const context = storyContext();

@@ -128,18 +128,22 @@ test('hidden photos start out of a visit, and all unpinned ones out of a track',
   expect(trackSubject(track, waypointRecords.get()).leftOutIds).toEqual([plant, hidden]);
 });
 
-test('the way to a private place stays out of the route when its photo is left out', async () => {
-  const aside = n => ({ ...steps(50, 50)[0], lng: -77 + n / 1e4 });
-  const spur = Array.from({ length: 39 }, (_, i) => aside(20 - Math.abs(19 - i)));
-  const { lat, lng } = aside(20);
-  const { track, waypoints } = await saveOuting({
-    track: aTrack([...steps(1, 50), ...spur, ...steps(50, 100)]),
-    waypoints: [aWaypoint(1, { type: 'plant', lat, lng, trackId: uuid(1) })],
-  });
-  const subject = trackSubject(track, waypoints);
-  const { story } = await draftShare(subject, { limit: 'exact', trimEnds: true, leftOutIds: subject.leftOutIds });
-  expect(story.sights).toEqual([]);
-  expect(Math.max(...story.shown.tracks[0].points.map(point => point.lng))).toBeLessThanOrEqual(aside(1).lng);
+test('no output shows a detour or a long stop at a plant whose photo is left out', async () => {
+  async function outputsWithDetourAt(step: number) {
+    const aside = (n, north) => ({ ...steps(step + north, step + north)[0], lng: -77 + n / 1e4 });
+    const detour = [...Array(20).keys()].map(i => aside(10 - Math.abs(10 - i), Math.floor(i / 4)));
+    const points = [...steps(1, step - 1), ...detour, ...steps(step + 5, 100)].map((point, i) => ({
+      ...{ ...point, alt: null },
+      t: START_MS + i * 10_000 + (i > step + 9 ? 1_200_000 : 0),
+    }));
+    const plant = aWaypoint(2, { type: 'plant', lat: detour[10].lat, lng: detour[10].lng });
+    const { track, waypoints } = await saveOuting({ track: aTrack(points), waypoints: [plant] });
+    return everyOutput(trackSubject(track, waypoints.slice(1)));
+  }
+  await waypointRecords.reconcileAll(waypoint => ({ ...waypoint, privacy: 'exact', trackId: null }));
+  const here = await outputsWithDetourAt(30);
+  expect(here).toEqual(await outputsWithDetourAt(65));
+  expect(new Set(readGpx(here.gpx).tracks[0].points.map(({ lng, t }) => `${lng} ${t}`))).toEqual(new Set(['-77 null']));
 });
 
 test.each(['<script>alert(1)</script>', '=1+1', '"><img src=x> {{park}} $t(common.save)'])(

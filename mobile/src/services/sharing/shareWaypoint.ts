@@ -14,7 +14,7 @@ export const storyCaption = (story: Story) => captionOf(story, parkId => linkTo(
 function waypointStory(waypoint: Waypoint): Story {
   const subject = waypointSubject(waypoint);
   const shown = finish(
-    disclosing({ tracks: [], waypoints: subject.waypoints }, { limit: 'exact', trimEnds: true }, []),
+    disclosing({ tracks: [], waypoints: subject.waypoints }, { limit: 'exact', trimEnds: true }, { parks: [] }),
   );
   return tellStory(subject.heading, shown, [], storyContext());
 }

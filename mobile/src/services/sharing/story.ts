@@ -61,7 +61,7 @@ export function tellSight(
   const where = dotted(park && say.parkName(park), place?.trailName);
   return {
     ...{ title, type, note, place, pin, kind, where },
-    details: dotted(kind, where, place && say.dateTime(place.t, context.zoneOf(park))),
+    details: dotted(kind, where, place?.t ? say.dateTime(place.t, context.zoneOf(park)) : null),
     link: place && { url: mapLinkTo(place), label: coordinateText(place) },
     photos: photos.map(photo => ({
       path: waypointPhotoPath(id, photo.id),

@@ -39,7 +39,7 @@ export const waypointSubject = (waypoint: Waypoint): Subject => ({
   leftOutIds: [],
 });
 
-/** Only pinned photos go by default, which lets the GPX keep its times. */
+/** Only pinned photos go by default. */
 export function trackSubject(track: Track, allWaypoints: readonly Waypoint[]): Subject {
   const waypoints = allWaypoints.filter(waypoint => waypoint.trackId === track.id).reverse();
   return {

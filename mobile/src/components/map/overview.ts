@@ -12,7 +12,7 @@ const UNITED_STATES: Bbox = [-125, 25, -67, 49];
 /** With no signal, the map that was saved last. Otherwise every park. */
 export function overviewCamera(): SceneCamera {
   const { parks } = catalog.get();
-  const saved = connection.get().online ? undefined : savedPacks.get().slice(-1)[0];
+  const saved = connection.get().online ? undefined : savedPacks.get()[0];
   return {
     bbox: saved?.bbox ?? (parks.length === 1 ? parkExtent(parks[0]) : bboxOf(parks.map(toPosition))) ?? UNITED_STATES,
   };

@@ -1,19 +1,16 @@
 // Tells someone where the visitor is now.
 import { coordinateText, mapLinkTo, parkContains } from '@guide/core/geo';
 import type { Fix } from '@guide/core/model';
-import { nearestOnTrail } from '@guide/core/trails';
 import { t } from '../../i18n';
 import { dotted } from '../../i18n/wording';
 import { zoneOf } from '../catalog';
-import { loadParkNetwork } from '../parkLines';
-import { parkNear } from '../parkNear';
+import { groundAt } from '../ground';
 import { toast, VisitorError } from '../prompts';
 import { wording } from '../settings';
 import { holdLocation, isFresh, latestFix, needLocation } from '../whereabouts';
 import { shareOut, type ShareResult } from './shareOut';
 
 const FIX_WAIT_MS = 8000;
-const ON_TRAIL_M = 20;
 
 /** A fresh fix if one comes soon, or else the last one. */
 function bestFixSoon(): Promise<Fix | null> {
@@ -35,8 +32,7 @@ function bestFixSoon(): Promise<Fix | null> {
 /** The link comes last and bare, where no app cuts it or runs it into other text. */
 export async function positionMessage(fix: Fix): Promise<string> {
   const say = wording.get();
-  const park = parkNear(fix);
-  const nearest = park && nearestOnTrail(await loadParkNetwork(park.id), fix);
+  const { park, nearest, onTrail } = await groundAt(fix, fix.acc);
   const reading = {
     coordinates: coordinateText(fix),
     accuracy: say.accuracy(fix.acc),
@@ -48,7 +44,7 @@ export async function positionMessage(fix: Fix): Promise<string> {
         park: say.parkName(park),
       }),
     nearest &&
-      t(nearest.offM <= ON_TRAIL_M ? 'sharing.position.onTrail' : 'sharing.position.offTrail', {
+      t(onTrail ? 'sharing.position.onTrail' : 'sharing.position.offTrail', {
         trail: say.trailName(nearest.segment),
         distance: say.distance(nearest.offM),
       }),

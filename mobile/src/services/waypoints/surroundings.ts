@@ -2,20 +2,15 @@
 import { parkAt } from '@guide/core/geo';
 import type { Fix, LatLng, Waypoint } from '@guide/core/model';
 import { placeAtTime } from '@guide/core/track';
-import { nearestOnTrail } from '@guide/core/trails';
 import { MINUTE_MS } from '@guide/core/time';
 import { readPoints } from '../../db/pointsTable';
 import { catalog } from '../catalog';
-import { heightAt } from '../packs/heights';
-import { loadParkNetwork } from '../parkLines';
-import { parkNear } from '../parkNear';
+import { groundAt } from '../ground';
 import { recordingDraft } from '../recording/state';
 import { trackRecords } from '../records';
 import { currentTripId } from '../trips/currentTrip';
 
 const NEAR_TRAIL_M = 150;
-/** Within this, the trail's height is the spot's. */
-const ON_TRAIL_M = 30;
 /** A photo at the trailhead is often taken just before Record, or after Stop. */
 const TRACK_GRACE_MS = 5 * MINUTE_MS;
 
@@ -66,17 +61,15 @@ export const UNPLACED = {
 /** Every field of a waypoint that follows from its place. */
 export async function placedFields({ lat, lng, placedBy, accM = null, alt = null }: Placing, timeMs: number) {
   const place = { lat, lng };
-  const mapped = parkNear(place);
-  const near = mapped && nearestOnTrail(await loadParkNetwork(mapped.id), place, NEAR_TRAIL_M);
-  const trailHeightM = near && near.offM <= ON_TRAIL_M ? near.heightM : null;
+  const { park: mapped, nearest, heightM } = await groundAt(place, accM, NEAR_TRAIL_M);
   const parkId = parkAt(catalog.get().parks, place)?.id ?? null;
   return {
     ...place,
     accM,
     placedBy,
     parkId,
-    trailName: near?.segment.name.slice(0, 200) || null,
-    elevationM: (await heightAt(place)) ?? trailHeightM ?? alt,
+    trailName: nearest?.segment.name.slice(0, 200) || null,
+    elevationM: heightM ?? alt,
     tripId: currentTripId(parkId ?? mapped?.id, timeMs),
   };
 }

@@ -2,7 +2,7 @@
 import { bboxOf, metresBetween, padBbox, toPosition } from '@guide/core/geo';
 import { reversedWalk, WayGuide, type WayProgress } from '@guide/core/guidance';
 import type { Fix } from '@guide/core/model';
-import { HOUR_MS, MINUTE_MS } from '@guide/core/time';
+import { HOUR_MS } from '@guide/core/time';
 import { haptics } from '../device/haptics';
 import { t } from '../i18n';
 import { catalog } from './catalog';
@@ -13,10 +13,8 @@ import { oneAtATime } from './inTurn';
 import { persisted } from './persisted';
 import { attempt, toast } from './prompts';
 import { liveRecording } from './recording/state';
-import { canLocate, holdLocation, latestFix, locationStatus, requestLocation } from './whereabouts';
+import { holdLocation, latestFix, recentFix, requestLocation } from './whereabouts';
 
-/** A fix this old is still a fair place to plan from. The first new one corrects it. */
-const PLANNING_FIX_MS = 10 * MINUTE_MS;
 /** Until the visitor is on a route, it is planned again each time that they have moved this far. */
 const REPLAN_M = 40;
 const RESUME_WITHIN_MS = 12 * HOUR_MS;
@@ -33,11 +31,6 @@ let stops: (() => void)[] = [];
 
 /** Guidance goes on from memory when the disk is full. */
 const keep = (value: ReturnType<typeof keptGoal.get>) => void keptGoal.set(value).catch(() => undefined);
-
-export function recentFix(): Fix | null {
-  const fix = latestFix.get();
-  return fix && canLocate(locationStatus.get()) && Date.now() - fix.t <= PLANNING_FIX_MS ? fix : null;
-}
 
 function showProgress(progress: WayProgress | null) {
   realProgress = progress;

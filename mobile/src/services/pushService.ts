@@ -5,12 +5,12 @@ import { catalog } from './catalog';
 import { onReconnect } from './connection';
 import { syncContent, syncCursor, syncStatus } from './contentSync';
 import { favouriteParkIds } from './favourites';
-import { recentFix } from './guide';
 import { parkNear } from './parkNear';
 import { persisted } from './persisted';
 import { tripRecords } from './records';
 import { serverClient } from './serverClient';
 import { todayAt } from './trips/tripEdits';
+import { recentFix } from './whereabouts';
 
 export interface PushService {
   register(): void;

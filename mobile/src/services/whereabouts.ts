@@ -1,6 +1,6 @@
 // The phone's real position. The receiver runs only while something holds it.
 import type { Fix } from '@guide/core/model';
-import { HOUR_MS } from '@guide/core/time';
+import { HOUR_MS, MINUTE_MS } from '@guide/core/time';
 import { links } from '../device/links';
 import { location } from '../device/location';
 import type { LocationStatus } from '../device/location.types';
@@ -11,6 +11,8 @@ import { askYesOrNo, toast } from './prompts';
 
 /** An older fix no longer says where the visitor is. */
 export const FRESH_FIX_MS = 30_000;
+/** A fix this old is still a fair place to plan from. */
+const RECENT_FIX_MS = 10 * MINUTE_MS;
 const KEEP_EVERY_MS = 15_000;
 /** The saver outlasts a restart on the trail, but not the outing. */
 const SAVER_KEPT_MS = 12 * HOUR_MS;
@@ -77,6 +79,27 @@ export async function refreshWhereabouts(): Promise<void> {
 }
 
 export const canLocate = (status: LocationStatus) => status === 'ok' || status === 'approximate';
+
+/** The newest fix, unless the visitor has since taken the permission away. */
+export const allowedFix = (): Fix | null => (canLocate(locationStatus.get()) ? latestFix.get() : null);
+
+export function recentFix(): Fix | null {
+  const fix = allowedFix();
+  return fix && Date.now() - fix.t <= RECENT_FIX_MS ? fix : null;
+}
+
+/** The latest fix if it is good enough, or else the first to come that is. Null if none does in time. */
+export async function awaitFix(isGood: (fix: Fix) => boolean, waitMs: number): Promise<Fix | null> {
+  const stops = [holdLocation()];
+  const found = await new Promise<Fix | null>(resolve => {
+    const timer = setTimeout(() => resolve(null), waitMs);
+    const check = (fix: Fix | null) => fix && isGood(fix) && resolve(fix);
+    stops.push(() => clearTimeout(timer), latestFix.subscribe(check));
+    check(latestFix.get());
+  });
+  for (const stop of stops) stop();
+  return found;
+}
 
 /** Shows the system's prompt if it still can, and says whether fixes will come. */
 export async function requestLocation(): Promise<boolean> {

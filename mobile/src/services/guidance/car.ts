@@ -6,28 +6,15 @@ import { t } from '../../i18n';
 import { persisted } from '../persisted';
 import { toast, VisitorError } from '../prompts';
 import { wording } from '../settings';
-import { holdLocation, isFresh, latestFix, needLocation, refreshWhereabouts } from '../whereabouts';
+import { awaitFix, isFresh, needLocation, refreshWhereabouts } from '../whereabouts';
 
 const FIX_WAIT_MS = 20_000;
 
 export type ParkedCar = Pick<Fix, 'lat' | 'lng' | 'acc' | 't'>;
 export const parkedCar = persisted<ParkedCar | null>('car', null);
 
-const isGood = (fix: Fix | null): fix is Fix => fix !== null && isFresh(fix) && fix.acc <= USABLE_ACCURACY_M;
-
 /** A car marked from an old or rough fix would lead the visitor to the wrong place. */
-function goodFix(): Promise<Fix> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => settle(() => reject(new VisitorError(t('guidance.car.noFix')))), FIX_WAIT_MS);
-    const check = (fix: Fix | null) => isGood(fix) && settle(() => resolve(fix));
-    const stops = [() => clearTimeout(timer), latestFix.subscribe(check), holdLocation()];
-    function settle(answer: () => void) {
-      for (const stop of stops) stop();
-      answer();
-    }
-    check(latestFix.get());
-  });
-}
+const isGood = (fix: Fix) => isFresh(fix) && fix.acc <= USABLE_ACCURACY_M;
 
 async function replaceCar(car: ParkedCar | null, message: string) {
   const before = parkedCar.get();
@@ -38,7 +25,9 @@ async function replaceCar(car: ParkedCar | null, message: string) {
 export async function markCar() {
   if (!(await needLocation(t('guidance.car.needsLocation')))) return;
   await refreshWhereabouts();
-  const { lat, lng, acc } = await goodFix();
+  const fix = await awaitFix(isGood, FIX_WAIT_MS);
+  if (!fix) throw new VisitorError(t('guidance.car.noFix'));
+  const { lat, lng, acc } = fix;
   await replaceCar(
     { lat, lng, acc, t: Date.now() },
     t('guidance.car.marked', { accuracy: wording.get().accuracy(acc) }),

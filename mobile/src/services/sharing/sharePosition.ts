@@ -7,27 +7,10 @@ import { zoneOf } from '../catalog';
 import { groundAt } from '../ground';
 import { toast, VisitorError } from '../prompts';
 import { wording } from '../settings';
-import { holdLocation, isFresh, latestFix, needLocation } from '../whereabouts';
+import { awaitFix, isFresh, latestFix, needLocation } from '../whereabouts';
 import { shareOut, type ShareResult } from './shareOut';
 
 const FIX_WAIT_MS = 8000;
-
-/** A fresh fix if one comes soon, or else the last one. */
-function bestFixSoon(): Promise<Fix | null> {
-  if (isFresh(latestFix.get())) return Promise.resolve(latestFix.get());
-  toast(t('sharing.position.finding'));
-  return new Promise(resolve => {
-    const timer = setTimeout(settle, FIX_WAIT_MS);
-    const unsubscribe = latestFix.subscribe(fix => isFresh(fix) && settle());
-    const release = holdLocation();
-    function settle() {
-      clearTimeout(timer);
-      unsubscribe();
-      resolve(latestFix.get());
-      void Promise.resolve().then(() => release());
-    }
-  });
-}
 
 /** The link comes last and bare, where no app cuts it or runs it into other text. */
 export async function positionMessage(fix: Fix): Promise<string> {
@@ -51,13 +34,14 @@ export async function positionMessage(fix: Fix): Promise<string> {
   );
   const opening = isFresh(fix)
     ? t('sharing.position.now', reading)
-    : t('sharing.position.old', { ...reading, age: say.ago((fix as Fix).t) });
+    : t('sharing.position.old', { ...reading, age: say.ago(fix.t) });
   return [opening, surroundings, mapLinkTo(fix)].filter(Boolean).join('\n');
 }
 
 export async function sharePosition(): Promise<ShareResult> {
   if (!(await needLocation(t('sharing.position.needsLocation')))) return 'cancelled';
-  const fix = await bestFixSoon();
+  if (!isFresh(latestFix.get())) toast(t('sharing.position.finding'));
+  const fix = (await awaitFix(isFresh, FIX_WAIT_MS)) ?? latestFix.get();
   if (!fix) throw new VisitorError(t('sharing.position.none'));
   return shareOut({ title: t('sharing.position.title'), text: await positionMessage(fix) });
 }

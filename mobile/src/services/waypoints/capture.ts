@@ -7,7 +7,7 @@ import type { OutsideFile } from '../../device/files.types';
 import { newId } from '../../device/newId';
 import { t } from '../../i18n';
 import { askYesOrNo, describeError, toast } from '../prompts';
-import { canLocate, holdLocation, isFresh, latestFix, locationStatus, requestLocation } from '../whereabouts';
+import { allowedFix, holdLocation, isFresh, latestFix, locationStatus, requestLocation } from '../whereabouts';
 import {
   addDraft,
   blankDraft,
@@ -25,11 +25,9 @@ import { addFromLibrary, tagsOf } from './library';
 import { settleWaypoint, unplaceWaypoint } from './placing';
 import { timedFields } from './surroundings';
 
-const knownFix = () => (canLocate(locationStatus.get()) ? latestFix.get() : null);
-
 /** Opens the camera, and gathers the fixes from while it was open. */
 async function shoot(): Promise<{ choice: PhotoChoice; fixes: Fix[] }> {
-  const known = knownFix();
+  const known = allowedFix();
   const fixes = known ? [known] : [];
   const stops = [holdLocation(), latestFix.subscribe(fix => fix && fixes.push(fix))];
   try {
@@ -62,7 +60,7 @@ async function placeAtShutter(id: string, photoId: string, open: { fromMs: numbe
   const shutterMs = takenMs !== null && takenMs >= open.fromMs && takenMs <= open.toMs ? takenMs : open.toMs;
   await unplaceWaypoint(id);
   await editDraft(id, timedFields(shutterMs));
-  const since = knownFix();
+  const since = allowedFix();
   await settleWaypoint(id, since && since.t > open.toMs ? [...fixes, since] : fixes, shutterMs);
   if (locationStatus.get() === 'askable') void requestLocation();
 }
@@ -75,7 +73,7 @@ export async function photograph(draft: WaypointDraft, onTaken?: () => void): Pr
   await addDraft({
     ...draft,
     undated: draft.undated && !first,
-    shot: { photoId, openedMs, fix: first && isFresh(knownFix()) ? knownFix() : null },
+    shot: { photoId, openedMs, fix: first && isFresh(allowedFix()) ? allowedFix() : null },
   });
   const { choice, fixes } = await shoot();
   const open = { fromMs: openedMs, toMs: Date.now() };

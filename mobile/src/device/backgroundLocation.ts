@@ -1,5 +1,6 @@
 // Fixes with the screen off. The library stores each in its own database, and is given no address to upload to.
 import type { Fix } from '@guide/core/model';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { Platform } from 'react-native';
 import Tracker, {
   SQLQueryOrder,
@@ -66,7 +67,7 @@ async function drainQueue(keep: (fixes: Fix[]) => Promise<void>): Promise<void> 
   } while (page.length >= DRAIN_PAGE);
 }
 
-let lastDrain: Promise<unknown> = Promise.resolve();
+const drainInTurn = limitAsync(drainQueue, 1);
 
 /** Unlicensed, the library shows an error on screen when it is used, so it is left untouched. */
 const licensed = config.hasBackgroundLicence;
@@ -95,10 +96,7 @@ export const backgroundLocation: BackgroundLocation = {
   isRunning: async () => licensed && (await ready().then(() => Tracker.getState())).enabled,
 
   async drain(keep) {
-    if (!licensed) return;
-    const drained = lastDrain.then(() => drainQueue(keep));
-    lastDrain = drained.catch(() => {});
-    await drained;
+    if (licensed) await drainInTurn(keep);
   },
   async discard() {
     if (licensed) await ready().then(() => Tracker.destroyLocations());

@@ -1,6 +1,7 @@
 // Brings a pack's files onto the phone, each checked against its hash. What is already here is not fetched again.
 import { PackManifestSchema, type PackManifest } from '@guide/core/model';
 import { tileKey } from '@guide/core/terrain';
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import * as v from 'valibot';
 import { CancelledError, DiskFullError } from '../../device/errors';
 import { files } from '../../device/files';
@@ -71,21 +72,19 @@ export async function fetchPack(manifest: PackManifest, signal: AbortSignal, onP
   ];
   const totalBytes = jobs.reduce((sum, { bytes }) => sum + bytes, 0);
   const failures: unknown[] = [];
-  let next = 0;
+
   let doneBytes = 0;
-  async function work() {
-    while (next < jobs.length && failures.length === 0 && !signal.aborted) {
-      const { bytes, run } = jobs[next++];
-      try {
-        await run();
-        doneBytes += bytes;
-        onProgress(doneBytes / totalBytes);
-      } catch (error) {
-        failures.push(error);
-      }
+  const runWhenFree = limitAsync(async ({ bytes, run }: (typeof jobs)[number]) => {
+    if (failures.length > 0 || signal.aborted) return;
+    try {
+      await run();
+      doneBytes += bytes;
+      onProgress(doneBytes / totalBytes);
+    } catch (error) {
+      failures.push(error);
     }
-  }
-  await Promise.all(Array.from({ length: AT_ONCE }, work));
+  }, AT_ONCE);
+  await Promise.all(jobs.map(job => runWhenFree(job)));
   if (signal.aborted) throw new CancelledError();
   if (failures.length > 0) throw failures.find(error => error instanceof DiskFullError) ?? failures[0];
 }

@@ -1,4 +1,4 @@
-// Writes an iCalendar file (RFC 5545).
+// Writes an iCalendar file (RFC 5545). The libraries that do so call `crypto`, which Hermes lacks.
 import { strToU8 } from 'fflate';
 import type { LatLng } from '../model';
 import { addDays } from '../time';

@@ -20,8 +20,8 @@ export const shareSheet: ShareSheet = {
         if ((error as Error).name === 'AbortError') return 'cancelled';
       }
     }
-    if (text) await clipboard.copy(text);
     loaded.forEach(saveFile);
+    if (text) await clipboard.copy(text);
     return 'saved';
   },
 };

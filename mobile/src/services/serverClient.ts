@@ -4,9 +4,7 @@ import { config } from '../config/config';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
-export const createServerClient = () => axios.create({ baseURL: config.serverUrl, timeout: REQUEST_TIMEOUT_MS });
-
-export const serverClient = createServerClient();
+export const serverClient = axios.create({ baseURL: config.serverUrl, timeout: REQUEST_TIMEOUT_MS });
 
 /** The full address of one of the server's paths. */
 export const serverAddress = (path: string) => `${config.serverUrl}${path}`;

@@ -12,11 +12,11 @@ import { PrivacyChoice } from '../components/sharing/PrivacyChoice';
 import { AddToTripButton } from '../components/trip/AddToTripButton';
 import { PhotoStage } from '../components/waypoint/PhotoStage';
 import { PlacePanel } from '../components/waypoint/PlacePanel';
-import { clipboard } from '../device/clipboard';
 import { useWords } from '../hooks/useWords';
 import { dotted } from '../i18n/wording';
 import { findPark, zoneOf } from '../services/catalog';
-import { askToDelete, toast } from '../services/prompts';
+import { copyText } from '../services/copyText';
+import { askToDelete } from '../services/prompts';
 import { waypointRecords } from '../services/records';
 import { shareWaypoint, waypointCaption } from '../services/sharing/shareWaypoint';
 import { useAppSelector } from '../store/appStore';
@@ -100,7 +100,7 @@ export function WaypointScreen({ route }: ScreenProps<'Waypoint'>) {
           <ActionButton
             kind="outline"
             label={t('waypoints.share.copyCaption')}
-            onPress={() => clipboard.copy(waypointCaption(waypoint)).then(() => toast(t('common.copied')))}
+            onPress={() => copyText(waypointCaption(waypoint))}
           />
           <ActionButton
             kind="outline"

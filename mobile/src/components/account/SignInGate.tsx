@@ -1,10 +1,9 @@
 // Shows its children to a signed-in visitor, and the way in to anyone else.
 import type { User } from '@guide/core/model';
 import type { ReactNode } from 'react';
-import { clipboard } from '../../device/clipboard';
 import { useWords } from '../../hooks/useWords';
 import { forgetRecoveryCode } from '../../services/account/signIn';
-import { toast } from '../../services/prompts';
+import { copyText } from '../../services/copyText';
 import { selectRecoveryCode, selectSignedInUser } from '../../store/account';
 import { useAppSelector } from '../../store/appStore';
 import { palette } from '../../theme';
@@ -24,7 +23,7 @@ function RecoveryCodeCard({ userId, code }: { userId: string; code: string }) {
           kind="outline"
           icon="content-copy"
           label={t('account.code.copy')}
-          onPress={() => clipboard.copy(code).then(() => toast(t('common.copied')))}
+          onPress={() => copyText(code)}
         />
         <ActionButton label={t('account.code.saved')} onPress={() => forgetRecoveryCode(userId)} />
       </ButtonRow>

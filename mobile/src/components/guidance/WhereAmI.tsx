@@ -4,12 +4,12 @@ import type { Beeline } from '@guide/core/guidance';
 import type { Fix } from '@guide/core/model';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clipboard } from '../../device/clipboard';
 import { useNow } from '../../hooks/useNow';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
+import { copyText } from '../../services/copyText';
 import { surroundingsOf, type Surroundings } from '../../services/guidance/whereAmI';
-import { attempt, toast } from '../../services/prompts';
+import { attempt } from '../../services/prompts';
 import { isFresh } from '../../services/whereabouts';
 import { useAppSelector } from '../../store/appStore';
 import { selectFacilities } from '../../store/catalogSelectors';
@@ -54,10 +54,7 @@ export function WhereAmI({ fix }: { fix: Fix }) {
         t(height.byGps ? 'guidance.where.heightByGps' : 'guidance.where.height', { height: say.height(height.metres) }),
     ),
   ];
-  const copy = async () => {
-    await clipboard.copy(coordinateText(fix));
-    toast(t('common.copied'));
-  };
+  const copy = () => copyText(coordinateText(fix));
   return (
     <Panel edge={palette.link} style={styles.panel}>
       <Txt variant="label">{t('guidance.where.title')}</Txt>

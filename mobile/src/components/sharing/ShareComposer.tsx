@@ -1,11 +1,10 @@
 // The Share screen's body: a preview, the choices that shape it, and the ways to send it.
 import { useState } from 'react';
-import { clipboard } from '../../device/clipboard';
 import { useProgress } from '../../hooks/useProgress';
 import { useShareDraft } from '../../hooks/useShareDraft';
 import { useWords } from '../../hooks/useWords';
+import { copyText } from '../../services/copyText';
 import type { OnProgress } from '../../services/inSlices';
-import { toast } from '../../services/prompts';
 import type { Draft, DraftChoices } from '../../services/sharing/draft';
 import { shareOut, type OutgoingFile } from '../../services/sharing/shareOut';
 import { storyCaption } from '../../services/sharing/shareWaypoint';
@@ -57,11 +56,7 @@ export function ShareComposer({ subject }: { subject: Subject }) {
     );
   const sendPicture = () =>
     picture && send(ready => pictureFile(ready, picture), ...(attachGpx && hasPlaces ? [gpxFile] : []));
-  const copyCaption = async () => {
-    if (!draft) return;
-    await clipboard.copy(storyCaption(draft.story));
-    toast(t('common.copied'));
-  };
+  const copyCaption = () => draft && copyText(storyCaption(draft.story));
 
   const footer = (
     <>

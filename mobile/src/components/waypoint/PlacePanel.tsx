@@ -3,13 +3,12 @@ import { coordinateText, spacedCoordinates } from '@guide/core/geo';
 import type { Waypoint } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { clipboard } from '../../device/clipboard';
 import { useLocationStatus } from '../../hooks/useFix';
 import { usePark } from '../../hooks/usePark';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
+import { copyText } from '../../services/copyText';
 import type { Unsaved } from '../../services/ownedRecords';
-import { toast } from '../../services/prompts';
 import { settleWaypoint } from '../../services/waypoints/placing';
 import { isFresh, latestFix, needLocation, openLocationSettings } from '../../services/whereabouts';
 import { useAppSelector } from '../../store/appStore';
@@ -63,7 +62,7 @@ export function PlacePanel({ waypoint }: { waypoint: Unsaved<Waypoint> }) {
     placedBy === 'fix' &&
     fixAgeMs !== undefined &&
     t('waypoints.place.age', { count: Math.max(0, Math.round(fixAgeMs / 1000)) });
-  const copy = () => clipboard.copy(coordinateText({ lat, lng })).then(() => toast(t('common.copied')));
+  const copy = () => copyText(coordinateText({ lat, lng }));
   return (
     <Panel style={styles.placed}>
       <ItemRow

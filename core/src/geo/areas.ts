@@ -1,5 +1,6 @@
 // Boxes, polygons, and which park a place is in.
 import type { Bbox, LatLng, Park, Position } from '../model';
+import { nearestOf } from './nearest';
 import { metresBetween, offsetByMetres } from './sphere';
 
 /** Null for no positions. */
@@ -56,11 +57,18 @@ export function parkContains(park: Park, place: LatLng): boolean {
 }
 
 /** The park whose land a place is on. Privacy defaults rest on this, so it never rounds a neighbour in. */
-export function parkAt(parks: readonly Park[], place: LatLng): Park | undefined {
-  return parks
-    .filter(park => parkContains(park, place))
-    .sort((a, b) => metresBetween(a, place) - metresBetween(b, place))[0];
-}
+export const parkAt = (parks: readonly Park[], place: LatLng): Park | undefined =>
+  nearestOf(
+    place,
+    parks.filter(park => parkContains(park, place)),
+  );
+
+/** The park of a track: at its middle if that is in one, and then further towards its ends. */
+export const parkAlong = (parks: readonly Park[], points: readonly LatLng[]): Park | undefined =>
+  [0.5, 0.25, 0.75, 0, 1]
+    .flatMap(share => points[Math.round(share * (points.length - 1))] ?? [])
+    .map(point => parkAt(parks, point))
+    .find(Boolean);
 
 export const parkBbox = (park: Park): Bbox =>
   bboxOf(park.boundary?.coordinates.flatMap(rings => rings[0]) ?? []) ?? bboxAround(park, 1500);

@@ -1,4 +1,6 @@
 export * from './areas';
 export * from './coordinates';
 export * from './flat';
+export * from './line';
+export * from './nearest';
 export * from './sphere';

@@ -14,12 +14,6 @@ export function haversineM(lat1: number, lng1: number, lat2: number, lng2: numbe
 
 export const metresBetween = (a: LatLng, b: LatLng): number => haversineM(a.lat, a.lng, b.lat, b.lng);
 
-export function lineLengthM(line: readonly Position[]): number {
-  let total = 0;
-  for (let i = 1; i < line.length; i++) total += haversineM(line[i - 1][1], line[i - 1][0], line[i][1], line[i][0]);
-  return total;
-}
-
 /** Any angle as 0 up to 360. */
 export const wrapDegrees = (degrees: number): number => ((degrees % 360) + 360) % 360;
 

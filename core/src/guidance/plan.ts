@@ -1,5 +1,5 @@
 // Chooses between a route along the trails and a straight line, and says why when it is a straight line.
-import { metresBetween } from '../geo';
+import { metresBetween, nearestOf } from '../geo';
 import type { LatLng } from '../model';
 import { routeToNearest, type RouteOptions, type TrailNetwork, type TrailRoute } from '../trails';
 
@@ -9,16 +9,6 @@ export type NoRouteReason = 'noWay' | 'closed' | 'notPermitted' | 'closeBy';
 export type WayPlan<Place> = { place: Place } & (
   { route: TrailRoute; reason: null } | { route: null; reason: NoRouteReason }
 );
-
-export function nearestOf<Place extends LatLng>(from: LatLng, places: readonly Place[]): Place | undefined {
-  let nearest: Place | undefined;
-  let nearestM = Infinity;
-  for (const place of places) {
-    const metres = metresBetween(from, place);
-    if (metres < nearestM) [nearest, nearestM] = [place, metres];
-  }
-  return nearest;
-}
 
 /** The way from a live position to whichever of the places is least far to go. Null with no places. */
 export function planWay<Place extends LatLng>(

@@ -1,8 +1,13 @@
 // A line measured along its length: the place at a distance, and the distances nearest a place.
-import { bearingBetween, haversineM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, toLatLng } from '../geo';
+import {
+  bearingBetween,
+  distancesAlong,
+  lastAtOrBelow,
+  METRES_PER_DEGREE,
+  placeAlong,
+  RADIANS_PER_DEGREE,
+} from '../geo';
 import type { LatLng, Position } from '../model';
-import { partWay } from '../track';
-import { lastAtOrBelow } from '../trails/lines';
 
 export interface LineSpot {
   atM: number;
@@ -12,14 +17,12 @@ export interface LineSpot {
 
 export class LineRuler {
   /** Each position's distance from the start. */
-  readonly along = [0];
+  readonly along: number[];
   readonly lengthM: number;
 
   /** The line needs at least two positions. */
   constructor(readonly line: readonly Position[]) {
-    for (let i = 1; i < line.length; i++) {
-      this.along.push(this.along[i - 1] + haversineM(line[i - 1][1], line[i - 1][0], line[i][1], line[i][0]));
-    }
+    this.along = distancesAlong(line);
     this.lengthM = this.along[line.length - 1];
   }
 
@@ -28,10 +31,7 @@ export class LineRuler {
   }
 
   placeAt(atM: number): LatLng {
-    const { along, line } = this;
-    const i = this.pieceAt(atM);
-    const share = Math.max(0, Math.min(1, (atM - along[i]) / (along[i + 1] - along[i] || 1)));
-    return partWay(toLatLng(line[i]), toLatLng(line[i + 1]), share);
+    return placeAlong(this.line, this.along, atM);
   }
 
   bearingOver(fromM: number, toM: number): number {

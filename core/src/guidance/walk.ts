@@ -2,6 +2,7 @@
 import { metresBetween, toLatLng, turnBetween, wrapDegrees } from '../geo';
 import type { LatLng, Position } from '../model';
 import type { Cue, Turn } from '../trails';
+import { turnOf } from '../trails/cues';
 import { LineRuler } from './ruler';
 
 export interface Walk {
@@ -45,8 +46,7 @@ export function cuesAtBends(line: readonly Position[]): Cue[] {
     if (!last || atM - last.atM > SIGHT_M) bends.push({ atM, degrees });
     else if (Math.abs(degrees) > Math.abs(last.degrees)) bends[bends.length - 1] = { atM, degrees };
   }
-  const turnOf = (degrees: number): Turn =>
-    Math.abs(degrees) < 130 ? (degrees < 0 ? 'left' : 'right') : degrees < 0 ? 'sharpLeft' : 'sharpRight';
+
   return [cue('start', 0), ...bends.map(({ atM, degrees }) => cue(turnOf(degrees), atM)), cue('arrive', ruler.lengthM)];
 }
 

@@ -1,9 +1,9 @@
 // The way from fixes to track points, for one unbroken stretch of a recording.
-import { metresBetween } from '../geo';
+import { metresBetween, partWay } from '../geo';
 import type { Fix } from '../model';
 import { MotionEstimate, type Stride } from './motion';
 import { RestDetector } from './rest';
-import { clampTo, partWay } from './smoothing';
+import { clampTo } from './smoothing';
 
 /** A track point needs at least this accuracy, and this distance from the one before. */
 export const POINT_ACCURACY_M = 30;

@@ -2,6 +2,6 @@ export { trackFigures, type TrackFigures } from './figures';
 export { POINT_ACCURACY_M, POINT_SPACING_M } from './filter';
 export * from './recorder';
 export * from './replay';
-export { clampTo, partWay } from './smoothing';
+export { clampTo } from './smoothing';
 export type { ClockReading } from './timeline';
 export * from './views';

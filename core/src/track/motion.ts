@@ -1,7 +1,7 @@
 // Turns each fix into a steadier position and a distance covered, from whatever the receiver supplies.
-import { metresBetween, offsetByMetres, RADIANS_PER_DEGREE } from '../geo';
+import { metresBetween, offsetByMetres, partWay, RADIANS_PER_DEGREE } from '../geo';
 import type { Fix, LatLng } from '../model';
-import { gainOver, partWay } from './smoothing';
+import { gainOver } from './smoothing';
 import { WANDER_MEMORY_S, WanderGauge } from './wander';
 
 /** Over a longer silence, the speed and course at its ends say little about the way between. */

@@ -1,8 +1,8 @@
 // Tells a rest from travel. While in doubt it holds strides back, and hands over the real ones once the visitor has left.
-import { metresBetween } from '../geo';
+import { metresBetween, partWay } from '../geo';
 import type { LatLng } from '../model';
 import type { MotionEstimate, Stride } from './motion';
-import { gainOver, partWay } from './smoothing';
+import { gainOver } from './smoothing';
 
 const STILL_MPS = 0.3;
 const WALKING_MPS = 0.9;

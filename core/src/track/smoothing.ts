@@ -1,16 +1,10 @@
 // Small sums that the stages of the filter share.
-import type { LatLng } from '../model';
 
 /** How much of the way to a new reading an average with this memory moves in `seconds`. */
 export const gainOver = (seconds: number, memoryS: number): number =>
   memoryS > 0 ? 1 - Math.exp(-seconds / memoryS) : 1;
 
 export const clampTo = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
-
-export const partWay = (from: LatLng, to: LatLng, share: number): LatLng => ({
-  lat: from.lat + (to.lat - from.lat) * share,
-  lng: from.lng + (to.lng - from.lng) * share,
-});
 
 /** The usual size of recent values. It averages logarithms, so that a sharp turn or a spike hardly moves it. */
 export class TypicalSize {

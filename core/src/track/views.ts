@@ -1,9 +1,8 @@
 // Other ways to look at a track's points: as lines, splits, a profile, and a place at a time.
-import { toPosition } from '../geo';
+import { partWay, toPosition } from '../geo';
 import type { LatLng, Position, TracePoint } from '../model';
 import { MINUTE_MS } from '../time';
 import { FiguresTally } from './figures';
-import { partWay } from './smoothing';
 
 /** One line a segment, for drawing. */
 export function trackLines(points: readonly TracePoint[]): Position[][] {

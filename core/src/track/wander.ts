@@ -1,7 +1,7 @@
 // Measures how much the receiver's positions wander, since the accuracy that it reports is only a hint.
-import { metresBetween } from '../geo';
+import { metresBetween, partWay } from '../geo';
 import type { Fix } from '../model';
-import { gainOver, partWay, TypicalSize } from './smoothing';
+import { gainOver, TypicalSize } from './smoothing';
 
 /** About how long an error in position lasts. */
 export const WANDER_MEMORY_S = 30;

@@ -1,7 +1,6 @@
 // What to tell a walker at each junction, as data for the screens to put into words.
-import { bearingBetween, toLatLng, turnBetween } from '../geo';
+import { bearingBetween, placeAlong, toLatLng, turnBetween } from '../geo';
 import type { LatLng, Position, Trail } from '../model';
-import { lastAtOrBelow } from './lines';
 
 export type Turn =
   | 'start'
@@ -40,7 +39,7 @@ const SIGHT_M = 20;
 /** Junctions this close together are one to a walker. */
 const ONE_JUNCTION_M = 12;
 
-function turnOf(degrees: number): Turn {
+export function turnOf(degrees: number): Turn {
   const size = Math.abs(degrees);
   if (size < 25) return 'straight';
   if (size < 55) return degrees < 0 ? 'slightLeft' : 'slightRight';
@@ -51,12 +50,7 @@ function turnOf(degrees: number): Turn {
 /** The first passage is the route's start. `along` holds each position's distance from it. */
 export function cuesAlong(line: readonly Position[], along: readonly number[], passages: readonly Passage[]): Cue[] {
   const last = line.length - 1;
-  const placeAt = (atM: number): LatLng => {
-    const i = lastAtOrBelow(along, atM, 0, last - 1);
-    const share = Math.max(0, Math.min(1, (atM - along[i]) / (along[i + 1] - along[i] || 1)));
-    const [a, b] = [line[i], line[i + 1]];
-    return { lng: a[0] + (b[0] - a[0]) * share, lat: a[1] + (b[1] - a[1]) * share };
-  };
+  const placeAt = (atM: number) => placeAlong(line, along, atM);
   const course = (fromM: number) => bearingBetween(placeAt(fromM), placeAt(fromM + SIGHT_M));
   const cue = (turn: Turn, vertex: number, bearing: number, { name, blaze, kind }: Trail): Cue => ({
     ...toLatLng(line[vertex]),

@@ -1,5 +1,5 @@
 // Climb and height profile of a line whose positions carry heights.
-import { haversineM } from '../geo';
+import { distancesAlong } from '../geo';
 import type { Position } from '../model';
 
 /** A rise or dip smaller than this is noise in the elevation grid. */
@@ -48,10 +48,7 @@ export interface ProfilePoint {
 
 /** Heights at even steps along a line. Parts with no height are left out. */
 export function profileOf(line: readonly Position[], samples = 80): ProfilePoint[] {
-  const along = [0];
-  for (let i = 1; i < line.length; i++) {
-    along.push(along[i - 1] + haversineM(line[i - 1][1], line[i - 1][0], line[i][1], line[i][0]));
-  }
+  const along = distancesAlong(line);
   const lengthM = along[along.length - 1];
   const profile: ProfilePoint[] = [];
   if (lengthM === 0) return profile;

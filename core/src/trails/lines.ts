@@ -1,6 +1,6 @@
 // A park's lines laid end to end in flat arrays, with a spatial index over short runs of them.
 import Flatbush from 'flatbush';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo';
+import { lastAtOrBelow, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo';
 import type { Position, Trail } from '../model';
 
 /** The most pieces to a box in the index. Indexing each piece alone costs more than it saves. */
@@ -119,16 +119,6 @@ export function feetNear(
     }
   }
   return feet.sort((a, b) => a.offM - b.offM);
-}
-
-/** The last index from `low` to `high` whose value is not above the one given, or `low`. */
-export function lastAtOrBelow(sorted: ArrayLike<number>, value: number, low: number, high: number): number {
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (sorted[middle] <= value) low = middle;
-    else high = middle - 1;
-  }
-  return low;
 }
 
 const pieceAt = ({ mark, firstVertex }: Lines, segment: number, at: number) =>

@@ -1,7 +1,7 @@
 // The nearest spot on a trail or road.
-import { METRES_PER_DEGREE } from '../geo';
+import { lastAtOrBelow, METRES_PER_DEGREE } from '../geo';
 import type { LatLng, Trail } from '../model';
-import { feetNear, lastAtOrBelow, positionAt, type Foot } from './lines';
+import { feetNear, positionAt, type Foot } from './lines';
 import type { TrailNetwork } from './network';
 
 export const DEFAULT_REACH_M = 500;

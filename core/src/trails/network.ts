@@ -1,7 +1,8 @@
 // A park's trails and roads as a graph whose nodes are junctions and dead ends only.
+import { lastAtOrBelow } from '../geo';
 import type { Trail } from '../model';
 import { findJoins, SAME_SPOT_M } from './joins';
-import { lastAtOrBelow, layOutLines, type Lines } from './lines';
+import { layOutLines, type Lines } from './lines';
 
 /**
  * An edge is the part of one segment between two nodes. It is walked as one of two arcs:

@@ -1,7 +1,6 @@
 // Finds the stretch of a track that shows a visit to a place: the way there and back, a way round by it, or only a stop.
-import { metresBetween } from '../geo';
+import { metresBetween, partWay } from '../geo';
 import type { LatLng, TracePoint } from '../model';
-import { partWay } from '../track';
 import type { TrailNetwork } from '../trails';
 import { isOnTrail, trailBetween } from './bypass';
 

@@ -1,9 +1,9 @@
 // A track cut down to its shape. A stop shows as a gap in time, a pause, close points or a jump in height, and marks a place.
 import simplify from 'simplify-js';
 import { POINTS_A_STEP, type Work } from '../formats';
-import { cornersOf, metresBetween } from '../geo';
+import { cornersOf, metresBetween, partWay } from '../geo';
 import type { TracePoint } from '../model';
-import { clampTo, partWay } from '../track';
+import { clampTo } from '../track';
 
 /** A pause that resumes this close is a stop on the way, and is closed up. */
 const SAME_STOP_M = 50;

@@ -1,6 +1,5 @@
 // One tap each: where am I, the car, the way back, and the nearest restroom, water or trailhead.
-import { metresBetween } from '@guide/core/geo';
-import { nearestOf } from '@guide/core/guidance';
+import { metresBetween, nearestOf } from '@guide/core/geo';
 import { DAY_MS } from '@guide/core/time';
 import { StyleSheet } from 'react-native';
 import { readPoints } from '../../db/pointsTable';

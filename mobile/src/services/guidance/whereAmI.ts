@@ -1,5 +1,6 @@
 // A position in words that someone could repeat to a ranger.
-import { beelineBetween, nearestOf, type Beeline } from '@guide/core/guidance';
+import { nearestOf } from '@guide/core/geo';
+import { beelineBetween, type Beeline } from '@guide/core/guidance';
 import type { Facility, Fix, Park, Trail } from '@guide/core/model';
 import { groundAt } from '../ground';
 

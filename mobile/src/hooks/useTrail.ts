@@ -1,5 +1,5 @@
 // One trail with its line, the walk along it, and the parking nearest to its start.
-import { metresBetween } from '@guide/core/geo';
+import { metresBetween, nearestOf } from '@guide/core/geo';
 import type { Facility, LatLng } from '@guide/core/model';
 import { routeOfTrail, routeToNearest, type TrailNetwork } from '@guide/core/trails';
 import { useMemo } from 'react';
@@ -21,7 +21,8 @@ function nearestParking(
   lots: Facility[],
   closedIds: Set<string>,
 ): TrailParking | null {
-  if (lots.length === 0) return null;
+  const lot = nearestOf(start, lots);
+  if (!lot) return null;
   const walk = routeToNearest(network, start, lots, { closedIds });
   if (walk)
     return {
@@ -29,7 +30,7 @@ function nearestParking(
       distanceM: walk.route.startOffM + walk.route.distanceM + walk.route.endOffM,
       byTrail: true,
     };
-  const lot = lots.reduce((best, other) => (metresBetween(start, other) < metresBetween(start, best) ? other : best));
+
   return { lot, distanceM: metresBetween(start, lot), byTrail: false };
 }
 

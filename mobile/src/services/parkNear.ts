@@ -1,5 +1,5 @@
 // Which park's trails serve a place.
-import { bboxContains, metresBetween, padBbox, parkAt, parkBbox } from '@guide/core/geo';
+import { bboxContains, nearestOf, padBbox, parkAt, parkBbox } from '@guide/core/geo';
 import type { Bbox, LatLng, MapPack, Park } from '@guide/core/model';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { catalog } from './catalog';
@@ -19,5 +19,5 @@ export function parkNear(place: LatLng): Park | undefined {
   const near = catalog.get().parks.filter(park => bboxContains(parkExtent(park), place));
   const mapped = near.filter(park => park.trailIds.length > 0);
   const candidates = mapped.length > 0 ? mapped : near;
-  return parkAt(candidates, place) ?? candidates.sort((a, b) => metresBetween(a, place) - metresBetween(b, place))[0];
+  return parkAt(candidates, place) ?? nearestOf(place, candidates);
 }

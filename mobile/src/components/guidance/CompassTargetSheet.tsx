@@ -1,5 +1,5 @@
 // The places that the compass can point at, nearest first.
-import { metresBetween } from '@guide/core/geo';
+import { metresBetween, nearestFirst } from '@guide/core/geo';
 import { isPlaced } from '@guide/core/model';
 import { useRoughPlace } from '../../hooks/useFix';
 import { useWords } from '../../hooks/useWords';
@@ -26,14 +26,11 @@ export function CompassTargetSheet({ onChoose, onClose }: { onChoose(target: Way
     facility => facility.parkId === parkId && facility.type !== 'campsite',
   );
 
-  const nearestFirst = (places: Listed[]) =>
-    (here ? places.sort((a, b) => metresBetween(here, a) - metresBetween(here, b)) : places).slice(0, LISTED_OF_A_KIND);
+  const nearest = (places: Listed[]) => (here ? nearestFirst(here, places) : places).slice(0, LISTED_OF_A_KIND);
   const targets: Listed[] = [
     ...(car ? [{ ...car, name: t('guidance.car.pin'), icon: 'car' as const }] : []),
-    ...nearestFirst(
-      waypoints.map(({ lat, lng, title, type }) => ({ lat, lng, name: title, icon: WAYPOINT_ICONS[type] })),
-    ),
-    ...nearestFirst(
+    ...nearest(waypoints.map(({ lat, lng, title, type }) => ({ lat, lng, name: title, icon: WAYPOINT_ICONS[type] }))),
+    ...nearest(
       facilities.map(place => ({ ...place, name: say.facilityName(place), icon: FACILITY_LOOKS[place.type].icon })),
     ),
   ];

@@ -1,5 +1,5 @@
 // The trails, roads and facilities of the parks in view, as layers.
-import { bboxesOverlap, metresBetween, toLatLng } from '@guide/core/geo';
+import { bboxesOverlap, nearestFirst, toLatLng } from '@guide/core/geo';
 import type { Facility, Park, Trail } from '@guide/core/model';
 import { useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -31,9 +31,8 @@ export function useParksInView(view: SceneView | undefined) {
   const parks = useAppSelector(selectParks);
   const found = useMemo(() => {
     if (!view || view.zoom < DETAIL_ZOOM) return [];
-    return parks
-      .filter(park => bboxesOverlap(parkExtent(park), view.bbox))
-      .sort((a, b) => metresBetween(a, view.center) - metresBetween(b, view.center))
+    const overlapping = parks.filter(park => bboxesOverlap(parkExtent(park), view.bbox));
+    return nearestFirst(view.center, overlapping)
       .slice(0, PARKS_AT_ONCE)
       .sort((a, b) => (a.id < b.id ? -1 : 1));
   }, [parks, view]);

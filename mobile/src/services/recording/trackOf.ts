@@ -1,5 +1,5 @@
 // The saved track that a finished recording becomes.
-import { parkAt } from '@guide/core/geo';
+import { parkAlong } from '@guide/core/geo';
 import type { TracePoint, Track } from '@guide/core/model';
 import type { TrackFigures } from '@guide/core/track';
 import { t } from '../../i18n';
@@ -13,10 +13,7 @@ export function trackOf(draft: RecordingDraft, figures: TrackFigures, points: re
   const say = wording.get();
   const { id, activity, startedAtMs } = draft;
   const { elapsedS, movingS, distanceM, climbM } = figures;
-  const park = [0.5, 0.25, 0.75, 0, 1]
-    .flatMap(share => points[Math.round(share * (points.length - 1))] ?? [])
-    .map(point => parkAt(catalog.get().parks, point))
-    .find(Boolean);
+  const park = parkAlong(catalog.get().parks, points);
   return {
     ...{ id, activity, elapsedS, movingS, distanceM, climbM, state: 'saved', imported: false },
     // No park or time of day, since a name goes into shares that hide the place.

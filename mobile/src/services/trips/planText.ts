@@ -1,7 +1,7 @@
 // A trip as something to leave with someone: plain text, a calendar entry and a GPX file.
 import type { CalendarEntry, GpxInput } from '@guide/core/formats';
-import { coordinateText, mapLinkTo, metresBetween, toLatLng } from '@guide/core/geo';
-import { privacyOf, type LatLng, type Trip, type TripStop } from '@guide/core/model';
+import { coordinateText, mapLinkTo, metresBetween, nearestOf, toLatLng } from '@guide/core/geo';
+import { type Facility, privacyOf, type LatLng, type Trip, type TripStop } from '@guide/core/model';
 import { readablePhone } from '@guide/core/phone';
 import { clockIn, instantIn, MINUTE_MS } from '@guide/core/time';
 import type { TrailRoute } from '@guide/core/trails';
@@ -40,13 +40,9 @@ function shareableStops({ stops }: DayPlan): PlannedStop[] {
 }
 
 function trailheadAt(place: LatLng, parkId: string | null, say: Wording): string {
-  const [nearest] = catalog
-    .get()
-    .facilities.filter(
-      site =>
-        site.parkId === parkId && TRAILHEAD_TYPES.includes(site.type) && metresBetween(site, place) <= AT_TRAILHEAD_M,
-    )
-    .sort((a, b) => metresBetween(a, place) - metresBetween(b, place));
+  const near = (site: Facility) =>
+    site.parkId === parkId && TRAILHEAD_TYPES.includes(site.type) && metresBetween(site, place) <= AT_TRAILHEAD_M;
+  const nearest = nearestOf(place, catalog.get().facilities.filter(near));
   return dotted(nearest && say.facilityName(nearest), coordinateText(place));
 }
 

@@ -24,3 +24,13 @@ export const networkOf: (segments: readonly Trail[]) => TrailNetwork = weakMapMe
 
 export const loadParkNetwork = async (parkId: string): Promise<TrailNetwork> =>
   networkOf(await loadParkSegments(parkId));
+
+/** The whole trail that a segment belongs to. A road or an unnamed piece stands alone, and is not `listed`. */
+export async function loadTrailOf(segmentId: string, parkIdIfUnknown?: string) {
+  const { trails, parks } = catalog.get();
+  const listed = trails.find(trail => trail.segmentIds.includes(segmentId));
+  const parkId = listed?.parkId ?? parks.find(park => park.trailIds.includes(segmentId))?.id ?? parkIdIfUnknown;
+  const ids = listed?.segmentIds ?? [segmentId];
+  const segments = parkId ? (await loadParkSegments(parkId)).filter(({ id }) => ids.includes(id)) : [];
+  return { listed, segments };
+}

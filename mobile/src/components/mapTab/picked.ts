@@ -14,7 +14,7 @@ import { trackLines } from '@guide/core/track';
 import { summariseTrail, type TrailSummary } from '@guide/core/trails';
 import { readPoints } from '../../db/pointsTable';
 import { catalog, findPark } from '../../services/catalog';
-import { loadParkSegments } from '../../services/parkLines';
+import { loadTrailOf } from '../../services/parkLines';
 import { parkExtent, parkNear } from '../../services/parkNear';
 import { trackRecords, waypointRecords } from '../../services/records';
 import type { SceneCamera } from '../map/scene';
@@ -42,12 +42,7 @@ export function pickPin(layerId: string, id: string): Picked | undefined {
 
 /** The whole trail that a segment belongs to. `place` is where it was tapped. */
 export async function pickTrail(segmentId: string, place?: LatLng): Promise<Picked | undefined> {
-  const { trails, parks } = catalog.get();
-  const listed = trails.find(trail => trail.segmentIds.includes(segmentId));
-  const parkId =
-    listed?.parkId ?? (parks.find(park => park.trailIds.includes(segmentId)) ?? (place && parkNear(place)))?.id;
-  const ids = listed?.segmentIds ?? [segmentId];
-  const segments = parkId ? (await loadParkSegments(parkId)).filter(segment => ids.includes(segment.id)) : [];
+  const { listed, segments } = await loadTrailOf(segmentId, place && parkNear(place)?.id);
   if (segments.length === 0) return undefined;
   const trail = listed ?? summariseTrail(segments);
   return { kind: 'trail', trail, segments, listed: !!listed, place: place ?? trail };

@@ -7,7 +7,7 @@ import { newId } from '../../device/newId';
 import { t } from '../../i18n';
 import type { Wording } from '../../i18n/wording';
 import { catalog, findPark, zoneOf } from '../catalog';
-import { loadParkSegments, networkOf } from '../parkLines';
+import { loadParkNetwork, loadTrailOf } from '../parkLines';
 import { parkNear } from '../parkNear';
 import { VisitorError } from '../prompts';
 import { waypointRecords } from '../records';
@@ -59,16 +59,11 @@ export const parkOfDay = (trip: Trip, day: number): string | undefined =>
   trip.stops.flatMap(stop => (stop.day <= day && stop.parkId) || []).pop() ?? trip.parkIds[0];
 
 async function trailStop(trailId: string): Promise<TripStop | undefined> {
-  const { trails, parks } = catalog.get();
-  const trail = trails.find(({ segmentIds }) => segmentIds.includes(trailId));
-  const parkId = trail?.parkId ?? parks.find(({ trailIds }) => trailIds.includes(trailId))?.id;
-  if (!parkId) return undefined;
-  const all = await loadParkSegments(parkId);
-  const segments = all.filter(({ id }) => (trail?.segmentIds ?? [trailId]).includes(id));
-  const name = segments[0] && wording.get().trailName(segments[0]);
-  return name
-    ? newStop({ kind: 'trail', refId: trailId, parkId, name, ...walkOfTrail(networkOf(all), segments) })
-    : undefined;
+  const { segments } = await loadTrailOf(trailId);
+  if (segments.length === 0) return undefined;
+  const { parkId } = segments[0];
+  const walk = walkOfTrail(await loadParkNetwork(parkId), segments);
+  return newStop({ kind: 'trail', refId: trailId, parkId, name: wording.get().trailName(segments[0]), ...walk });
 }
 
 function otherStop({ kind, id }: StopSource): TripStop | undefined {

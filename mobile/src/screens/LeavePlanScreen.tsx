@@ -6,8 +6,9 @@ import { ClockField } from '../components/trip/ClockField';
 import { WithDays } from '../components/trip/WithDays';
 import { useTrip, useTripDays } from '../hooks/useTrip';
 import { useWords } from '../hooks/useWords';
-import { backByOf, isSecret, planText } from '../services/trips/planText';
+import { backByOf, planText } from '../services/trips/planText';
 import { addPlanToCalendar, sharePlanCalendar, sharePlanGpx, sharePlanText } from '../services/trips/planOutlets';
+import { isSecret } from '../services/trips/shareableStops';
 import { changeTrip } from '../services/trips/tripEdits';
 
 export function LeavePlanScreen({ route }: ScreenProps<'LeavePlan'>) {

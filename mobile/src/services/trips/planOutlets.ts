@@ -5,7 +5,8 @@ import type { DayPlan } from '@guide/core/trip';
 import { addToCalendar } from '../calendarEntries';
 import { wording } from '../settings';
 import { shareOut } from '../sharing/shareOut';
-import { planCalendarEntry, planGpx, planText } from './planText';
+import { planGpx } from './planGpx';
+import { planCalendarEntry, planText } from './planText';
 
 type Days = readonly DayPlan[];
 

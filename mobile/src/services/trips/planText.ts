@@ -1,15 +1,15 @@
-// A trip as something to leave with someone: plain text, a calendar entry and a GPX file.
-import type { CalendarEntry, GpxInput } from '@guide/core/formats';
-import { coordinateText, mapLinkTo, metresBetween, nearestOf, toLatLng } from '@guide/core/geo';
-import { type Facility, privacyOf, type LatLng, type Trip, type TripStop } from '@guide/core/model';
+// A trip as something to leave with someone: plain text, and a calendar entry that holds it.
+import type { CalendarEntry } from '@guide/core/formats';
+import { coordinateText, mapLinkTo, metresBetween, nearestOf } from '@guide/core/geo';
+import { type Facility, type LatLng, type Trip } from '@guide/core/model';
 import { readablePhone } from '@guide/core/phone';
 import { clockIn, instantIn, MINUTE_MS } from '@guide/core/time';
 import type { TrailRoute } from '@guide/core/trails';
-import { campsitePlaceOf, type DayPlan, type PlannedStop } from '@guide/core/trip';
+import { type DayPlan, type PlannedStop } from '@guide/core/trip';
 import { t } from '../../i18n';
 import { dotted, type Wording } from '../../i18n/wording';
 import { catalog, findPark, guideInfo } from '../catalog';
-import { waypointRecords } from '../records';
+import { shareableStops } from './shareableStops';
 import { nameOfStop, parkNameOf } from './stops';
 
 const TRAILHEAD_TYPES = ['trailhead', 'parking', 'campground', 'visitor_center'];
@@ -21,22 +21,6 @@ export function backByOf(trip: Trip, days: readonly DayPlan[]): string {
   const { sun, timeZone } = days[days.length - 1];
   const sunset = sun?.sunsetMs && clockIn(Math.ceil(sun.sunsetMs / QUARTER_HOUR_MS) * QUARTER_HOUR_MS, timeZone);
   return trip.backBy ?? (sunset && sunset > '12:00' ? sunset : '20:00');
-}
-
-/** A waypoint whose place is not shared elsewhere is not given away by a plan either. */
-export function isSecret({ kind, refId }: TripStop): boolean {
-  const waypoint = waypointRecords.find(refId ?? '');
-  return kind === 'waypoint' && (!waypoint || privacyOf(waypoint) !== 'exact');
-}
-
-function shareableStops({ stops }: DayPlan): PlannedStop[] {
-  let afterSecret = false;
-  return stops.map(planned => {
-    const secret = isSecret(planned.stop);
-    const leg = secret || afterSecret ? null : planned.leg;
-    if (planned.stop.points.length > 0) afterSecret = secret;
-    return { ...planned, leg, stop: secret ? { ...planned.stop, points: [] } : planned.stop };
-  });
 }
 
 function trailheadAt(place: LatLng, parkId: string | null, say: Wording): string {
@@ -115,30 +99,3 @@ export const planCalendarEntry = (trip: Trip, days: readonly DayPlan[], say: Wor
     .filter(Boolean)
     .join(', '),
 });
-
-/** Walks are tracks and not GPX routes, which many receivers cut to a few points or route afresh. */
-export function planGpx(
-  trip: Trip,
-  days: readonly DayPlan[],
-  say: Wording,
-): Required<Pick<GpxInput, 'name' | 'tracks' | 'waypoints'>> {
-  const stops = days.flatMap(shareableStops);
-  const track = (name: string, { line }: TrailRoute) => ({
-    name,
-    points: line.map(at => ({ ...toLatLng(at), alt: at[2] })),
-  });
-  const campsite = campsitePlaceOf(trip, catalog.get().facilities);
-  return {
-    name: trip.name,
-    tracks: stops.flatMap(({ stop, leg, walk }) => [
-      ...(leg?.by === 'trail' ? [track(t('trips.leg.to', { name: nameOfStop(stop, say) }), leg.route)] : []),
-      ...(walk?.route ? [track(nameOfStop(stop, say), walk.route)] : []),
-    ]),
-    waypoints: [
-      ...stops.flatMap(({ stop }) =>
-        stop.points.slice(0, 1).map(place => ({ ...place, name: nameOfStop(stop, say), note: stop.note })),
-      ),
-      ...(campsite ? [{ ...campsite, name: t('trips.booking.myCampsite') }] : []),
-    ],
-  };
-}

@@ -1,7 +1,7 @@
 // A small still map for a detail page.
 import type { Bbox } from '@guide/core/model';
-import { useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSteady } from '../../hooks/useSteady';
 import { radius } from '../../theme';
 import { Tap } from '../common';
 import { SceneMap, type SceneMapProps } from './SceneMap';
@@ -13,15 +13,8 @@ interface MapPreviewProps extends Pick<SceneMapProps, 'layers' | 'label' | 'park
   style?: StyleProp<ViewStyle>;
 }
 
-export function MapPreview({
-  bbox: [west, south, east, north],
-  height = 200,
-  onPress,
-  style,
-  parkDetail = 'lines',
-  ...map
-}: MapPreviewProps) {
-  const camera = useMemo(() => ({ bbox: [west, south, east, north] as Bbox }), [west, south, east, north]);
+export function MapPreview({ bbox, height = 200, onPress, style, parkDetail = 'lines', ...map }: MapPreviewProps) {
+  const camera = useSteady({ bbox });
   return (
     <View style={[styles.frame, { height }, style]}>
       <SceneMap {...map} camera={camera} parkDetail={parkDetail} interactive={false} />

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DestinationSearch } from '../../hooks/useDestinationSearch';
+import { useSteady } from '../../hooks/useSteady';
 import { useWords } from '../../hooks/useWords';
 import type { Wording } from '../../i18n/wording';
 import { useAppSelector } from '../../store/appStore';
@@ -53,8 +54,7 @@ export function ResultMap({ search, onOpen }: { search: DestinationSearch; onOpe
   const framed = picking || !destinations ? parks : destinations;
   const hasPark = destinations?.some(({ kind }) => kind === 'park');
   // Compared by value, so that the map stays where the visitor left it when the same results come in another order.
-  const frame = JSON.stringify(cameraOver(framed, framed === parks || hasPark ? MARGINS_M.park : MARGINS_M.inPark));
-  const camera = useMemo((): SceneCamera => JSON.parse(frame), [frame]);
+  const camera = useSteady(cameraOver(framed, framed === parks || hasPark ? MARGINS_M.park : MARGINS_M.inPark));
   const results = useMemo(
     (): SceneLayer => ({
       id: 'results',

@@ -2,6 +2,7 @@
 import type { Trip } from '@guide/core/model';
 import type { DayPlan } from '@guide/core/trip';
 import { useMemo, useState } from 'react';
+import { useSteady } from '../../hooks/useSteady';
 import { useCampsitePlace } from '../../hooks/useTrip';
 import { useWords } from '../../hooks/useWords';
 import { NothingHere } from '../common';
@@ -14,10 +15,10 @@ export function DayMap({ trip, plan }: { trip: Trip; plan: DayPlan }) {
   const campsite = useCampsitePlace(trip);
   const [openId, setOpenId] = useState<string>();
   const layers = useMemo(() => [planLayer(plan, campsite, say)], [plan, campsite, say]);
-  const frame = JSON.stringify(useMemo(() => frameOf(layers[0]), [layers]));
-  const camera = useMemo(() => ({ bbox: JSON.parse(frame) }), [frame]);
+  const bbox = useMemo(() => frameOf(layers[0]), [layers]);
+  const camera = useSteady(bbox && { bbox });
   const open = trip.stops.find(({ id }) => id === openId);
-  if (!camera.bbox)
+  if (!camera)
     return <NothingHere icon="map-marker-plus-outline" title={t('trips.day.empty')} body={t('trips.day.emptyMap')} />;
   return (
     <>

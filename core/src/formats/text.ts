@@ -1,4 +1,5 @@
 // Keeps people's words as words inside markup and file names.
+import { escape } from 'es-toolkit/string/escape';
 
 // eslint-disable-next-line no-control-regex
 const UNWRITABLE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\u0000-\u0008\u000B\u000C\u000E-\u001F\uD800-\uDFFF\uFFFE\uFFFF]/g;
@@ -7,10 +8,8 @@ const UNWRITABLE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\u0000-\u0008\u000B\u000C\u0
 export const writableText = (text: string): string =>
   text.replace(UNWRITABLE, found => (found.length > 1 ? found : ''));
 
-const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
-
 /** Safe in XML and HTML, as text or as an attribute's value. */
-export const markupText = (text: string): string => writableText(text).replace(/[&<>"']/g, found => ENTITIES[found]);
+export const markupText = (text: string): string => escape(writableText(text));
 
 /** One element, or nothing where there is nothing to say. */
 export const element = (tag: string, text: string | null | undefined): string =>

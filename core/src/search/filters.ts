@@ -1,15 +1,11 @@
 // The filter chips: which places pass them, and which choices each offers.
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { DIFFICULTIES } from '../model';
 import type { PlaceIndex } from './placeIndex';
 import { facetOf, isTrailTag, needsEvery, passesToTrails, type Facet, type Tag } from './tags';
 
 export function tagFilter({ places }: PlaceIndex, tags: readonly Tag[]): (place: number) => boolean {
-  const groups = new Map<string, Tag[]>();
-  for (const tag of tags) {
-    const group = needsEvery(facetOf(tag)) ? tag : facetOf(tag);
-    groups.set(group, [...(groups.get(group) ?? []), tag]);
-  }
-  const choices = [...groups.values()];
+  const choices = Object.values(groupBy(tags, tag => (needsEvery(facetOf(tag)) ? tag : facetOf(tag))));
   return place => {
     const { tags: own, parent, destination } = places[place];
     const has = (tag: Tag) =>

@@ -13,11 +13,7 @@ export function weekendFrom(today: string): Pick<Trip, 'startDate' | 'endDate'> 
   return { startDate: endDate === today ? today : addDays(endDate, -1), endDate };
 }
 
-const inDayOrder = (stops: TripStop[]) =>
-  stops
-    .map((stop, index) => ({ stop, index }))
-    .sort((a, b) => a.stop.day - b.stop.day || a.index - b.index)
-    .map(({ stop }) => stop);
+const inDayOrder = (stops: TripStop[]) => [...stops].sort((a, b) => a.day - b.day);
 
 /** Stops on days that no longer exist move to the last day. */
 export function withDates(trip: Trip, startDate: string, endDate: string): Trip {

@@ -1,4 +1,5 @@
 // Lets its child be pinched larger and dragged about, so that a printed map can be read.
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import {
   Animated,
@@ -14,8 +15,6 @@ const SCALE_MAX = 6;
 /** Where the zoom button goes. */
 const SCALE_STEP = 2.5;
 const DRAG_SLOP = 4;
-
-const within = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
 
 /** The fingers' midpoint, and the gap between them if there are two. */
 function gripOf({ nativeEvent: { touches, pageX, pageY } }: GestureResponderEvent) {
@@ -36,10 +35,10 @@ function zoomer() {
   const now = { scale: 1, x: 0, y: 0, width: 0, height: 0 };
   /** Keeps the picture's edges outside the frame. */
   function show(scale: number, x: number, y: number) {
-    now.scale = within(scale, 1, SCALE_MAX);
+    now.scale = clamp(scale, 1, SCALE_MAX);
     const [reachX, reachY] = [now.width, now.height].map(side => (side * (now.scale - 1)) / 2);
-    now.x = within(x, -reachX, reachX);
-    now.y = within(y, -reachY, reachY);
+    now.x = clamp(x, -reachX, reachX);
+    now.y = clamp(y, -reachY, reachY);
     for (const key of ['scale', 'x', 'y'] as const) values[key].setValue(now[key]);
   }
   return { values, now, show };
@@ -78,7 +77,7 @@ export function ZoomView({ zoomed, onZoomChange, children }: ZoomViewProps) {
         grip.current = next;
         // A finger that lands or lifts moves the midpoint without moving the picture.
         if (!last || last.gap > 0 !== next.gap > 0) return;
-        const growth = last.gap > 0 ? within((now.scale * next.gap) / last.gap, 1, SCALE_MAX) / now.scale : 1;
+        const growth = last.gap > 0 ? clamp((now.scale * next.gap) / last.gap, 1, SCALE_MAX) / now.scale : 1;
         show(now.scale * growth, now.x * growth + next.x - last.x, now.y * growth + next.y - last.y);
       },
       onPanResponderRelease: release,

@@ -3,9 +3,8 @@ import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { links } from './links';
+import { hostOf } from './urls';
 import type { WebsiteState, WebsiteViewProps } from './WebsiteView.types';
-
-const hostOf = (url: string) => /^https?:\/\/(?:[^/?#]*@)?([^/?#]*)/i.exec(url)?.[1] ?? '';
 
 /** Release builds load only https. A phone number or a plain http page goes to the app that handles it. */
 function allowsLoading({ url, isTopFrame }: { url: string; isTopFrame?: boolean }): boolean {

@@ -36,3 +36,6 @@ export function directionsUrl(dialect: UrlDialect, to: LatLng, name: string): st
 
 /** "parkguide://park/7" and "https://host/park/7" both give "/park/7". */
 export const linkPath = (url: string): string => `/${url.replace(/^(https?:\/\/[^/?#]*|[a-z]+:)\/*/i, '')}`;
+
+/** Blank unless it is a web address. Hermes has no URL parser, and browsers end the host at a backslash too. */
+export const hostOf = (url: string): string => /^https?:\/\/(?:[^/\\?#]*@)?([^/\\?#]*)/i.exec(url)?.[1] ?? '';

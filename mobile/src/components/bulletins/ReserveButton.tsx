@@ -2,12 +2,13 @@
 import type { Park } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { hostOf } from '../../device/urls';
 import { useOnline } from '../../hooks/useOnline';
 import { useWords } from '../../hooks/useWords';
 import { ActionButton, Txt } from '../common';
 
-/** Undefined unless the address is https. */
-export const reservationHost = (park: Park) => /^https:\/\/(?:[^/?#@]*@)?([^/?#]+)/i.exec(park.reservationUrl)?.[1];
+/** Blank unless the address is https. */
+export const reservationHost = ({ reservationUrl: url }: Park) => (/^https:/i.test(url) ? hostOf(url) : '');
 
 export function ReserveButton({ park, style }: { park: Park; style?: StyleProp<ViewStyle> }) {
   const { t } = useWords();

@@ -15,3 +15,7 @@ export function advisoriesInForce(advisories: readonly Advisory[], fromMs: numbe
 
 export const closedTrailIdsOf = (advisories: readonly Advisory[]): Set<string> =>
   new Set(advisories.flatMap(advisory => advisory.closedTrailIds));
+
+/** More than a mere notice that closes nothing. */
+export const isSerious = ({ severity, closedTrailIds }: Advisory): boolean =>
+  severity !== 'info' || closedTrailIds.length > 0;

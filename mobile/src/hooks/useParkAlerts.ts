@@ -1,5 +1,5 @@
 // The closures and warnings that mark a park wherever it is listed.
-import type { Advisory } from '@guide/core/model';
+import { isSerious, type Advisory } from '@guide/core/model';
 import { useMemo } from 'react';
 import { useAdvisoriesInForce } from './usePark';
 
@@ -7,9 +7,7 @@ import { useAdvisoriesInForce } from './usePark';
 export function useParkAlerts(): Map<string | null, Advisory> {
   const advisories = useAdvisoriesInForce();
   return useMemo(() => {
-    const serious = advisories.filter(
-      ({ severity, closedTrailIds }) => severity !== 'info' || closedTrailIds.length > 0,
-    );
+    const serious = advisories.filter(isSerious);
     return new Map(serious.reverse().map(advisory => [advisory.parkId, advisory]));
   }, [advisories]);
 }

@@ -47,7 +47,7 @@ export function TrailScreen({ route: { params } }: ScreenProps<'Trail'>) {
       </PillRow>
       <TrailFigures trail={trail} route={route} />
       <ButtonRow>
-        {route && !closure && <FollowButton walk={{ ...route, name: trail.name, parkId: park.id }} />}
+        {route && !closure && <FollowButton walk={{ ...route, name: trail.name }} />}
         <AddToTripButton stop={{ kind: 'trail', id: trail.id }} />
       </ButtonRow>
       <Group title={t('parks.trail.uses')}>

@@ -6,7 +6,7 @@ import { useGuideTo } from './useGuideTo';
 
 interface FollowButtonProps {
   /** Give `segmentIds` for a walk on the park's trails, so that closures are noticed. */
-  walk: Partial<Walk> & Pick<Walk, 'line'> & { name: string; parkId?: string | null };
+  walk: Partial<Walk> & Pick<Walk, 'line'> & { name: string };
   kind?: ActionButtonProps['kind'];
 }
 

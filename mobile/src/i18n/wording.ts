@@ -26,6 +26,9 @@ export function wordingFor(language: Language, units: Units, clock24: boolean) {
     /** With the mark that an invented park must carry. */
     parkName: ({ name, sample }: Pick<Park, 'name' | 'sample'>) =>
       sample ? `${inLanguage(name, language)} (${t('common.samplePark')})` : inLanguage(name, language),
+    /** Whose data a park's map shows. */
+    mapSource: ({ attribution, sample }: Pick<Park, 'attribution' | 'sample'>) =>
+      sample && attribution ? t('map.invented') : attribution,
     facilityName({ name, type }: Pick<Facility, 'name' | 'type'>): string {
       if (type === 'campsite' && /^\w?\W?\d/.test(name)) return t('common.site', { number: name });
       return name || code('facility', type);

@@ -1,5 +1,6 @@
 // The tab bar, under the strips that last across screens.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { findFocusedRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import { Glyph } from '../components/common/Glyph';
@@ -11,6 +12,9 @@ import { toastClearance } from '../services/prompts';
 import { palette } from '../theme';
 import { FEATURES } from './features';
 import { TABS } from './tabs';
+
+/** Pictures take the tabs' room too. */
+const FULL_SCREEN = ['Gallery', 'WaypointPhotos'];
 
 function useKeyboardOpen() {
   const [open, setOpen] = useState(false);
@@ -28,6 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useWords();
   const online = useOnline();
   const typing = useKeyboardOpen();
+  const fullScreen = FULL_SCREEN.includes(findFocusedRoute(state)?.name ?? '');
   const open = (index: number) => {
     const route = state.routes[index];
     // A stack answers this event by returning to its first screen, if its tab was already open.
@@ -38,7 +43,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View style={typing && styles.hidden} onLayout={event => toastClearance.set(event.nativeEvent.layout.height)}>
       {FEATURES.map(({ Banner }, index) => Banner && <Banner key={index} />)}
       {!online && <Strip tone="warning" icon="cloud-off-outline" text={t('common.offline')} />}
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {fullScreen && <View style={{ height: insets.bottom }} />}
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }, fullScreen && styles.hidden]}>
         {TABS.map(({ first, label, icon }, index) => {
           const color = index === state.index ? palette.warning : palette.secondary;
           return (

@@ -8,9 +8,9 @@ import { selectGuideInfo, selectParks } from '../store/catalogSelectors';
 const NOTICES = ['local', 'account', 'friends', 'maps'] as const;
 
 export function AboutScreen() {
-  const { t } = useWords();
+  const { t, say } = useWords();
   const guide = useAppSelector(selectGuideInfo);
-  const sources = new Set(useAppSelector(selectParks).map(park => park.attribution));
+  const sources = new Set(useAppSelector(selectParks).map(say.mapSource));
   return (
     <Page title={t('more.about.title')}>
       {guide.name ? <Txt variant="display">{guide.name}</Txt> : null}

@@ -3,6 +3,7 @@ import { advisoriesInForce } from '@guide/core/model';
 import { AdvisoryCard } from '../components/bulletins/AdvisoryCard';
 import { Group, NothingHere, Page, Txt } from '../components/common';
 import { LastUpdated } from '../components/home/LastUpdated';
+import { OnceArrived } from '../components/park/ContentPending';
 import { useAdvisoriesInForce } from '../hooks/usePark';
 import { useSyncRefresh } from '../hooks/useSyncRefresh';
 import { useWords } from '../hooks/useWords';
@@ -19,11 +20,13 @@ export function AdvisoriesScreen() {
   return (
     <Page title={t('bulletins.advisories.title')} refresh={useSyncRefresh()}>
       {now.length + later.length === 0 && (
-        <NothingHere
-          icon="check-circle-outline"
-          title={t('bulletins.advisories.emptyTitle')}
-          body={t('bulletins.advisories.emptyBody')}
-        />
+        <OnceArrived>
+          <NothingHere
+            icon="check-circle-outline"
+            title={t('bulletins.advisories.emptyTitle')}
+            body={t('bulletins.advisories.emptyBody')}
+          />
+        </OnceArrived>
       )}
       {groups
         .filter(([, advisories]) => advisories.length > 0)

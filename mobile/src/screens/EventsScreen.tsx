@@ -19,6 +19,7 @@ import {
   useSheet,
 } from '../components/common';
 import { MonthGrid } from '../components/common/MonthGrid';
+import { OnceArrived } from '../components/park/ContentPending';
 import { usePark } from '../hooks/usePark';
 import { useSyncRefresh } from '../hooks/useSyncRefresh';
 import { useUpcomingEvents } from '../hooks/useUpcomingEvents';
@@ -61,8 +62,9 @@ function ParkFilter({ parkId }: { parkId?: string }) {
 
 export function EventsScreen({ route }: ScreenProps<'Events'>) {
   const { t, say } = useWords();
-  const parkId = route.params?.parkId;
-  const today = dateIn(Date.now(), zoneOf(usePark(parkId)));
+  const park = usePark(route.params?.parkId);
+  const parkId = park?.id;
+  const today = dateIn(Date.now(), zoneOf(park));
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [day, setDay] = useState(today);
   const events = useUpcomingEvents(parkId);
@@ -106,7 +108,7 @@ export function EventsScreen({ route }: ScreenProps<'Events'>) {
         data={view === 'month' ? eventsOn(day) : events}
         renderItem={({ item }) => <EventCard event={item} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={empty}
+        ListEmptyComponent={<OnceArrived>{empty}</OnceArrived>}
       />
     </Page>
   );

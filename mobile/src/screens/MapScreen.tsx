@@ -138,6 +138,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
       />
       <MapOverlay
         tools={tools}
+        hasCard={way.active || !!picked}
         foldable={way.active && !picked}
         onInsetsChange={picked ? setCoveredByCard : setCovered}
         messages={

@@ -2,6 +2,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { NewsCard } from '../components/bulletins/NewsCard';
 import { CARD_LIST, NothingHere, Page } from '../components/common';
+import { OnceArrived } from '../components/park/ContentPending';
 import { usePublishedNews } from '../hooks/usePublishedNews';
 import { useSyncRefresh } from '../hooks/useSyncRefresh';
 import { useWords } from '../hooks/useWords';
@@ -16,11 +17,13 @@ export function NewsScreen() {
         data={usePublishedNews()}
         renderItem={({ item }) => <NewsCard item={item} />}
         ListEmptyComponent={
-          <NothingHere
-            icon="newspaper-variant-outline"
-            title={t('bulletins.news.emptyTitle')}
-            body={t('bulletins.news.emptyBody')}
-          />
+          <OnceArrived>
+            <NothingHere
+              icon="newspaper-variant-outline"
+              title={t('bulletins.news.emptyTitle')}
+              body={t('bulletins.news.emptyBody')}
+            />
+          </OnceArrived>
         }
       />
     </Page>

@@ -9,6 +9,7 @@ import { CoordinatesPanel } from '../components/safety/CoordinatesPanel';
 import { composer } from '../device/composer';
 import { useLiveFix, useLocationStatus } from '../hooks/useFix';
 import { useNow } from '../hooks/useNow';
+import { useIsCramped } from '../hooks/useTextRoom';
 import { useWords } from '../hooks/useWords';
 import { toast } from '../services/prompts';
 import { composeSosEmail, composeSosText, sosMessage } from '../services/sos';
@@ -33,16 +34,24 @@ export function SosScreen() {
   const [opened, setOpened] = useState<boolean>();
   const chosen = contacts.filter(({ id }) => !leftOut.includes(id));
   const call = async () => (await composer.call(number)) || toast(t('safety.sos.noDialler', { number }));
+  // Large text on a small screen leaves room to pin only the call.
+  const cramped = useIsCramped();
+  const coordinates = <CoordinatesPanel fix={fix} now={now} />;
 
   return (
     <Page
       fixed
       title={t('safety.sos.title')}
-      footer={<ActionButton kind="critical" icon="phone" label={t('safety.sos.call', { number })} onPress={call} />}
+      footer={
+        <ActionButton
+          kind="critical"
+          icon="phone"
+          label={t(cramped ? 'safety.sos.callShort' : 'safety.sos.call', { number })}
+          onPress={call}
+        />
+      }
     >
-      <View style={styles.pinned}>
-        <CoordinatesPanel fix={fix} now={now} />
-      </View>
+      {!cramped && <View style={styles.pinned}>{coordinates}</View>}
       {/* Adding the first contact returns to the top, where the button to write to them appears. */}
       <ScrollView
         key={String(contacts.length > 0)}
@@ -50,6 +59,7 @@ export function SosScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        {cramped && coordinates}
         {!locating && (
           <Notice
             tone="warning"

@@ -13,6 +13,9 @@ export const selectFavouriteParkIds = mirror('favourites', favouriteParkIds);
 const selectSyncCursor = mirror('syncCursor', syncCursor);
 
 export const selectSyncedAt = (state: StoreState) => selectSyncCursor(state).syncedAt;
+/** False while the phone has only a list of parks, when having no advisory does not mean that there is none. */
+export const selectHasWholeGuide = (state: StoreState) =>
+  selectSyncCursor(state).epoch !== null && !selectSyncCursor(state).replacing;
 export const selectParks = (state: StoreState) => selectCatalog(state).parks;
 export const selectPhotos = (state: StoreState) => selectCatalog(state).photos;
 export const selectTrails = (state: StoreState) => selectCatalog(state).trails;

@@ -1,7 +1,7 @@
 // One advisory in a list. A critical one is red.
 import type { Advisory, Park } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { usePark } from '../../hooks/usePark';
 import { useWords } from '../../hooks/useWords';
@@ -9,7 +9,7 @@ import { t as translate } from '../../i18n';
 import { dotted, type Wording } from '../../i18n/wording';
 import { zoneOf } from '../../services/catalog';
 import { palette, SEVERITY_LOOKS, space } from '../../theme';
-import { Glyph, ItemCard, Panel, Txt } from '../common';
+import { Flanked, Glyph, ItemCard, Panel, Txt } from '../common';
 
 /** Where and when it applies. */
 export function advisoryScope(
@@ -37,16 +37,14 @@ export function AdvisoryCard({ advisory }: { advisory: Advisory }) {
     return <ItemCard edge={ink} icon={icon} title={title} details={details} onPress={open} />;
   return (
     <Panel onPress={open} spoken={`${say.code('severity', 'critical')}: ${title}. ${details}`} style={styles.critical}>
-      <Glyph name={icon} size={24} color={palette.onFill} />
-      <View style={styles.text}>
+      <Flanked mark={<Glyph name={icon} size={24} color={palette.onFill} />} chevron={palette.onFill}>
         <Txt variant="strong" tone="onFill">
           {title}
         </Txt>
         <Txt variant="detail" tone="onFill">
           {details}
         </Txt>
-      </View>
-      <Glyph name="chevron-right" color={palette.onFill} />
+      </Flanked>
     </Panel>
   );
 }
@@ -60,5 +58,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.critical,
     borderColor: palette.critical,
   },
-  text: { flex: 1 },
 });

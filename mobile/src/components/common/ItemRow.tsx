@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, space, TOUCH_SIZE, type IconName } from '../../theme';
+import { Flanked } from './Flanked';
 import { Glyph } from './Glyph';
 import { Panel } from './Panel';
 import { Tap } from './Tap';
@@ -33,19 +34,18 @@ export function ItemRow({
   onPress,
 }: ItemRowProps) {
   const content = (
-    <>
-      {leading ?? (icon && <Glyph name={icon} size={24} color={iconColor} />)}
-      <View style={styles.text}>
-        <Txt variant="strong">{title}</Txt>
-        {details ? <Txt variant="detail">{details}</Txt> : null}
-        {highlight ? (
-          <Txt variant="detail" tone="accent">
-            {highlight}
-          </Txt>
-        ) : null}
-      </View>
-      {onPress && trailing === undefined && <Glyph name="chevron-right" color={palette.secondary} />}
-    </>
+    <Flanked
+      mark={leading ?? (icon && <Glyph name={icon} size={24} color={iconColor} />)}
+      chevron={onPress && trailing === undefined ? palette.secondary : undefined}
+    >
+      <Txt variant="strong">{title}</Txt>
+      {details ? <Txt variant="detail">{details}</Txt> : null}
+      {highlight ? (
+        <Txt variant="detail" tone="accent">
+          {highlight}
+        </Txt>
+      ) : null}
+    </Flanked>
   );
   return (
     <View style={styles.row}>
@@ -80,6 +80,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     paddingVertical: 6,
   },
-  text: { flex: 1, gap: 1 },
   card: { paddingVertical: space.tight, paddingHorizontal: space.gap },
 });

@@ -1,5 +1,6 @@
 // A line or two that needs attention, with an optional way to act on it.
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { palette, space, TOUCH_SIZE, type IconName } from '../../theme';
 import { Glyph } from './Glyph';
 import { Panel } from './Panel';
@@ -23,9 +24,10 @@ interface NoticeProps {
 
 export function Notice({ text, tone = 'info', icon, action, floating }: NoticeProps) {
   const look = TONES[tone];
+  const cramped = useIsCramped();
   return (
     <Panel edge={look.ink} floating={floating} style={styles.panel}>
-      <Glyph name={icon ?? look.icon} size={20} color={look.ink} />
+      {!cramped && <Glyph name={icon ?? look.icon} size={20} color={look.ink} />}
       <View style={styles.content}>
         <Txt variant="detail" tone="text" role={tone === 'error' ? 'alert' : undefined} style={styles.text}>
           {text}

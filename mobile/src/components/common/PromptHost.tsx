@@ -51,7 +51,9 @@ export function PromptHost() {
             wrapperStyle={[styles.wrapper, { bottom }]}
             style={!message.action && styles.passive}
           >
-            {message.text}
+            <Txt variant="detail" tone="page">
+              {message.text}
+            </Txt>
           </Snackbar>
         </Portal>
       )}

@@ -1,6 +1,7 @@
 // A rounded search field with a button that clears it.
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useWords } from '../../hooks/useWords';
 import { palette, radius, space, TEXT_STYLES, TOUCH_SIZE } from '../../theme';
 import { Glyph } from './Glyph';
@@ -16,6 +17,7 @@ interface QueryBoxProps extends Omit<TextInputProps, 'style'> {
 
 export function QueryBox({ style, ...input }: QueryBoxProps) {
   const { t } = useWords();
+  const cramped = useIsCramped();
   return (
     <View style={[styles.box, style]}>
       <Glyph name="magnify" />
@@ -29,6 +31,7 @@ export function QueryBox({ style, ...input }: QueryBoxProps) {
         maxLength={200}
         style={styles.input}
         {...input}
+        placeholder={cramped ? t('common.tabs.search') : input.placeholder}
       />
       {input.value !== '' && (
         <GlyphButton icon="close" label={t('common.clear')} onPress={() => input.onChangeText('')} />

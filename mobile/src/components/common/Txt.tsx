@@ -1,6 +1,7 @@
 // All text. `title`, `display` and `label` are headings to a screen reader.
-import { createContext, useContext } from 'react';
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { FULL_TEXT_SCALE, TextScaleLimit } from '../../hooks/useTextRoom';
 import { palette, scaledAtMost, TEXT_STYLES } from '../../theme';
 
 interface TxtProps extends TextProps {
@@ -11,14 +12,12 @@ interface TxtProps extends TextProps {
 
 const HEADINGS = ['display', 'title', 'label'];
 
-const FULL_SCALE = 2;
-
-/** How far the text inside may grow with the phone's text size. Sheets are drawn outside it, and grow in full. */
-export const TextScaleLimit = createContext(FULL_SCALE);
+/** Text that starts large grows less, as the systems' own titles do, and stays larger than the rest. */
+const DISPLAY_SCALE = 1.5;
 
 export function Txt({ variant = 'body', tone, centred, style, maxFontSizeMultiplier, ...rest }: TxtProps) {
   const inherited = useContext(TextScaleLimit);
-  const limit = maxFontSizeMultiplier ?? inherited;
+  const limit = maxFontSizeMultiplier ?? (variant === 'display' ? Math.min(inherited, DISPLAY_SCALE) : inherited);
   return (
     <Text
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
@@ -26,7 +25,7 @@ export function Txt({ variant = 'body', tone, centred, style, maxFontSizeMultipl
       {...rest}
       style={[
         styles[variant],
-        limit < FULL_SCALE && scaledAtMost(variant, limit),
+        limit < FULL_TEXT_SCALE && scaledAtMost(variant, limit),
         tone && { color: palette[tone] },
         centred && styles.centred,
         style,

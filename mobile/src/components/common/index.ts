@@ -3,6 +3,7 @@ export * from './CheckRow';
 export * from './Choice';
 export * from './Field';
 export * from './Figures';
+export * from './Flanked';
 export * from './Glyph';
 export * from './GlyphButton';
 export * from './Group';

@@ -1,10 +1,10 @@
 // What to do next, at the top of the map. A straight line opens the compass when tapped.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { useAppSelector } from '../../store/appStore';
 import { selectPlannedWay, selectWayProgress } from '../../store/guidance';
 import { mapInk, palette, space } from '../../theme';
-import { Glyph, Panel, Txt } from '../common';
+import { Flanked, Glyph, Panel, Txt } from '../common';
 import { useOpenCompass } from './useOpenCompass';
 import { useStepWords } from './useStepWords';
 
@@ -28,8 +28,7 @@ export function TurnCard() {
       onPress={pointAt ? () => openCompass(pointAt) : undefined}
       style={[styles.card, urgent && styles.urgent]}
     >
-      <Glyph name={icon} size={30} color={urgent ? palette.onFill : mapInk.route} />
-      <View style={styles.text}>
+      <Flanked mark={<Glyph name={icon} size={30} color={urgent ? palette.onFill : mapInk.route} />}>
         {/* Only the title is announced, since the distance changes with every step. */}
         <Txt
           variant="strong"
@@ -48,7 +47,7 @@ export function TurnCard() {
             {caution}
           </Txt>
         )}
-      </View>
+      </Flanked>
     </Panel>
   );
 }
@@ -56,5 +55,4 @@ export function TurnCard() {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.gap, paddingVertical: 10 },
   urgent: { backgroundColor: palette.destructive, borderColor: palette.destructive },
-  text: { flex: 1, gap: 1 },
 });

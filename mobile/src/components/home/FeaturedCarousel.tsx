@@ -32,7 +32,7 @@ function FeaturedPark({ park, origin }: { park: Park; origin: LatLng | null }) {
           <Txt variant="label" tone="text" role="none">
             {t(park.sample ? 'common.samplePark' : park.featured ? 'parks.home.featured' : 'parks.home.explore')}
           </Txt>
-          <Txt variant="display" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <Txt variant="display" numberOfLines={2}>
             {say.prose(park.name)}
           </Txt>
           {details ? (

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { files } from '../../device/files';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
 import { findPark, zoneOf } from '../../services/catalog';
@@ -17,6 +18,7 @@ const SHOWN_AT_ONCE = 24;
 export function SightGrid({ waypoints, manyDays }: { waypoints: readonly Waypoint[]; manyDays: boolean }) {
   const { t, say } = useWords();
   const navigation = useNavigation();
+  const cramped = useIsCramped();
   const [limit, setLimit] = useState(SHOWN_AT_ONCE);
   const tiles = waypoints.flatMap(waypoint => pickIdsOf(waypoint).map(id => ({ waypoint, id })));
   const counts = WAYPOINT_KINDS.map(kind => {
@@ -31,7 +33,7 @@ export function SightGrid({ waypoints, manyDays }: { waypoints: readonly Waypoin
           <Tap
             key={id}
             onPress={() => navigation.navigate('Waypoint', { waypointId: waypoint.id })}
-            style={styles.tile}
+            style={[styles.tile, cramped && styles.alone]}
           >
             <View style={styles.photo} aria-hidden>
               <Glyph name={WAYPOINT_ICONS[waypoint.type]} size={36} color={palette.outline} />
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
+  alone: { width: '100%' },
   photo: { aspectRatio: 1.2, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.raised },
   caption: { paddingHorizontal: 10, paddingVertical: space.small },
 });

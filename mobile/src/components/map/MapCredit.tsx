@@ -1,13 +1,13 @@
 // Credit for the map data in view.
 import type { Park } from '@guide/core/model';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { useWords } from '../../hooks/useWords';
+import { dotted } from '../../i18n/wording';
 import { mapInk } from '../../theme';
 
-export const creditOf = (parks: readonly Park[]) =>
-  [...new Set(parks.map(park => park.attribution))].filter(Boolean).join(' · ');
-
 export function MapCredit({ parks, style }: { parks: readonly Park[]; style?: StyleProp<TextStyle> }) {
-  const credit = creditOf(parks);
+  const { say } = useWords();
+  const credit = dotted(...new Set(parks.map(say.mapSource)));
   return credit ? (
     <Text allowFontScaling={false} numberOfLines={1} style={[styles.credit, style]}>
       {credit}

@@ -1,15 +1,19 @@
 // Lays out what floats over the Map tab, so that nothing overlaps and some map always shows.
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FULL_TEXT_SCALE, TextScaleLimit, useTextScale } from '../../hooks/useTextRoom';
 import { useWords } from '../../hooks/useWords';
 import { palette, radius, space } from '../../theme';
-import { GlyphButton, Shade, TextScaleLimit } from '../common';
+import { ActionButton, GlyphButton, Shade, Sheet } from '../common';
 import type { SceneInsets } from '../map/scene';
 import { RAIL_WIDTH, ToolRail, type MapTool } from './ToolRail';
 
-/** Larger text would leave no map. The sheets and pages behind these cards grow in full. */
+/** Larger text would leave no map, so past this a button shows the same cards in a sheet, where they grow in full. */
 const TEXT_SCALE_LIMIT = 1.3;
+/** From this height there is room for the next turn at any text size. */
+const TALL = 600;
 /** The share of the height that a folded card leaves open below the messages. */
 const OPEN_SHARE = 0.42;
 const FOLDED_LEAST = 72;
@@ -30,6 +34,8 @@ interface MapOverlayProps {
   foot(foldButton: ReactNode): ReactNode;
   /** The card stays up for long, so it must leave room for the map. */
   foldable: boolean;
+  /** There is a card to read. */
+  hasCard: boolean;
   /** Told how much of the map is covered. */
   onInsetsChange: Dispatch<SetStateAction<SceneInsets>>;
   /** The bottom card. */
@@ -45,7 +51,7 @@ function useHeight(initial: number) {
   return [height, measure] as const;
 }
 
-export function MapOverlay({ messages, tools, foot, foldable, onInsetsChange, children }: MapOverlayProps) {
+export function MapOverlay({ messages, tools, foot, foldable, hasCard, onInsetsChange, children }: MapOverlayProps) {
   const { t } = useWords();
   const top = useSafeAreaInsets().top + space.mapInset;
   const [height, measure] = useHeight(Infinity);
@@ -55,6 +61,10 @@ export function MapOverlay({ messages, tools, foot, foldable, onInsetsChange, ch
   const [cardHeight, measureCard] = useHeight(0);
   const [unfolded, setUnfolded] = useState(false);
   const foldedHeight = Math.max(FOLDED_LEAST, height * (1 - OPEN_SHARE) - messagesHeight);
+  const offersLargePrint = useTextScale() > TEXT_SCALE_LIMIT && hasCard;
+  const [largePrint, setLargePrint] = useState(false);
+  const focused = useIsFocused();
+  if (largePrint && !(offersLargePrint && focused)) setLargePrint(false);
   const folds = foldable && cardHeight > foldedHeight + FOLD_SLACK;
   if (unfolded && !folds) setUnfolded(false);
 
@@ -68,7 +78,9 @@ export function MapOverlay({ messages, tools, foot, foldable, onInsetsChange, ch
     return () => clearTimeout(timer);
   }, [measured, top, messagesHeight, lowerHeight, onInsetsChange]);
 
-  const foldButton = folds ? (
+  const foldButton = offersLargePrint ? (
+    <ActionButton label={t('map.tools.largePrint')} onPress={() => setLargePrint(true)} style={styles.largePrint} />
+  ) : folds ? (
     <GlyphButton
       floating
       icon={unfolded ? 'chevron-double-down' : 'chevron-double-up'}
@@ -80,7 +92,9 @@ export function MapOverlay({ messages, tools, foot, foldable, onInsetsChange, ch
   ) : null;
   const messageList = (
     <View style={styles.messages} onLayout={measureMessages}>
-      {messages}
+      <TextScaleLimit value={foldable && height >= TALL ? FULL_TEXT_SCALE : TEXT_SCALE_LIMIT}>
+        {messages}
+      </TextScaleLimit>
     </View>
   );
 
@@ -101,7 +115,7 @@ export function MapOverlay({ messages, tools, foot, foldable, onInsetsChange, ch
         <View style={styles.lower} onLayout={measureLower}>
           {foot(foldButton)}
           <ScrollView persistentScrollbar style={[styles.card, folds && !unfolded && { maxHeight: foldedHeight }]}>
-            <View onLayout={measureCard}>{children}</View>
+            <View onLayout={measureCard}>{!largePrint && children}</View>
           </ScrollView>
           {folds && !unfolded && (
             <View style={styles.fade}>
@@ -110,6 +124,12 @@ export function MapOverlay({ messages, tools, foot, foldable, onInsetsChange, ch
           )}
         </View>
       </View>
+      <Sheet visible={largePrint} title={t('map.tools.largePrint')} onClose={() => setLargePrint(false)}>
+        <TextScaleLimit value={FULL_TEXT_SCALE}>
+          {foldable && messages}
+          {children}
+        </TextScaleLimit>
+      </Sheet>
     </TextScaleLimit>
   );
 }
@@ -140,5 +160,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.panel,
     pointerEvents: 'none',
   },
+  largePrint: { borderRadius: radius.pill, marginBottom: space.tight, paddingHorizontal: 10 },
   fold: { alignSelf: 'flex-end', marginBottom: space.tight },
 });

@@ -6,7 +6,7 @@ import { METRES_PER_FOOT } from '../../i18n/measures';
 import { mapInk } from '../../theme';
 import type { SceneView } from '../map/scene';
 
-const WIDTH_MAX = 90;
+const WIDTH_MAX = 64;
 
 /** The largest of 1, 2 and 5 times a power of ten that is no more than `limit`. */
 function roundDown(limit: number): number {
@@ -26,12 +26,8 @@ export function ScaleBar({ view }: { view: SceneView }) {
   const count = roundDown(limitM / unitM);
   const length = long ? `${count} ${say.longUnit}` : say.height(count * unitM);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('map.scale', { length })}
-      style={[styles.bar, { width: (count * unitM) / metresPerPoint }]}
-    >
+    <View accessible role="img" aria-label={t('map.scale', { length })} style={styles.scale}>
+      <View style={[styles.bar, { width: (count * unitM) / metresPerPoint }]} />
       <Text allowFontScaling={false} style={styles.length}>
         {length}
       </Text>
@@ -40,12 +36,19 @@ export function ScaleBar({ view }: { view: SceneView }) {
 }
 
 const styles = StyleSheet.create({
+  scale: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    backgroundColor: 'rgba(255, 255, 255, 0.72)',
+  },
   bar: {
-    height: 17,
+    height: 7,
     borderWidth: 1.5,
     borderTopWidth: 0,
     borderColor: mapInk.casing,
-    backgroundColor: 'rgba(255, 255, 255, 0.6)',
   },
-  length: { position: 'absolute', left: 3, width: 64, fontSize: 12, color: mapInk.casing },
+  length: { fontSize: 12, color: mapInk.casing },
 });

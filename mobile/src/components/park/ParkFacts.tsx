@@ -76,7 +76,7 @@ export function ParkFacts({ park }: { park: Park }) {
           <ItemRow icon="file-document-edit-outline" title={t('parks.park.unpublished')} details={missing} />
         </Panel>
       ) : null}
-      {park.attribution ? <Txt variant="small">{t('parks.park.credit', { name: park.attribution })}</Txt> : null}
+      {park.attribution ? <Txt variant="small">{t('parks.park.credit', { name: say.mapSource(park) })}</Txt> : null}
     </>
   );
 }

@@ -55,9 +55,7 @@ export function ParkHero({ park }: { park: Park }) {
             </Txt>
           </View>
         )}
-        <Txt variant="display" maxFontSizeMultiplier={1.5}>
-          {say.prose(park.name)}
-        </Txt>
+        <Txt variant="display">{say.prose(park.name)}</Txt>
         <Txt variant="detail" tone="text">
           {dotted(parkKind(park, say), park.town, say.code('region', park.region), away)}
         </Txt>

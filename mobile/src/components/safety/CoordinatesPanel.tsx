@@ -11,24 +11,19 @@ import { isFresh } from '../../services/whereabouts';
 import { palette, space } from '../../theme';
 import { GlyphButton, Panel, Txt } from '../common';
 
-/** The panel never scrolls away, so at large text sizes it must leave room for the rest. */
-const PINNED_SCALE_MAX = 1.2;
-
 export function CoordinatesPanel({ fix, now }: { fix: Fix | null; now: number }) {
   const { t, say } = useWords();
   const park = fix && parkNear(fix);
   const old = fix && !isFresh(fix, now);
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, fix && styles.withButton]}>
       <View style={styles.text}>
-        <Txt variant="label" maxFontSizeMultiplier={PINNED_SCALE_MAX}>
-          {t('safety.sos.yourLocation')}
-        </Txt>
-        <Txt variant="display" role={undefined} selectable maxFontSizeMultiplier={PINNED_SCALE_MAX}>
+        <Txt variant="label">{t('safety.sos.yourLocation')}</Txt>
+        <Txt variant="display" role={undefined} selectable>
           {fix ? spacedCoordinates(fix) : t('safety.sos.unknown')}
         </Txt>
         {fix && (
-          <Txt variant="detail" maxFontSizeMultiplier={PINNED_SCALE_MAX} tone={old ? 'warning' : 'secondary'}>
+          <Txt variant="detail" tone={old ? 'warning' : 'secondary'}>
             {dotted(
               say.accuracy(fix.acc),
               old && t('safety.sos.lastKnown', { ago: say.ago(fix.t, now) }),
@@ -50,6 +45,7 @@ export function CoordinatesPanel({ fix, now }: { fix: Fix | null; now: number })
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 10, paddingRight: 0 },
+  panel: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 10 },
+  withButton: { paddingRight: 0 },
   text: { flex: 1, gap: space.tight },
 });

@@ -7,7 +7,7 @@ export function AlertMark({ text }: { text: string }) {
   return (
     <View style={styles.mark}>
       <Glyph name="alert" size={16} color={palette.warning} />
-      <Txt variant="detail" tone="warning" numberOfLines={2} style={styles.text}>
+      <Txt variant="detail" tone="warning" style={styles.text}>
         {text}
       </Txt>
     </View>

@@ -2,7 +2,7 @@
 import type { Destination } from '@guide/core/search';
 import { StyleSheet, View } from 'react-native';
 import { FACILITY_LOOKS, palette, radius, space } from '../../theme';
-import { Glyph, Panel, ParkCover, Txt } from '../common';
+import { Flanked, Glyph, Panel, ParkCover, Txt } from '../common';
 import { AlertMark } from './AlertMark';
 
 interface ResultCardProps {
@@ -15,20 +15,21 @@ interface ResultCardProps {
 }
 
 export function ResultCard({ destination, name, details, why, alert, onPress }: ResultCardProps) {
+  const mark =
+    destination.kind === 'park' ? (
+      <ParkCover parkId={destination.id} width={320} style={styles.cover} />
+    ) : (
+      <View style={styles.icon}>
+        <Glyph
+          name={destination.kind === 'trail' ? 'hiking' : FACILITY_LOOKS[destination.type].icon}
+          size={24}
+          color={palette.accent}
+        />
+      </View>
+    );
   return (
     <Panel onPress={onPress} style={styles.card}>
-      {destination.kind === 'park' ? (
-        <ParkCover parkId={destination.id} width={320} style={styles.cover} />
-      ) : (
-        <View style={styles.icon}>
-          <Glyph
-            name={destination.kind === 'trail' ? 'hiking' : FACILITY_LOOKS[destination.type].icon}
-            size={24}
-            color={palette.accent}
-          />
-        </View>
-      )}
-      <View style={styles.text}>
+      <Flanked mark={mark} chevron={palette.secondary}>
         <Txt variant="strong">{name}</Txt>
         {details ? <Txt variant="detail">{details}</Txt> : null}
         {why ? (
@@ -37,8 +38,7 @@ export function ResultCard({ destination, name, details, why, alert, onPress }: 
           </Txt>
         ) : null}
         {alert ? <AlertMark text={alert} /> : null}
-      </View>
-      <Glyph name="chevron-right" color={palette.secondary} />
+      </Flanked>
     </Panel>
   );
 }
@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
     paddingRight: space.tight,
     marginBottom: 10,
   },
-  cover: { width: 84, maxWidth: '26%', aspectRatio: 1, borderRadius: radius.button },
-  icon: { width: 32, alignItems: 'center' },
-  text: { flex: 1, gap: 2, marginLeft: space.gap },
+  cover: { width: 84, maxWidth: '26%', aspectRatio: 1, marginRight: space.gap, borderRadius: radius.button },
+  icon: { width: 32, marginRight: space.gap, alignItems: 'center' },
 });

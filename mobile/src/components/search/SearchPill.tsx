@@ -1,16 +1,18 @@
 // Looks like the search box, over a photo or the map, and opens the real one.
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useWords } from '../../hooks/useWords';
 import { palette, radius, space, TOUCH_SIZE } from '../../theme';
 import { Glyph, Tap, Txt } from '../common';
 
 export function SearchPill({ onPress, style }: { onPress(): void; style?: StyleProp<ViewStyle> }) {
   const { t } = useWords();
+  const cramped = useIsCramped();
   return (
     <Tap onPress={onPress} aria-label={t('search.placeholder')} style={[styles.pill, style]}>
       <Glyph name="magnify" />
       <Txt tone="secondary" numberOfLines={1} style={styles.text}>
-        {t('search.placeholder')}
+        {t(cramped ? 'common.tabs.search' : 'search.placeholder')}
       </Txt>
     </Tap>
   );

@@ -11,7 +11,7 @@ import { useWords } from '../../hooks/useWords';
 import { zoneOf } from '../../services/catalog';
 import { needLocation } from '../../services/whereabouts';
 import { useAppSelector } from '../../store/appStore';
-import { selectAdvisories, selectTrails } from '../../store/catalogSelectors';
+import { selectAdvisories, selectHasWholeGuide, selectTrails } from '../../store/catalogSelectors';
 import { palette, radius, scalable, space } from '../../theme';
 import { ActionButton, GlyphButton, ParkCover, Tap, Txt } from '../common';
 import { parkKind } from '../park/parkLabels';
@@ -28,6 +28,7 @@ interface CompareTableProps {
 export function CompareTable({ parks, dates, onRemove, onPlan }: CompareTableProps) {
   const { t, say } = useWords();
   const navigation = useNavigation();
+  const whole = useAppSelector(selectHasWholeGuide);
   const { width, fontScale } = useWindowDimensions();
   const nowMs = useNow();
   const here = useRoughPlace();
@@ -102,8 +103,8 @@ export function CompareTable({ parks, dates, onRemove, onPlan }: CompareTablePro
     );
     if (serious.length === 0)
       return (
-        <Txt variant="detail" tone="accent">
-          {t('trips.compare.noClosures')}
+        <Txt variant="detail" tone={whole ? 'accent' : 'warning'}>
+          {t(whole ? 'trips.compare.noClosures' : 'parks.pending.unknown')}
         </Txt>
       );
     return (

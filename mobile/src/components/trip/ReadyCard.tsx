@@ -14,7 +14,7 @@ import { totalBytesOf } from '../../services/packs/packStatus';
 import { getReady, isContentFresh, lacksMap } from '../../services/trips/readiness';
 import { needLocation, openLocationSettings } from '../../services/whereabouts';
 import { useAppSelector } from '../../store/appStore';
-import { selectSyncedAt } from '../../store/catalogSelectors';
+import { selectHasWholeGuide, selectSyncedAt } from '../../store/catalogSelectors';
 import { selectPackStatus } from '../../store/packs';
 import { selectEmergencyContacts } from '../../store/safety';
 import { palette, space, TOUCH_SIZE } from '../../theme';
@@ -54,13 +54,14 @@ export function ReadyCard({ trip, days }: { trip: Trip; days: readonly DayPlan[]
   const lacking = packs.filter(lacksMap).flatMap(pack => pack.published ?? []);
   const photos = trip.parkIds.flatMap(unsavedPictures);
   const syncedAt = useAppSelector(selectSyncedAt);
+  const whole = useAppSelector(selectHasWholeGuide);
   const location = useLocationStatus();
   const hasContact = useAppSelector(selectEmergencyContacts).length > 0;
 
   const size = say.bytes(totalBytesOf(lacking.length > 0 ? lacking : published));
   const saved = lacking.length === 0 && photos.length === 0;
   const maps = saved ? (published.length > 0 ? 'saved' : 'noMap') : lacking.length > 0 ? 'saveMaps' : 'savePhotos';
-  const fresh = isContentFresh(syncedAt, nowMs);
+  const fresh = whole && isContentFresh(syncedAt, nowMs);
   const touched = days.some(day => day.closed.length > 0);
   const closures = touched
     ? 'planClosed'
@@ -80,7 +81,7 @@ export function ReadyCard({ trip, days }: { trip: Trip; days: readonly DayPlan[]
             : t('trips.ready.updated', { ago: say.ago(syncedAt, nowMs) })
         }
       />
-      <Check ok={!touched} text={t(`trips.ready.${closures}`)} />
+      <Check ok={whole && !touched} text={t(whole || touched ? `trips.ready.${closures}` : 'parks.pending.unknown')} />
       <Check
         ok={location === 'ok'}
         text={t(

@@ -30,6 +30,7 @@ export function useStarts(
   { trip, plan, replacing }: WalkToolProps,
   parkId: string | undefined,
   network: TrailNetwork | undefined,
+  types = STARTING_TYPES,
 ): Start[] {
   const { t, say } = useWords();
   const facilities = useAppSelector(state => selectParkFacilities(state, parkId));
@@ -45,7 +46,7 @@ export function useStarts(
     const own = (id: string, icon: IconName, name: string, place: LatLng | null | undefined): Start[] =>
       place ? [{ id, icon, name, lat: place.lat, lng: place.lng }] : [];
     const sites = facilities
-      .filter(({ type }) => STARTING_TYPES.includes(type))
+      .filter(({ type }) => types.includes(type))
       .sort((a, b) => metresBetween(a, park) - metresBetween(b, park))
       .flatMap(site => own(site.id, FACILITY_LOOKS[site.type].icon, say.facilityName(site), site));
     return [
@@ -62,21 +63,23 @@ export function useStarts(
       const spot = nearestOnTrail(network, start, TRAIL_REACH_M);
       return spot ? { ...start, beside: spot.segment.name } : [];
     });
-  }, [parkId, network, plan, replacing, facilities, trails, campsite, here, say, t]);
+  }, [parkId, network, plan, replacing, facilities, trails, campsite, here, types, say, t]);
 }
 
 export function StartSheet({
+  title,
   starts,
   onChoose,
   onClose,
 }: {
+  title?: string;
   starts: Start[];
   onChoose(start: Start): void;
   onClose(): void;
 }) {
   const { t } = useWords();
   return (
-    <Sheet visible title={t('trips.suggest.startAt')} onClose={onClose}>
+    <Sheet visible title={title ?? t('trips.suggest.startAt')} onClose={onClose}>
       <Txt variant="detail">{t('trips.suggest.orTap')}</Txt>
       {starts.slice(0, LISTED_MAX).map(start => (
         <ItemRow

@@ -5,10 +5,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
+import { findPark } from '../../services/catalog';
 import { parkNameOf } from '../../services/trips/stops';
 import { todayAt } from '../../services/trips/tripEdits';
 import { palette, space } from '../../theme';
 import { AdvisoryCard } from '../bulletins/AdvisoryCard';
+import { ParkLink } from '../bulletins/ParkLink';
 import { WeatherCard } from '../bulletins/WeatherCard';
 import { Group, ItemCard } from '../common';
 import { DayStops } from './DayStops';
@@ -74,15 +76,19 @@ export function TripOverview({ trip, days }: { trip: Trip; days: readonly DayPla
           ))}
         </Group>
       )}
-      {trip.parkIds.map(parkId => (
-        <Group
-          key={parkId}
-          title={parkNameOf(parkId, say) || t('common.gone.title')}
-          action={{ label: t('trips.park.open'), onPress: () => navigation.navigate('Park', { parkId }) }}
-        >
-          {!over && <WeatherCard parkId={parkId} />}
-        </Group>
-      ))}
+      {trip.parkIds.map(parkId =>
+        over ? (
+          <ParkLink key={parkId} park={findPark(parkId)} />
+        ) : (
+          <Group
+            key={parkId}
+            title={parkNameOf(parkId, say) || t('common.gone.title')}
+            action={{ label: t('trips.park.open'), onPress: () => navigation.navigate('Park', { parkId }) }}
+          >
+            <WeatherCard parkId={parkId} />
+          </Group>
+        ),
+      )}
     </>
   );
 }

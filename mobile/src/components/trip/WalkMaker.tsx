@@ -24,9 +24,10 @@ import { saveStop } from '../../services/trips/tripEdits';
 import { useAppSelector } from '../../store/appStore';
 import { selectParkFacilities } from '../../store/catalogSelectors';
 import { mapInk, space } from '../../theme';
-import { ActionButton, GlyphButton, NothingHere, Notice, Page, Pill, PillRow, Waiting } from '../common';
+import { ActionButton, GlyphButton, NothingHere, Notice, Page, Pill, PillRow, useSheet, Waiting } from '../common';
 import { SceneMap } from '../map/SceneMap';
 import { routeLine } from '../map/sceneParts';
+import { NextPointSheet } from './NextPointSheet';
 import { ParkPills } from './ParkPills';
 import { frameOf } from './planScene';
 import { RouteFigures } from './RouteFigures';
@@ -43,6 +44,7 @@ export function WalkMaker(props: WalkToolProps) {
   const facilities = useAppSelector(state => selectParkFacilities(state, parkId));
   const [edits, setEdits] = useState<WalkShape[]>([]);
   const [fault, setFault] = useState<DrawingFault>();
+  const list = useSheet();
   const release = useLeaveGuard(edits.length > 0);
 
   // A walk that a closure cuts is edited from its way round.
@@ -115,7 +117,12 @@ export function WalkMaker(props: WalkToolProps) {
     <Page
       title={t('trips.draw.title')}
       fixed
-      actions={<GlyphButton icon="undo" label={t('common.undo')} disabled={walk.points.length === 0} onPress={undo} />}
+      actions={
+        <>
+          <GlyphButton icon="format-list-bulleted" label={t('trips.draw.fromList')} onPress={list.open} />
+          <GlyphButton icon="undo" label={t('common.undo')} disabled={walk.points.length === 0} onPress={undo} />
+        </>
+      }
       footer={route && <ActionButton label={t('trips.draw.save')} onPress={save} />}
     >
       <View style={styles.map}>
@@ -174,6 +181,16 @@ export function WalkMaker(props: WalkToolProps) {
             <ParkPills parkIds={parkIds} value={parkId} onChange={setParkId} />
           </View>
         )
+      )}
+      {list.props.visible && (
+        <NextPointSheet
+          tool={props}
+          parkId={parkId}
+          network={network}
+          number={walk.points.length + 1}
+          onChoose={({ lat, lng }) => tap({ lat, lng })}
+          onClose={list.close}
+        />
       )}
     </Page>
   );

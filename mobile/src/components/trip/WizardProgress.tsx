@@ -31,7 +31,12 @@ export function WizardProgress({
           style={styles.step}
         >
           <View style={[styles.bar, index <= reached && styles.reached]} />
-          <Txt variant="small" tone={each === step ? 'text' : 'secondary'} style={each === step && styles.current}>
+          <Txt
+            variant="small"
+            maxFontSizeMultiplier={1.3}
+            tone={each === step ? 'text' : 'secondary'}
+            style={each === step && styles.current}
+          >
             {t(`trips.wizard.steps.${each}`)}
           </Txt>
         </Tap>

@@ -2,6 +2,7 @@ import type { Strings } from '../pairs';
 
 export const map = {
   label: ['Map of parks, trails and your position', 'Mapa de parques, senderos y tu posición'],
+  invented: ['Invented terrain and trails', 'Terreno y senderos inventados'],
   location: {
     denied: ['Location is not allowed', 'La ubicación no está permitida'],
     off: ['Location is switched off', 'La ubicación está desactivada'],
@@ -47,6 +48,7 @@ export const map = {
     more: ['Tools', 'Más'],
     moreSpoken: ['More map tools', 'Más herramientas del mapa'],
     unfold: ['Show the whole card', 'Ver toda la tarjeta'],
+    largePrint: ['Large print', 'Letra grande'],
     fold: ['Show more of the map', 'Ver más mapa'],
   },
   layers: {

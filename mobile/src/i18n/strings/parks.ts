@@ -11,6 +11,17 @@ export const parks = {
     ],
     unpublished: ['The agency has not published any parks.', 'La agencia no ha publicado ningún parque.'],
   },
+  pending: {
+    body: [
+      'This part of the guide has not reached the phone yet.',
+      'Esta parte de la guía aún no ha llegado al teléfono.',
+    ],
+    closures: [
+      'Closures and trails have not reached this phone yet.',
+      'Los cierres y los senderos aún no han llegado a este teléfono.',
+    ],
+    unknown: ['Closures not known yet', 'Cierres aún sin consultar'],
+  },
   home: {
     featured: ['Featured', 'Destacado'],
     moreAdvisories_one: ['{{count}} more advisory', '{{count}} aviso más'],

@@ -3,6 +3,7 @@ import type { Strings } from '../pairs';
 export const safety = {
   sos: {
     title: ['SOS', 'SOS'],
+    callShort: ['Call {{number}}', 'Llamar al {{number}}'],
     call: ['Call emergency services ({{number}})', 'Llamar a emergencias ({{number}})'],
     yourLocation: ['Your location', 'Tu ubicación'],
     unknown: ['Location unknown', 'Ubicación desconocida'],

@@ -71,6 +71,7 @@ export const tripWalks = {
     map: ['Map for making a walk', 'Mapa para crear una caminata'],
     first: ['Tap a trail where you will start.', 'Toca un sendero donde vas a empezar.'],
     next: ['Now tap where you want to go.', 'Ahora toca adónde quieres ir.'],
+    fromList: ['Add a point from a list', 'Añadir un punto de una lista'],
     point: ['Point {{number}}', 'Punto {{number}}'],
     closeLoop: ['Close the loop', 'Cerrar el circuito'],
     save: ['Save walk', 'Guardar la caminata'],

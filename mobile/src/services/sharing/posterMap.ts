@@ -33,7 +33,7 @@ export function posterMapOf(
   const near = segments.filter(({ geometry }) => bboxesOverlap(around, bboxOf(geometry.coordinates) ?? around));
   const linesOf = (kind: Trail['kind']) =>
     near.filter(segment => segment.kind === kind).map(({ geometry }) => flat(geometry.coordinates));
-  const source = [...new Set(story.parks.map(park => park.attribution || story.brand))].join('; ');
+  const source = [...new Set(story.parks.map(park => say.mapSource(park) || story.brand))].join('; ');
   return {
     lines,
     pins,

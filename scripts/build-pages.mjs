@@ -1,4 +1,5 @@
-// Writes mobile/src/generated: each page of mobile/pages as one string of HTML, and the content snapshot if it is missing.
+// Writes mobile/src/generated: each page of mobile/pages as one string of HTML, and the phone app's content snapshot
+// if it is missing. `--browser` leaves the snapshot out.
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
@@ -50,4 +51,4 @@ for (const name of readdirSync(pages).filter(entry => existsSync(join(pages, ent
     `export const ${name}Page: string = ${JSON.stringify(pageHtml(name))};\n`,
   );
 }
-await ensureSnapshot();
+if (!process.argv.includes('--browser')) await ensureSnapshot();

@@ -6,7 +6,7 @@ import { build } from 'vite';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 
-execFileSync(process.execPath, [path.join(root, 'scripts/build-pages.mjs')], { stdio: 'inherit' });
+execFileSync(process.execPath, [path.join(root, 'scripts/build-pages.mjs'), '--browser'], { stdio: 'inherit' });
 await build({
   configFile: path.join(root, 'mobile/vite.config.mjs'),
   configLoader: 'native',

@@ -30,6 +30,7 @@ const signInForm = () => ({ email: stranger.email, password: 'not the password' 
 const ROUTES: [route: string, nobody: number, outsider: number, body?: () => object][] = [
   ['GET /health', 200, 200],
   ['GET /sync', 200, 200],
+  ['GET /parks', 200, 200],
   ['GET /advisories', 200, 200],
   ['GET /pictures/{hash}', 404, 404],
   ['GET /parks/{id}/weather', 404, 404],

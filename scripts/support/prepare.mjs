@@ -91,7 +91,7 @@ export const ensureServerBuilt = () =>
   buildIfChanged('server', 'cli.mjs', ['backend/src', 'scripts/support'], () => bundleServer(dist));
 
 /**
- * Gives the app the starter content's snapshot, unless `guide snapshot` has written one. It is loaded into a folder of
+ * Gives the phone app the starter content's snapshot, unless `guide snapshot` has written one. It is loaded into a folder of
  * its own, so that a build never touches the data folder or a database that the environment names.
  */
 export async function ensureSnapshot() {
@@ -107,15 +107,7 @@ export async function ensureSnapshot() {
 }
 
 export async function ensureBrowserAppBuilt() {
-  await ensureSnapshot();
-  const sources = [
-    'mobile/src',
-    'mobile/src/generated/snapshot.json',
-    'mobile/pages',
-    'mobile/web',
-    'mobile/vite.config.mjs',
-    'scripts',
-  ];
+  const sources = ['mobile/src', 'mobile/pages', 'mobile/web', 'mobile/vite.config.mjs', 'scripts'];
   await buildIfChanged('browser app', 'web/index.html', sources, () =>
     runOrExit(process.execPath, ['scripts/build-web.mjs', join(dist, 'web')]),
   );

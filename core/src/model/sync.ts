@@ -38,12 +38,14 @@ export interface SyncPage extends ContentLists {
   epoch: string;
 }
 
-/** The content that ships inside the app, so that a first launch with no signal is not empty. */
-export interface ContentSnapshot {
+/** The parks and their covers, without boundaries, trails or packs: what the app shows until its first sync ends. */
+export interface ParkList extends Pick<ContentLists, 'parks' | 'photos'> {
   guide: GuideInfo;
+}
+
+/** The list that ships inside the phone app, so that a first launch with no signal is not empty. */
+export interface ContentSnapshot extends ParkList {
   takenAt: string;
-  parks: ContentLists['parks'];
-  photos: ContentLists['photos'];
   /** A small data URI for each cover, by the photo's `url`. */
   covers: Record<string, string>;
 }

@@ -7,6 +7,6 @@ export { nearestOnTrail, type TrailPoint } from './nearest';
 export { buildNetwork, type TrailNetwork } from './network';
 export * from './routing';
 export * from './summary';
-export * from './walkingOrder';
+export { routeOfTrail } from './walkingOrder';
 export * from './viaPoints';
 export * from './wayRound';

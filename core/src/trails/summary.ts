@@ -3,7 +3,8 @@ import { metresBetween, toLatLng } from '../geo';
 import { DIFFICULTIES, type Difficulty, type LatLng, type Trail } from '../model';
 import { estimateDifficulty } from './effort';
 import { buildNetwork } from './network';
-import { routeOfTrail } from './walkingOrder';
+import { pathLengthM } from './paths';
+import { walkOfTrail } from './walkingOrder';
 
 /** A trail whose ends are this close brings a walker back to the start. */
 export const LOOP_GAP_M = 50;
@@ -30,15 +31,15 @@ export interface TrailSummary extends LatLng {
 export function summariseTrail(unordered: readonly Trail[]): TrailSummary {
   const segments = [...unordered].sort((a, b) => (a.id < b.id ? -1 : 1));
   const { id, parkId, name } = segments[0];
-  const route = routeOfTrail(segments);
+  const walk = walkOfTrail(segments);
   const lengthM = segments.reduce((sum, segment) => sum + segment.lengthM, 0);
   const stated = segments.flatMap(segment => segment.climbM ?? []);
-  const climbM = route.climbM ?? (stated.length > 0 ? stated.reduce((sum, climb) => sum + climb) : null);
+  const climbM = walk.climbM ?? (stated.length > 0 ? stated.reduce((sum, climb) => sum + climb) : null);
   const rated = segments.filter(segment => !segment.difficultyEstimated);
   const hardest = DIFFICULTIES.filter(level => rated.some(segment => segment.difficulty === level)).pop();
   const known = segments.filter(segment => segment.uses.length > 0);
-  const start = toLatLng(route.line[0]);
-  const end = toLatLng(route.line[route.line.length - 1]);
+  const start = toLatLng(walk.start);
+  const end = toLatLng(walk.end);
   return {
     ...{ id, parkId, name, lengthM, climbM, ...start },
     segmentIds: segments.map(segment => segment.id),
@@ -46,7 +47,7 @@ export function summariseTrail(unordered: readonly Trail[]): TrailSummary {
     difficultyEstimated: hardest === undefined,
     uses: (known[0]?.uses ?? []).filter(use => known.every(segment => segment.uses.includes(use))),
     blaze: segments.find(segment => segment.blaze)?.blaze ?? '',
-    loop: route.distanceM >= SHORTEST_LOOP_M && metresBetween(start, end) <= LOOP_GAP_M,
+    loop: pathLengthM(walk.stretches) >= SHORTEST_LOOP_M && metresBetween(start, end) <= LOOP_GAP_M,
   };
 }
 

@@ -2,6 +2,8 @@
 import type { Trail } from '../model';
 import type { RouteOptions } from './access';
 import { routeAlong, type TrailRoute } from './describe';
+import { climbOf } from './heights';
+import { positionsBetween } from './lines';
 import { buildNetwork, type TrailNetwork } from './network';
 import { reversedStretches, stretchOfArc } from './paths';
 
@@ -43,18 +45,26 @@ function longestWalk({ nodeCount, edgeCount, firstExit, exits, arcNode, edgeLeng
 }
 
 /** The walk along one trail, leaving out its side spurs. It starts at a dead end, the lower one if there are two. */
-export function routeOfTrail(segments: readonly Trail[], options: Pick<RouteOptions, 'pace' | 'use'> = {}): TrailRoute {
+export function walkOfTrail(segments: readonly Trail[]) {
   const network = buildNetwork(segments);
+  const { firstExit, arcNode, edgeSegment } = network;
   const arcs = longestWalk(network);
-  if (arcs.length === 0) return routeAlong(network, [{ edge: 0, fromMark: 0, toMark: 0 }], options);
-  const route = routeAlong(
-    network,
-    arcs.map(arc => stretchOfArc(network, arc)),
-    options,
+  const stretches =
+    arcs.length > 0 ? arcs.map(arc => stretchOfArc(network, arc)) : [{ edge: 0, fromMark: 0, toMark: 0 }];
+  const line = stretches.flatMap(({ edge, fromMark, toMark }) =>
+    positionsBetween(network, edgeSegment[edge], fromMark, toMark),
   );
-  const isDeadEnd = (arc: number) =>
-    network.firstExit[network.arcNode[arc] + 1] - network.firstExit[network.arcNode[arc]] === 1;
-  const downhill = (route.descentM ?? 0) > (route.climbM ?? 0);
-  const backwards = isDeadEnd(arcs[arcs.length - 1] ^ 1) && (downhill || !isDeadEnd(arcs[0]));
-  return backwards ? routeAlong(network, reversedStretches(route.stretches), options) : route;
+  const { climbM = null, descentM = null } = climbOf(line) ?? {};
+  const [first, last] = [line[0], line[line.length - 1]];
+  const isDeadEnd = (arc: number) => firstExit[arcNode[arc] + 1] - firstExit[arcNode[arc]] === 1;
+  const downhill = (descentM ?? 0) > (climbM ?? 0);
+  const backwards = arcs.length > 0 && isDeadEnd(arcs[arcs.length - 1] ^ 1) && (downhill || !isDeadEnd(arcs[0]));
+  return backwards
+    ? { network, stretches: reversedStretches(stretches), start: last, end: first, climbM: descentM }
+    : { network, stretches, start: first, end: last, climbM };
+}
+
+export function routeOfTrail(segments: readonly Trail[], options: Pick<RouteOptions, 'pace' | 'use'> = {}): TrailRoute {
+  const { network, stretches } = walkOfTrail(segments);
+  return routeAlong(network, stretches, options);
 }

@@ -1,7 +1,7 @@
 // The phone's copy of what the agency publishes.
 import { CONTENT_KINDS, type ContentKind, type ContentLists, type ContentOf, type SyncPage } from '@guide/core/model';
 import type { SqlStatement } from '../device/database.types';
-import { replaceRows, selectBodies } from './rows';
+import { forIds, replaceRows, selectBodies } from './rows';
 
 export const readContent = <Kind extends ContentKind>(kind: Kind) =>
   selectBodies<ContentOf<Kind>>('SELECT body FROM content WHERE kind = ?', [kind]);
@@ -25,7 +25,12 @@ export function putContent(lists: Partial<ContentLists>, epoch: string): SqlStat
   return replaceRows('content (kind, id, park_id, epoch, body)', rows);
 }
 
+export const deletedIds = (deleted: SyncPage['deleted'], kind: ContentKind) =>
+  deleted.filter(entry => entry.kind === kind).map(entry => entry.id);
+
 export const deleteContent = (deleted: SyncPage['deleted']): SqlStatement[] =>
-  deleted.map(({ kind, id }) => ['DELETE FROM content WHERE kind = ? AND id = ?', [kind, id]]);
+  CONTENT_KINDS.flatMap(kind =>
+    forIds(deletedIds(deleted, kind), ids => `DELETE FROM content WHERE kind = '${kind}' AND id IN ${ids}`),
+  );
 
 export const deleteOtherEpochs = (epoch: string): SqlStatement => ['DELETE FROM content WHERE epoch <> ?', [epoch]];

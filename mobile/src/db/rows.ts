@@ -5,17 +5,24 @@ import type { SqlValue, SqlStatement } from '../device/database.types';
 /** Older Android binds no more than this in one statement. */
 const PARAMETERS_MAX = 999;
 
+const slotsFor = (values: readonly SqlValue[]) => `(${values.map(() => '?').join(',')})`;
+
+function inChunks<T>(items: readonly T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, n) => items.slice(n * size, (n + 1) * size));
+}
+
+/** As few statements as will take all of the ids. `sqlFor` is given a list of slots, such as `(?,?)`. */
+export const forIds = (ids: readonly string[], sqlFor: (slots: string) => string): SqlStatement[] =>
+  inChunks(ids, PARAMETERS_MAX).map(chunk => [sqlFor(slotsFor(chunk)), chunk]);
+
 /** `into` is a table with its columns, such as `trips (id, body)`. */
 export function replaceRows(into: string, rows: SqlValue[][]): SqlStatement[] {
   if (rows.length === 0) return [];
-  const slots = `(${rows[0].map(() => '?').join(',')})`;
-  const rowsEach = Math.floor(PARAMETERS_MAX / rows[0].length);
-  const statements: SqlStatement[] = [];
-  for (let start = 0; start < rows.length; start += rowsEach) {
-    const chunk = rows.slice(start, start + rowsEach);
-    statements.push([`INSERT OR REPLACE INTO ${into} VALUES ${chunk.map(() => slots).join(',')}`, chunk.flat()]);
-  }
-  return statements;
+  const slots = slotsFor(rows[0]);
+  return inChunks(rows, Math.floor(PARAMETERS_MAX / rows[0].length)).map(chunk => [
+    `INSERT OR REPLACE INTO ${into} VALUES ${chunk.map(() => slots).join(',')}`,
+    chunk.flat(),
+  ]);
 }
 
 /** The records of a query that selects a JSON `body`. */

@@ -3,7 +3,8 @@ import type { SyncPage } from '@guide/core/model';
 import type { TrailSummary } from '@guide/core/trails';
 import { database } from '../device/database';
 import type { SqlStatement } from '../device/database.types';
-import { selectBodies } from './rows';
+import { deletedIds } from './contentTable';
+import { forIds, replaceRows, selectBodies } from './rows';
 
 export const readTrailSummaries = async () =>
   (await selectBodies<TrailSummary[]>('SELECT body FROM trail_summaries ORDER BY park_id')).flat();
@@ -15,22 +16,22 @@ export async function unsummarisedParkIds(): Promise<string[]> {
   return rows.map(row => row.park_id);
 }
 
-export const putTrailSummaries = (parkId: string, summaries: TrailSummary[]): SqlStatement => [
-  'INSERT OR REPLACE INTO trail_summaries (park_id, body) VALUES (?, ?)',
-  [parkId, JSON.stringify(summaries)],
-];
+export const putTrailSummaries = (byPark: [parkId: string, summaries: TrailSummary[]][]): SqlStatement[] =>
+  replaceRows(
+    'trail_summaries (park_id, body)',
+    byPark.map(([parkId, summaries]) => [parkId, JSON.stringify(summaries)]),
+  );
 
 /** Drops what a page outdates. It goes before the page's own statements, while deleted trails still name their park. */
 export function dropOutdatedSummaries(page: SyncPage): SqlStatement[] {
   const parkIds = new Set([...page.parks.map(park => park.id), ...page.trails.map(trail => trail.parkId)]);
   return [
-    ...[...parkIds].map((id): SqlStatement => ['DELETE FROM trail_summaries WHERE park_id = ?', [id]]),
-    ...page.deleted
-      .filter(({ kind }) => kind === 'trails')
-      .map(({ id }): SqlStatement => [
-        "DELETE FROM trail_summaries WHERE park_id IN (SELECT park_id FROM content WHERE kind = 'trails' AND id = ?)",
-        [id],
-      ]),
+    ...forIds([...parkIds], ids => `DELETE FROM trail_summaries WHERE park_id IN ${ids}`),
+    ...forIds(
+      deletedIds(page.deleted, 'trails'),
+      ids =>
+        `DELETE FROM trail_summaries WHERE park_id IN (SELECT park_id FROM content WHERE kind = 'trails' AND id IN ${ids})`,
+    ),
   ];
 }
 

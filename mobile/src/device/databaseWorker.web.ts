@@ -35,7 +35,8 @@ async function open(): Promise<Database> {
   const folder = await root.getDirectoryHandle(FOLDER, { create: true });
   while (!(await isFree(folder))) await new Promise(resolve => setTimeout(resolve, 50));
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: FOLDER, initialCapacity: 4 });
-  return new pool.OpfsSAHPoolDb('/guide.db');
+  // Each read or write of a file is a slow call out of the worker. Larger pages need fewer, and the pool is ours alone.
+  return new pool.OpfsSAHPoolDb('/guide.db').exec('PRAGMA page_size = 32768; PRAGMA locking_mode = EXCLUSIVE');
 }
 
 function runAll(connection: Database, statements: readonly SqlStatement[]): void {

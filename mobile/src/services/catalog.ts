@@ -1,9 +1,10 @@
 // The published content, in memory. Trail lines stay in the database until a park needs them.
-import type { ContentKind, ContentLists, GuideInfo, Park } from '@guide/core/model';
+import type { ContentKind, ContentLists, GuideInfo, Park, Trail } from '@guide/core/model';
 import { summariseTrails, type TrailSummary } from '@guide/core/trails';
 import { readContent, readParkSegments } from '../db/contentTable';
 import { putTrailSummaries, readTrailSummaries, unsummarisedParkIds } from '../db/trailSummariesTable';
 import { database } from '../device/database';
+import { startAhead } from './inTurn';
 import { observable } from './observable';
 import { persisted } from './persisted';
 
@@ -39,9 +40,20 @@ export const findPark = (parkId: string | null | undefined): Park | undefined =>
 /** The zone in which a park's times are shown. */
 export const zoneOf = (park: Park | null | undefined): string => park?.timeZone || guideInfo.get().timeZone;
 
+/** A commit costs as much as summarising a park, so parks share one. */
+const PARKS_A_COMMIT = 30;
+
 async function readSummaries(): Promise<TrailSummary[]> {
-  for (const parkId of await unsummarisedParkIds()) {
-    await database.batch([putTrailSummaries(parkId, summariseTrails(await readParkSegments(parkId)))]);
+  const parkIds = await unsummarisedParkIds();
+  const done: [string, TrailSummary[]][] = [];
+  let reading: Promise<Trail[]> | undefined;
+  for (const [index, parkId] of parkIds.entries()) {
+    const segments = await (reading ?? readParkSegments(parkId));
+    const isLast = index === parkIds.length - 1;
+    // The database reads the next park while this one is worked out.
+    if (!isLast) reading = startAhead(readParkSegments(parkIds[index + 1]));
+    done.push([parkId, summariseTrails(segments)]);
+    if (isLast || done.length === PARKS_A_COMMIT) await database.batch(putTrailSummaries(done.splice(0)));
   }
   return readTrailSummaries();
 }

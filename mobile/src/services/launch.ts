@@ -2,10 +2,9 @@
 import { migrateDatabase } from '../db/migrate';
 import { appState } from '../device/appState';
 import { files } from '../device/files';
-import { seedFromSnapshot } from './bundledContent';
 import { reloadCatalog } from './catalog';
 import { followConnection, onReconnect } from './connection';
-import { inContentTurn, syncContent, syncContentIfDue, syncStatus } from './contentSync';
+import { inContentTurn, seedFromSnapshot, syncContent, syncContentIfDue, syncStatus } from './contentSync';
 import { loadPersisted } from './persisted';
 import { loadPictureCache, saveCovers } from './pictureCache';
 import { loadRecords } from './records';

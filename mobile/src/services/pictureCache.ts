@@ -1,7 +1,7 @@
 // The agency's pictures, kept on the phone once seen so that they show offline.
 import { PICTURE_WIDTHS, type Photo, type PictureWidth } from '@guide/core/model';
 import { files } from '../device/files';
-import { bundledCover } from './bundledContent';
+import { snapshot } from '../device/snapshot';
 import { catalog } from './catalog';
 import { serverAddress } from './serverClient';
 
@@ -9,6 +9,8 @@ const FOLDER = 'pictures';
 
 const saved = new Set<string>();
 const downloads = new Map<string, Promise<void>>();
+
+const bundledCover = (url: string): string | undefined => snapshot?.covers[url];
 
 const nameOf = (url: string, width: PictureWidth) => `${url.replace(/\W+/g, '-').slice(-80)}-${width}.webp`;
 

@@ -121,3 +121,15 @@ test('a cursor of 0 means the start, as a blank one does', async () => {
   expect(first.epoch).toEqual(expect.any(String));
   expect(await sync('0')).toEqual(first);
 });
+
+test('the park list holds each park with its cover alone, and follows edits', async () => {
+  const list = async () => (await server.app.inject({ url: '/parks' })).json();
+  expect((await list()).parks).toEqual([]);
+  await seed();
+  expect(await list()).toMatchObject({
+    parks: [{ id: 'a', photoIds: ['cover'], trailIds: [] }, { id: 'b' }],
+    photos: [{ id: 'cover' }],
+  });
+  await edit(content => content.setPublished('parks', ['a'], false));
+  expect(await list()).toMatchObject({ parks: [{ id: 'b' }], photos: [] });
+});

@@ -1,3 +1,4 @@
 export * from './edit';
+export * from './parkList';
 export * from './queries';
 export * from './routes';

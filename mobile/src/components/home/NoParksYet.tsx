@@ -9,7 +9,8 @@ export function NoParksYet() {
   const { t } = useWords();
   const status = useAppSelector(selectSyncStatus);
   const hasSynced = useAppSelector(selectSyncedAt) !== null;
-  if (status === 'syncing') return <Waiting />;
+  // A first launch draws its first frame just before its sync begins.
+  if (status === 'syncing' || (status === 'idle' && !hasSynced)) return <Waiting />;
   return (
     <NothingHere
       icon="pine-tree"

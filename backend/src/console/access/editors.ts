@@ -1,9 +1,10 @@
 // Editors, their passwords, and the one-time links that set them.
 import { DAY_MS } from '@guide/core/time';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Context } from '../../context';
 import { randomToken, withLock, type Db } from '../../db';
 import { GuideError } from '../../errors';
+import { hashPassword, passwordMatches } from '../../passwords';
 
 export interface Editor {
   email: string;
@@ -15,7 +16,7 @@ export const PASSWORD_MAX = 200;
 const LINK_LIFE_MS = 3 * DAY_MS;
 
 /** Only hashes are stored, so a copy of the database opens no door. */
-export const hashOfToken = (token: string): string => createHash('sha256').update(token).digest('hex');
+export const hashOfToken = (token: string): string => hash('sha256', token);
 
 export const emailKey = (email: string): string => email.trim().toLowerCase();
 
@@ -26,8 +27,6 @@ export const passwordFault = (password: string): string | undefined =>
   password.length < PASSWORD_MIN || password.length > PASSWORD_MAX
     ? `must have ${PASSWORD_MIN} to ${PASSWORD_MAX} characters.`
     : undefined;
-
-const hashOfPassword = async (password: string) => (await import('@node-rs/argon2')).hash(password.normalize('NFKC'));
 
 /** Ends the editor's sessions, and any link for them or for a first editor. */
 async function closeDoors(tx: Db, email: string) {
@@ -40,7 +39,7 @@ async function closeDoors(tx: Db, email: string) {
 
 /** Makes the editor, or resets their password. With a `linkToken`, only if that link is still good. */
 export async function saveEditor(context: Context, { email, name }: Editor, password: string, linkToken?: string) {
-  const password_hash = await hashOfPassword(password);
+  const password_hash = await hashPassword(password);
   await withLock(context.db, 'editors', async tx => {
     if (linkToken !== undefined) await requireLink({ ...context, db: tx }, linkToken);
     await tx
@@ -63,13 +62,8 @@ export const removeEditor = ({ db }: Context, email: string): Promise<boolean> =
 
 export async function editorWithPassword({ db }: Context, email: string, password: string): Promise<Editor | null> {
   const row = await db.selectFrom('editors').selectAll().where('email', '=', email).executeTakeFirst();
-  if (!row) {
-    // Takes as long as a real check, so the delay does not tell who is an editor.
-    await hashOfPassword(password);
-    return null;
-  }
-  const { verify } = await import('@node-rs/argon2');
-  return (await verify(row.password_hash, password.normalize('NFKC'))) ? { email, name: row.name } : null;
+  const matches = await passwordMatches(row?.password_hash, password);
+  return row && matches ? { email, name: row.name } : null;
 }
 
 /** The path of a link for choosing a password. With no email it makes the first editor. */

@@ -1,13 +1,13 @@
 // Signing up, signing in and recovering an account, with limits on guessing.
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { Recovery, SignedUp, SignIn, SignUp } from '@guide/core/model';
 import { HOUR_MS, MINUTE_MS } from '@guide/core/time';
-import { hash, verify } from '@node-rs/argon2';
 import { readableCode } from '../../codes';
 import type { Context } from '../../context';
 import type { UserRow } from '../../db/migrations/004-accounts';
 import { GuideError } from '../../errors';
 import { countAttempt, limitFailures } from '../../http';
+import { hashPassword, passwordMatches } from '../../passwords';
 import { startSession } from './sessions';
 import type { Tokens } from './tokens';
 import { asUser, userRow } from './users';
@@ -18,17 +18,8 @@ const GUESSES_FROM_ONE_ADDRESS = { attempts: 500, windowMs: 15 * MINUTE_MS };
 const GUESSES_FROM_EVERYWHERE = { attempts: 100, windowMs: HOUR_MS };
 const SIGN_UPS_FROM_ONE_ADDRESS = { attempts: 1000, windowMs: HOUR_MS };
 
-/** Argon2id, which is the library's default. Keyboards differ in how they spell an accented letter. */
-const hashPassword = (password: string) => hash(password.normalize('NFKC'));
-
-async function passwordMatches(user: UserRow | undefined, password: string) {
-  // An unknown email takes as long as a wrong password.
-  if (!user) return hashPassword(password).then(() => false);
-  return verify(user.password_hash, password.normalize('NFKC'));
-}
-
 /** A recovery code has 99 random bits, so a fast hash is enough. */
-const hashCode = (code: string) => createHash('sha256').update(code).digest('base64url');
+const hashCode = (code: string) => hash('sha256', code, 'base64url');
 
 function newRecoveryCode() {
   const groups = Array.from({ length: 5 }, () => readableCode(4));
@@ -74,7 +65,7 @@ export function signIn(context: Context, tokens: Tokens, { email, password }: Si
   };
   return limitFailures(context, limits, async () => {
     const found = await userByEmail(context, email);
-    if (!(await passwordMatches(found, password)) || !found) throw wrong;
+    if (!(await passwordMatches(found?.password_hash, password)) || !found) throw wrong;
     return asUser(context.db, found.id, (tx, user) => {
       // The account may have been recovered while the old password was being checked.
       if (user.password_hash !== found.password_hash) throw wrong;
@@ -108,6 +99,6 @@ export function recoverAccount(context: Context, tokens: Tokens, form: Recovery,
 /** A 403, since a 401 would tell the phone that its sign-in had lapsed. */
 export const confirmPassword = (context: Context, userId: string, password: string) =>
   limitFailures(context, { [`password of user ${userId}`]: GUESSES_AT_ONE_ACCOUNT }, async () => {
-    if (await passwordMatches(await userRow(context.db, userId), password)) return;
+    if (await passwordMatches((await userRow(context.db, userId)).password_hash, password)) return;
     throw new GuideError(403, 'wrong_password', 'The password is wrong', 'password');
   });

@@ -1,5 +1,5 @@
 // Fills an empty database from the content folder before the server first answers.
-import { setTimeout as sleep } from 'node:timers/promises';
+import { retry } from 'es-toolkit/function/retry';
 import type { Context } from '../context';
 import { withLease } from '../db';
 import { codeOf } from '../errors';
@@ -12,18 +12,14 @@ export async function loadIfEmpty(context: Context, onProgress: OnProgress): Pro
   const { db, config } = context;
   const isEmpty = async () => (await latestStamp(db)) === 0;
   if (!(await isEmpty())) return false;
-  for (let tries = 0; ; tries++) {
-    try {
-      await withLease(
-        db,
-        'first load',
-        async () => (await isEmpty()) && loadContentFolder(context, config.contentDir, onProgress),
-      );
-      return true;
-    } catch (error) {
-      if (codeOf(error) !== 'busy') throw error;
-      if (tries === 0) onProgress('Waiting for another instance to load the content');
-      await sleep(500);
-    }
-  }
+  const load = async () => (await isEmpty()) && loadContentFolder(context, config.contentDir, onProgress);
+  await retry(() => withLease(db, 'first load', load), {
+    delay: 500,
+    shouldRetry(error, tries) {
+      const busy = codeOf(error) === 'busy';
+      if (busy && tries === 0) onProgress('Waiting for another instance to load the content');
+      return busy;
+    },
+  });
+  return true;
 }

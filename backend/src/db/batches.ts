@@ -1,9 +1,8 @@
 // Keeps statements and pages to a bounded size.
+import { chunk } from 'es-toolkit/array/chunk';
 
 /** Keeps a statement within the number of bound values that both databases accept. */
-export function* inBatches<Item>(items: readonly Item[], size = 500): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
+export const inBatches = <Item>(items: readonly Item[], size = 500): Item[][] => chunk(items, size);
 
 /** Where a page of changes ends: at the last one that fits, and never before the first. */
 export function lastStampWithin(changes: { stamp: number; bytes: number }[], bytesMax: number) {

@@ -1,5 +1,6 @@
 // Kysely's own SQLite driver has one connection, so a long import would stall every reader, and it waits for other
 // processes by blocking the event loop. This one reads on a second connection and queues writers without blocking.
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import {
@@ -82,7 +83,7 @@ class Session implements DatabaseConnection {
 class QueueingDriver implements Driver {
   readonly reader: Handle;
   readonly writer: Handle;
-  private lastTurn = Promise.resolve();
+  private readonly writing = new Mutex();
 
   constructor(file: string) {
     this.writer = new Handle(file);
@@ -96,10 +97,9 @@ class QueueingDriver implements Driver {
     await whenFree(() => this.reader.database.exec(`${pragmas}; pragma synchronous = NORMAL`));
   }
 
-  takeTurn(): Promise<() => void> {
-    return new Promise(begin => {
-      this.lastTurn = this.lastTurn.then(() => new Promise(end => begin(end)));
-    });
+  async takeTurn(): Promise<() => void> {
+    await this.writing.acquire();
+    return () => this.writing.release();
   }
 
   acquireConnection = async () => new Session(this);

@@ -1,7 +1,7 @@
 // Reads what several routes need from a request.
 import { InstantSchema } from '@guide/core/model';
-import { isIPv6, SocketAddress } from 'node:net';
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 
 export const bearerTokenOf = (request: FastifyRequest) =>
@@ -9,12 +9,9 @@ export const bearerTokenOf = (request: FastifyRequest) =>
 
 /** The caller's address, for throttling. One IPv6 subscriber has a whole /64, so that is what counts. */
 export function networkOf({ ip }: { ip: string }) {
-  if (!isIPv6(ip) || ip.includes('.')) return ip;
-  const [head, tail] = new SocketAddress({ address: ip, family: 'ipv6' }).address
-    .split('::')
-    .map(part => part.split(':').filter(Boolean));
-  const zeros = Array(tail ? 8 - head.length - tail.length : 0).fill('0');
-  return [...head, ...zeros, ...(tail ?? [])].slice(0, 4).join(':');
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 /** `since` is the `updatedAt` of the last page, or blank or 0 at first. */

@@ -1,5 +1,5 @@
 // Limits on attempts, counted in the database so that all instances share them.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { GuideError } from '../errors';
@@ -10,7 +10,7 @@ export interface Limit {
 }
 
 /** Hashed, so that the table holds no email or network address. */
-const nameOf = (subject: string) => createHash('sha256').update(subject).digest('base64url');
+const nameOf = (subject: string) => hash('sha256', subject, 'base64url');
 
 /** Counts an attempt before it is made, so that a burst cannot slip through, and throws a 429 past the limit. */
 export async function countAttempt({ db, now }: Context, subject: string, limit: Limit) {

@@ -1,4 +1,5 @@
 // Builds pages from templates. Whatever is put into one is escaped, unless it is itself a template.
+import { escape } from 'es-toolkit/string/escape';
 
 export class Html {
   constructor(readonly text: string) {}
@@ -10,7 +11,7 @@ function textOf(content: Content): string {
   if (content instanceof Html) return content.text;
   if (Array.isArray(content)) return content.map(textOf).join('');
   if (content === false || content === null || content === undefined) return '';
-  return String(content).replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
+  return escape(String(content));
 }
 
 export const html = (parts: TemplateStringsArray, ...contents: Content[]): Html =>

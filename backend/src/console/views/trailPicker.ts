@@ -1,5 +1,6 @@
 // Checkboxes for the trails that an advisory closes: whole trails by name, or single segments.
 import type { Trail } from '@guide/core/model';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { readList } from '../../modules/loading/fields/values';
 import { checkbox, notesOn, type FormState } from './controls';
 import { html, type Html } from './html';
@@ -11,12 +12,7 @@ const lengthText = (trails: readonly Trail[]) => `${figure(trails.reduce((sum, {
 export const trailTitle = ({ name, kind }: Pick<Trail, 'name' | 'kind'>): string => name || `Unnamed ${kind}`;
 
 function groupsOf(trails: readonly Trail[]): Trail[][] {
-  const groups = new Map<string, Trail[]>();
-  for (const trail of trails) {
-    const key = trail.name || trail.kind;
-    groups.set(key, [...(groups.get(key) ?? []), trail]);
-  }
-  return [...groups.values()].sort(
+  return Object.values(groupBy(trails, ({ name, kind }) => (name ? `named ${name}` : kind))).sort(
     ([a], [b]) => Number(!a.name) - Number(!b.name) || a.name.localeCompare(b.name, 'en'),
   );
 }

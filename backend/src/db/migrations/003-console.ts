@@ -1,6 +1,7 @@
 // The tables of the editor console and the content loader.
 import type { ContentKind } from '@guide/core/model';
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
+import { key, required } from './columns';
 
 export interface ConsoleTables {
   /** Apart from visitors' accounts, so that no visitor can ever be taken for one. */
@@ -25,9 +26,6 @@ export interface ConsoleTables {
   /** What a content folder last said of each record. */
   loaded_records: { kind: ContentKind; id: string; park_id: string | null; digest: string };
 }
-
-const key = (column: ColumnDefinitionBuilder) => column.primaryKey().notNull();
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
 export async function createConsoleTables({ schema }: Kysely<unknown>) {
   const steps = [

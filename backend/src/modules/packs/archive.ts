@@ -1,6 +1,6 @@
 // How a pack lies in the file store: its tiles end to end in a few large parts, and an index of where each one is.
 // A store is far quicker at a few large files than at thousands of small ones.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { PACK_BYTES_MAX } from '@guide/core/model';
 import { tileKey, type TileId } from '@guide/core/terrain';
 import { perContext, type Context } from '../../context';
@@ -22,7 +22,7 @@ export interface ArchiveIndex {
 const PART_BYTES = 8_000_000;
 const INDEXES_KEPT = 32;
 
-export const sha256Of = (bytes: Uint8Array | string) => createHash('sha256').update(bytes).digest('hex');
+export const sha256Of = (bytes: Uint8Array | string) => hash('sha256', bytes);
 
 export function startArchive({ files }: Context, prefix: string) {
   const index: ArchiveIndex = { tiles: {}, elevation: null };

@@ -1,4 +1,5 @@
 // Rebuilds one park's pack from what the database holds, with progress that any instance can read.
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { setTimeout as wait } from 'node:timers/promises';
 import { toPosition } from '@guide/core/geo';
 import type { Context } from '../../context';
@@ -40,11 +41,10 @@ async function build(context: Context, parkId: string, request: BuildRequest, fo
     await saveBuildRow(db, row);
     onProgress?.(0, 0);
 
-    let saved = Promise.resolve();
-    const save = () => {
-      saved = saved.then(() => saveBuildRow(db, row)).catch(err => log.warn({ err }, 'pack progress was not saved'));
-      return saved;
-    };
+    const save = limitAsync(
+      () => saveBuildRow(db, row).catch(err => log.warn({ err }, 'pack progress was not saved')),
+      1,
+    );
     const timer = setInterval(save, SAVE_PROGRESS_EVERY_MS);
     try {
       const count: OnTiles = (done, total) => {

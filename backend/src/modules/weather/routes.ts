@@ -1,5 +1,5 @@
 // A park's weather, and the route by which an agency's station reports it.
-import { createHash, timingSafeEqual } from 'node:crypto';
+import { hash, timingSafeEqual } from 'node:crypto';
 import { IdSchema, InstantSchema, WeatherReadingSchema } from '@guide/core/model';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
@@ -15,7 +15,7 @@ const body = v.object({
   fetchedAt: v.optional(InstantSchema),
 });
 
-const digestOf = (text: string) => createHash('sha256').update(text).digest();
+const digestOf = (text: string) => hash('sha256', text, 'buffer');
 
 export const weatherRoutes: Routes = (api, context) => {
   const { config, db, now } = context;

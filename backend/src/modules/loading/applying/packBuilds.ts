@@ -1,19 +1,15 @@
 // Starts a pack's build behind the short redraw that an earlier edit may have set off.
-import { setTimeout as wait } from 'node:timers/promises';
+import { retry } from 'es-toolkit/function/retry';
 import type { Context } from '../../../context';
 import { codeOf } from '../../../errors';
 import { startPackBuild, type BuildRequest } from '../../packs';
 
 const PAUSE_MS = 500;
-const TRIES = 60;
+const RETRIES = 60;
 
-export async function startBuildInTurn(context: Context, parkId: string, request: BuildRequest): Promise<void> {
-  for (let tries = 1; ; tries++) {
-    try {
-      return await startPackBuild(context, parkId, request);
-    } catch (error) {
-      if (codeOf(error) !== 'busy' || tries === TRIES) throw error;
-      await wait(PAUSE_MS);
-    }
-  }
-}
+export const startBuildInTurn = (context: Context, parkId: string, request: BuildRequest): Promise<void> =>
+  retry(() => startPackBuild(context, parkId, request), {
+    retries: RETRIES,
+    delay: PAUSE_MS,
+    shouldRetry: error => codeOf(error) === 'busy',
+  });

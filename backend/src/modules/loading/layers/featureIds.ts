@@ -1,11 +1,12 @@
 // Gives features ids that last from one load to the next, so that closures and trip stops survive an update.
 import { haversineM } from '@guide/core/geo';
 import type { Position } from '@guide/core/model';
-import { createHash } from 'node:crypto';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { hash } from 'node:crypto';
 import { valueKey } from '../files/text';
 
 export const idFrom = (prefix: string, ...parts: unknown[]): string =>
-  `${prefix}-${createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 14)}`;
+  `${prefix}-${hash('sha256', JSON.stringify(parts)).slice(0, 14)}`;
 
 /** What makes a feature itself. */
 export interface Identity {
@@ -35,11 +36,10 @@ const CELLS_PER_DEGREE = 500;
 function indexByPlace(known: [id: string, identity: Identity][]) {
   const cellOf = ({ marks: [[lng, lat]] }: Identity, east = 0, north = 0) =>
     `${Math.floor(lng * CELLS_PER_DEGREE) + east},${Math.floor(lat * CELLS_PER_DEGREE) + north}`;
-  const cells = new Map<string, typeof known>();
-  for (const entry of known) cells.set(cellOf(entry[1]), [...(cells.get(cellOf(entry[1])) ?? []), entry]);
+  const cells = groupBy(known, ([, identity]) => cellOf(identity));
   const steps = [-1, 0, 1];
   return (identity: Identity) =>
-    steps.flatMap(east => steps.flatMap(north => cells.get(cellOf(identity, east, north)) ?? []));
+    steps.flatMap(east => steps.flatMap(north => cells[cellOf(identity, east, north)] ?? []));
 }
 
 function freshIds(prefix: string, parkId: string, identities: readonly Identity[]): string[] {

@@ -1,4 +1,5 @@
 // Draws a scene's tiles on worker threads, so that the server keeps answering while a pack is built.
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { availableParallelism } from 'node:os';
 import type { TileId } from '@guide/core/terrain';
 import { startWorker } from '../../../paths';
@@ -34,7 +35,6 @@ function startPainter() {
 
 let painters: ReturnType<typeof startPainter>[] = [];
 let dismissal: NodeJS.Timeout | undefined;
-let lastTurn: Promise<unknown> = Promise.resolve();
 
 function dismissPainters() {
   for (const { worker } of painters) void worker.terminate();
@@ -70,8 +70,4 @@ async function paintAll(scene: Scene, tiles: TileId[], onTile: OnTile) {
 }
 
 /** Calls `onTile` as each tile is ready, in no set order. Scenes take turns, since one already keeps every core busy. */
-export function renderTiles(scene: Scene, tiles: TileId[], onTile: OnTile): Promise<void> {
-  const turn = lastTurn.then(() => paintAll(scene, tiles, onTile));
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+export const renderTiles = limitAsync(paintAll, 1);

@@ -2,7 +2,7 @@ import { CONTENT_KINDS } from '@guide/core/model';
 import fc from 'fast-check';
 import { advisoryDraft, parkDraft, trailDraft } from '../../../test/drafts';
 import { startTestServer } from '../../../test/testServer';
-import { editContent, findContent, listContent, listEntries } from '.';
+import { editContent, listContent, listEntries } from '.';
 
 const NOW = Date.parse('2027-07-04T12:00:00Z');
 let server;
@@ -55,13 +55,7 @@ test('unpublishing a park deletes all of it from phones, and publishing brings i
   expect((await sync(hidden.updatedAt)).trails).toHaveLength(2);
 });
 
-test('an editor with an old copy is told', async () => {
-  await seed();
-  const { updatedAt } = (await findContent(server.context.db, 'trails', 't'))!;
-  await edit(content => content.expectUnchanged('trails', 't', updatedAt));
-  await edit(content => content.put('trails', [trailDraft('t', 'a', { name: 'New' })]));
-  await expect(edit(content => content.expectUnchanged('trails', 't', updatedAt))).rejects.toMatchObject({ status: 409 });
-});
+
 
 test('a large edit arrives in pages, each record once', async () => {
   const trails = Array.from({ length: 4500 }, (_, index) => trailDraft(`t${index}`, 'a'));

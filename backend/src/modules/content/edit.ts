@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 import type * as v from 'valibot';
 import type { Context } from '../../context';
 import { inBatches, withLock, writeSetting, type Tx } from '../../db';
-import { badInput, GuideError, parseInput } from '../../errors';
-import { findEntry, isoOf, latestStamp } from './queries';
+import { badInput, parseInput } from '../../errors';
+import { isoOf, latestStamp } from './queries';
 import { parkIdOf, rowOf, tombstoneOf, type UnstampedRow } from './rows';
 
 /** A record as it is given to `put`: fields with defaults may be left out. */
@@ -80,11 +80,7 @@ export class ContentEdit {
     }
   }
 
-  /** Throws a 409 if the record has changed or gone since it was read with this `updatedAt`. */
-  async expectUnchanged(kind: ContentKind, id: string, updatedAt: string) {
-    if ((await findEntry(this.tx, kind, id))?.record.updatedAt === updatedAt) return;
-    throw new GuideError(409, 'conflict', 'Someone else changed this record after you opened it');
-  }
+  
 
   async setGuide(guide: v.InferInput<typeof GuideInfoSchema>) {
     await writeSetting(this.tx, 'guide', JSON.stringify(parseInput(GuideInfoSchema, guide, 'guide')));

@@ -67,6 +67,8 @@ export interface Entity<Record extends Item = Item> {
   titleOf(record: Record, visit: Visit): string;
   detailsOf(record: Record, visit: Visit): string[];
   pictureOf?(record: Record): string;
+  /** For a kind that runs to thousands, whose list stays in memory. Its titles and details must follow from the record alone. */
+  keepsListOf?: ContentKind;
   /** Lists go by title without it. */
   compare?(a: Record, b: Record): number;
   /** Slow work before the write. It may throw a `GuideError` that names a column as its field. */

@@ -6,10 +6,18 @@ import { findEntry, type ContentEdit } from '../../modules/content';
 import { startBuildInTurn } from '../../modules/loading/applying/packBuilds';
 import { allRecords } from '../../modules/loading/applying/records';
 import { isInputFault } from '../../modules/loading/faults';
+import type { Field } from '../../modules/loading/fields/field';
 import { PARK_FIELD } from '../../modules/loading/fields/placeShapes';
 import { redrape } from '../../modules/loading/layers/trails';
 import { ELEVATION_BYTES_MAX, MEGABYTE } from '../../modules/loading/limits';
-import { packBuildStatus, removePack, type PackBuildStatus } from '../../modules/packs';
+import {
+  HEIGHT_UNITS,
+  packBuildStatus,
+  removePack,
+  storedElevation,
+  type HeightUnit,
+  type PackBuildStatus,
+} from '../../modules/packs';
 import { logChange } from '../changeLog';
 import type { Upload } from '../postedForm';
 import { consoleUrl, html, type Html } from '../views/html';
@@ -27,21 +35,29 @@ const factsOf = (pack: MapPack) => [
   `Zoom ${pack.minZoom} to ${pack.maxZoom}`,
 ];
 
-async function elevationFor(park: Park, { bytes }: Upload) {
+async function elevationFor(park: Park, { bytes }: Upload, unit?: HeightUnit) {
   const { readElevation } = await import('../../modules/packs/elevation/readElevation');
-  const elevation = await readElevation(bytes).catch(error => {
+  const elevation = await readElevation(bytes, unit).catch(error => {
     throw isInputFault(error) ? badInput(error.message, 'file') : error;
   });
   if (bboxesOverlap(elevation.bbox, parkBbox(park))) return elevation;
   throw badInput(`The elevation file does not cover ${park.name.en}. Check the file and the park's position.`, 'file');
 }
 
+const UNIT_FIELD: Field = {
+  key: 'unit',
+  label: 'Unit of heights',
+  type: 'choice',
+  choices: HEIGHT_UNITS,
+  hint: 'For an elevation file that does not say. Left blank it is meters, and you are asked if feet look likely.',
+};
+
 export const packs: Entity<MapPack> = {
   section: 'packs',
   one: 'map pack',
   many: 'map packs',
   store: contentStore('mapPacks'),
-  shape: { fields: [PARK_FIELD] },
+  shape: { fields: [PARK_FIELD, UNIT_FIELD] },
   keepsPark: true,
   submitLabel: 'Build the pack',
   fileRule: () => ({
@@ -57,12 +73,15 @@ export const packs: Entity<MapPack> = {
 
   async submit({ visit, values, uploads: [upload] }) {
     const park = parkOf(visit, String(values.parkId)) as Park;
-    const elevation = upload && (await elevationFor(park, upload));
+    const unit = (values.unit || undefined) as HeightUnit | undefined;
+    const elevation = upload
+      ? await elevationFor(park, upload, unit)
+      : unit && (await storedElevation(visit.context, park.id, unit));
     const alongside = async (edit: ContentEdit) => {
       const trails = elevation ? await allRecords(edit.tx, 'trails', park.id) : [];
       await edit.put(
         'trails',
-        trails.map(trail => redrape(trail, elevation)),
+        trails.map(trail => redrape(trail, elevation ?? null)),
       );
       const title = `Map of ${park.name.en}${upload ? ` from ${upload.name}` : ''}`;
       await logChange(edit.tx, visit, { action: 'built', section: 'packs', recordId: park.id, title });

@@ -65,6 +65,7 @@ export const trails: Entity<Trail> = {
   one: 'trail',
   many: 'trails',
   store: contentStore('trails'),
+  keepsListOf: 'trails',
   shape: TRAIL_SHAPE,
   keepsPark: true,
   valuesOf: trail => ({
@@ -96,6 +97,7 @@ export const facilities: Entity<Facility> = {
   one: 'facility',
   many: 'facilities',
   store: contentStore('facilities'),
+  keepsListOf: 'facilities',
   shape: FACILITY_SHAPE,
   starting: { type: 'other' },
   titleOf: ({ type, name }) => (/^\d/.test(name) ? `${labelOf(type)} ${name}` : name || labelOf(type)),

@@ -1,11 +1,11 @@
 // Importing a file: upload it, choose and preview, then apply.
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { createHash } from 'node:crypto';
 import { GuideError } from '../../errors';
 import { isInputFault } from '../../modules/loading/faults';
 import type { Cells } from '../../modules/loading/fields/field';
 import { applyImport, previewImport, type ImportOutcome, type ImportPlan } from '../../modules/loading/importing/plan';
-import { idFrom } from '../../modules/loading/layers/featureIds';
 import { LAYER_BYTES_MAX, MEGABYTE, TABLE_BYTES_MAX } from '../../modules/loading/limits';
+import { mapInTurns } from '../../turns';
 import { logChange } from '../changeLog';
 import { buildUrl } from '../entities/packs';
 import { formOf } from '../postedForm';
@@ -68,20 +68,19 @@ async function receiveUpload(visit: Visit) {
 }
 
 /** Times of change are left out. A replacer would visit every coordinate, at several times the cost. */
-function digestOf({ parks, trails, facilities, ...rest }: ImportPlan, { counts }: ImportOutcome) {
-  const unstamped = [...parks, ...trails, ...facilities].map(record => ({ ...record, updatedAt: undefined }));
-  return idFrom('preview', unstamped, rest, counts);
+async function digestOf({ parks, trails, facilities, ...rest }: ImportPlan, { counts }: ImportOutcome) {
+  const hash = createHash('sha256').update(JSON.stringify([rest, counts]));
+  await mapInTurns([...parks, ...trails, ...facilities], record =>
+    hash.update(JSON.stringify({ ...record, updatedAt: undefined })),
+  );
+  return hash.digest('hex');
 }
 
 async function previewOf(visit: Visit, file: ImportFile, cells: Cells) {
   try {
-    // A large file takes a second or so at each stage, and phones' requests go in between.
-    await letOthersRun();
     const plan = await planImport(visit, file, cells);
-    await letOthersRun();
     const outcome = await previewImport(visit.context, plan);
-    await letOthersRun();
-    return { plan, outcome, digest: digestOf(plan, outcome) };
+    return { plan, outcome, digest: await digestOf(plan, outcome) };
   } catch (error) {
     if (!isInputFault(error)) throw error;
     return { fault: faultText(error, file.name) };

@@ -1,6 +1,4 @@
 // The searchable list of any kind of record.
-import type { Prose } from '@guide/core/model';
-import { valueKey } from '../../modules/loading/files/text';
 import type { Entity, Entry, Item } from '../entities/entity';
 import { select, textInput } from '../views/controls';
 import { parkOptions } from '../views/fieldInputs';
@@ -8,37 +6,19 @@ import { consoleUrl, html, type Content, type Html } from '../views/html';
 import { sendPage } from '../views/layout';
 import { figure, labelOf } from '../views/wording';
 import { parkOf, type Visit } from '../visit';
+import { folded, listRows } from './listRows';
 
 const PAGE_LENGTH = 50;
-const alphabet = new Intl.Collator('en', { numeric: true });
-
-const folded = (text: string) => valueKey(text).normalize('NFD').replace(/\p{M}/gu, '');
 
 export const statusTag = ({ published, visible }: Entry<Item>): Content =>
   !visible && html`<span class="tag">${published ? 'Its park is unpublished' : 'Unpublished'}</span>`;
 
-function rowOf(visit: Visit, entity: Entity, entry: Entry<Item>) {
+function rowView(visit: Visit, entity: Entity, entry: Entry<Item>): Html {
   const { record } = entry;
+  const title = entity.titleOf(record, visit);
   const details = [parkOf(visit, record.parkId)?.name.en, ...entity.detailsOf(record, visit)]
     .filter(Boolean)
     .join(' · ');
-  return { entry, title: entity.titleOf(record, visit), details };
-}
-
-type Row = ReturnType<typeof rowOf>;
-
-function searchText(entity: Entity, { entry, title, details }: Row): string {
-  const record = entry.record as unknown as Record<string, Prose | undefined>;
-  const prose = entity.shape.fields
-    .filter(field => field.bilingual)
-    .map(({ key }) => `${record[key]?.en} ${record[key]?.es}`);
-  return folded([title, details, ...prose, entry.visible ? '' : 'unpublished'].join(' '));
-}
-
-const holdsAll = (text: string, words: string[]) => words.every(word => text.includes(word));
-
-function rowView(visit: Visit, entity: Entity, { entry, title, details }: Row): Html {
-  const { record } = entry;
   const picture = entity.pictureOf?.(record);
   return html`<li class="${entry.visible ? '' : 'withheld'}">
     <a href="${consoleUrl(`/${entity.section}/${record.id}/edit`)}">
@@ -51,19 +31,19 @@ function rowView(visit: Visit, entity: Entity, { entry, title, details }: Row): 
 
 export const recordList = (visit: Visit, entity: Entity, entries: readonly Entry<Item>[]): Html =>
   html`<ul class="records">
-    ${entries.map(entry => rowView(visit, entity, rowOf(visit, entity, entry)))}
+    ${entries.map(entry => rowView(visit, entity, entry))}
   </ul>`;
 
 export async function sendList(visit: Visit, entity: Entity) {
-  const { section, one, many, compare } = entity;
+  const { section, one, many } = entity;
   const hasParks = entity.shape.fields.some(({ type }) => type === 'park');
   const { q = '', park = '' } = visit.query;
   const words = folded(q).split(' ').filter(Boolean);
-  const all = await entity.store.list(visit.context.db, (hasParks && park) || undefined);
-  const found = all
-    .map(entry => rowOf(visit, entity, entry))
-    .filter(row => words.length === 0 || holdsAll(searchText(entity, row), words))
-    .sort((a, b) => compare?.(a.entry.record, b.entry.record) || alphabet.compare(a.title, b.title));
+  const all = await listRows(visit, entity, (hasParks && park) || undefined);
+  const parkNames = new Map(visit.parks.map(({ id, name }) => [id, folded(name.en)]));
+  const found = all.filter(row =>
+    words.every(word => row.words.includes(word) || parkNames.get(row.entry.record.parkId ?? '')?.includes(word)),
+  );
 
   const lastPage = Math.max(1, Math.ceil(found.length / PAGE_LENGTH));
   const page = Math.min(lastPage, Math.max(1, parseInt(visit.query.page ?? '', 10) || 1));

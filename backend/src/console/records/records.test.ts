@@ -1,9 +1,10 @@
 import { signedInBrowser } from '../../../test/consoleBrowser';
 import { parkDraft, plainImage, trailDraft } from '../../../test/drafts';
 import { GUIDE_JSON } from '../../../test/gisFiles';
+import { hillFile } from '../../../test/terrain';
 import { startTestServer } from '../../../test/testServer';
 import { editContent, findContent, listContent, readGuide } from '../../modules/content';
-import { packBuildStatus } from '../../modules/packs';
+import { packBuildStatus, storedElevation } from '../../modules/packs';
 import { listWeather } from '../../modules/weather';
 import { readChanges } from '../changeLog';
 import { ENTITIES } from '../entities';
@@ -31,6 +32,30 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 const picture = async (colour = 'green') => ({ 'view.png': await plainImage(40, 30, colour).png().toBuffer() });
+
+test('the list of every trail follows additions, renames, deletions and its parks', async () => {
+  const edit = work => editContent(server.context, work);
+  const listed = async (query = '') =>
+    [...(await browser.get(`/trails?q=${query}`)).html.matchAll(/<strong>(Trail .*?)<\/strong>/g)].map(
+      ([, name]) => name,
+    );
+  await edit(content =>
+    content.put(
+      'trails',
+      ['10', '9', '2'].map(id => trailDraft(id, 'a')),
+    ),
+  );
+  expect(await listed()).toEqual(['Trail 2', 'Trail 9', 'Trail 10']);
+  await edit(async content => {
+    await content.put('trails', [trailDraft('2', 'a', { name: 'Trail 20' }), trailDraft('1', 'a')]);
+    await content.remove('trails', ['9']);
+    await content.put('parks', [parkDraft('a', { name: { en: 'Cañón' } })]);
+  });
+  expect(await listed('canon')).toEqual(['Trail 1', 'Trail 10', 'Trail 20']);
+  expect(await listed('unpublished')).toEqual([]);
+  await edit(content => content.setPublished('parks', ['a'], false));
+  expect(await listed('unpublished+20')).toEqual(['Trail 20']);
+});
 
 test.each([
   ['parks', { name: `Zed ${MARKUP}`, lat: '39', lng: '-76' }, 'summary'],
@@ -162,6 +187,15 @@ async function build(fields = {}, files = {}) {
     await new Promise(resolve => setTimeout(resolve, 50));
   return reply;
 }
+
+test('heights said to be in feet stay so through later builds, until they are corrected', async () => {
+  const plainM = async () => (await storedElevation(server.context, 'a'))!.heightAt(40, -77);
+  await build({ unit: 'feet' }, { 'plain.tif': hillFile(() => 100, { reachM: 100 }) });
+  await build();
+  expect(await plainM()).toBeCloseTo(30.48, 1);
+  await build({ unit: 'meters' });
+  expect(await plainM()).toBeCloseTo(100, 1);
+});
 
 test('each build raises the version, and a failed one says why and keeps the last', async () => {
   await build();

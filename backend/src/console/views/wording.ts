@@ -3,7 +3,9 @@
 /** boat_ramp as "Boat ramp". */
 export const labelOf = (code: string): string => code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');
 
-export const figure = (value: number): string => Math.round(value).toLocaleString('en-US');
+const grouped = new Intl.NumberFormat('en-US');
+
+export const figure = (value: number): string => grouped.format(Math.round(value));
 
 export const counted = (count: number, one: string, many = `${one}s`): string =>
   `${figure(count)} ${count === 1 ? one : many}`;

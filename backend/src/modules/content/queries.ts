@@ -1,7 +1,10 @@
 // Reads content. Pass a transaction as `db` to see its own writes.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { ContentKind, ContentOf, GuideInfo } from '@guide/core/model';
-import { inBatches, readSetting, type Db } from '../../db';
+import { sql } from 'kysely';
+import { readSetting, type Db } from '../../db';
+import type { ContentRow } from '../../db/migrations/001-content';
+import { mapInTurns } from '../../turns';
 
 export const isoOf = (stamp: number) => new Date(stamp).toISOString();
 
@@ -28,16 +31,38 @@ function rowsOf(db: Db, kind: ContentKind, { parkId, ids }: ContentFilter) {
   return query.where('body', 'is not', null).orderBy('id');
 }
 
+type EntryRow = Pick<ContentRow, 'body' | 'stamp' | 'published' | 'visible'>;
+
+const entryOf = <Kind extends ContentKind>(row: EntryRow): ContentEntry<Kind> => ({
+  record: JSON.parse(jsonOf(row)),
+  published: !!row.published,
+  visible: !!row.visible,
+});
+
 /** What editors see: every record that is not deleted. */
-export async function listEntries<Kind extends ContentKind>(db: Db, kind: Kind, filter: ContentFilter = {}) {
-  const entries: ContentEntry<Kind>[] = [];
-  for (const batch of inBatches(await rowsOf(db, kind, filter).execute())) {
-    // A whole state's trails take most of a second to parse, and phones' requests go in between.
-    if (entries.length > 0) await letOthersRun();
-    for (const row of batch)
-      entries.push({ record: JSON.parse(jsonOf(row)), published: !!row.published, visible: !!row.visible });
+export const listEntries = async <Kind extends ContentKind>(db: Db, kind: Kind, filter: ContentFilter = {}) =>
+  mapInTurns(await rowsOf(db, kind, filter).execute(), entryOf<Kind>);
+
+const CHANGES_A_READ = 500;
+
+/** What has become of a kind's records since a stamp, oldest change first. A deleted one has no entry. */
+export async function* entryChanges<Kind extends ContentKind>(db: Db, kind: Kind, since: number) {
+  for (;;) {
+    // Every kind is read, since with a condition on it SQLite leaves the index of stamps and sorts all of the kind.
+    const rows = await db
+      .selectFrom('content')
+      .select(['kind', 'id', 'stamp', 'published', 'visible'])
+      .select(sql<string | null>`case when kind = ${kind} then body end`.as('body'))
+      .where('stamp', '>', since)
+      .orderBy('stamp')
+      .limit(CHANGES_A_READ)
+      .execute();
+    if (rows.length === 0) return;
+    since = rows[rows.length - 1].stamp;
+    const changes = rows.filter(row => row.kind === kind);
+    yield { stamp: since, changes: changes.map(row => ({ id: row.id, entry: row.body ? entryOf<Kind>(row) : null })) };
+    await letOthersRun();
   }
-  return entries;
 }
 
 export const findEntry = async <Kind extends ContentKind>(db: Db, kind: Kind, id: string) =>

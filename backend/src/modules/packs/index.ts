@@ -1,5 +1,6 @@
 export * from './builds';
 export * from './command';
+export * from './elevation/heightUnits';
 export * from './PackError';
 export * from './routes';
 export * from './service';

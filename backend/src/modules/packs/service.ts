@@ -45,7 +45,8 @@ export async function preparePack(
   const { elevation, water } = sources;
   const plan = planPack(park, places, elevation?.bbox ?? null);
   const outline = park.boundary?.coordinates;
-  const fingerprint = sha256Of(JSON.stringify([plan, outline, water, elevation && sha256Of(elevation.source)]));
+  const heights = elevation && sha256Of(elevation.source) + (elevation.unit === 'feet' ? ' in feet' : '');
+  const fingerprint = sha256Of(JSON.stringify([plan, outline, water, heights]));
   const unchanged = (await findPackRow(context.db, park.id))?.fingerprint === fingerprint;
   if (!force && unchanged && (await findEntry(context.db, 'mapPacks', park.id))) return null;
 

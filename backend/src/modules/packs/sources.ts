@@ -1,5 +1,6 @@
 // The elevation file and water that a pack was drawn from, kept beside it so that it can be drawn again.
 import type { Context } from '../../context';
+import type { HeightUnit } from './elevation/heightUnits';
 import type { Elevation } from './elevation/readElevation';
 import { findPackRow } from './queries';
 import type { WaterFeature } from './render/scene';
@@ -16,6 +17,7 @@ export interface SettledSources {
 }
 
 const ELEVATION_FILE = 'elevation.tif';
+const UNIT_FILE = 'elevation-unit.txt';
 const WATER_FILE = 'water.json';
 
 async function readSource({ db, files }: Context, parkId: string, name: string) {
@@ -23,9 +25,15 @@ async function readSource({ db, files }: Context, parkId: string, name: string) 
   return prefix ? files.get(prefix + name) : null;
 }
 
-export async function storedElevation(context: Context, parkId: string): Promise<Elevation | null> {
+/** `unit` corrects the one that the file was stored with. */
+export async function storedElevation(context: Context, parkId: string, unit?: HeightUnit): Promise<Elevation | null> {
   const file = await readSource(context, parkId, ELEVATION_FILE);
-  return file && (await import('./elevation/readElevation')).readElevation(file);
+  if (!file) return null;
+  const { readElevation } = await import('./elevation/readElevation');
+  return readElevation(
+    file,
+    unit ?? (String((await readSource(context, parkId, UNIT_FILE)) ?? 'meters') as HeightUnit),
+  );
 }
 
 export async function storedWater(context: Context, parkId: string): Promise<WaterFeature[]> {
@@ -43,5 +51,6 @@ export const settleSources = async (
 
 export async function storeSources({ files }: Context, prefix: string, { elevation, water }: SettledSources) {
   if (elevation) await files.put(prefix + ELEVATION_FILE, elevation.source);
+  if (elevation?.unit) await files.put(prefix + UNIT_FILE, Buffer.from(elevation.unit));
   if (water.length > 0) await files.put(prefix + WATER_FILE, Buffer.from(JSON.stringify(water)));
 }

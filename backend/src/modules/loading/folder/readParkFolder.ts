@@ -1,9 +1,10 @@
 // Reads one park's own folder: its photos and its map layers.
 import type { Facility, Park, Photo, Trail } from '@guide/core/model';
 import * as v from 'valibot';
-import { readElevation, type Elevation } from '../../packs/elevation/readElevation';
+import { HEIGHT_UNITS } from '../../packs/elevation/heightUnits';
+import type { Elevation } from '../../packs/elevation/readElevation';
 import type { WaterFeature } from '../../packs/render/scene';
-import { InputFault, within, withinAsync } from '../faults';
+import { InputFault, withinAsync } from '../faults';
 import type { Field, RowSetting } from '../fields/field';
 import { PHOTO_SHAPE } from '../fields/placeShapes';
 import type { GisLayer } from '../gis/features';
@@ -60,6 +61,7 @@ const sources = v.optional(v.array(LayerSourceSchema), () => []);
 const LayersSchema = v.strictObject({
   attribution: v.optional(v.string()),
   elevation: v.nullish(v.string()),
+  elevationUnit: v.optional(v.picklist(HEIGHT_UNITS)),
   boundary: sources,
   water: sources,
   trails: sources,
@@ -80,7 +82,7 @@ export async function readLayers(folder: Folder, park: Park, options: LayerOptio
       const read = files.get(file) ?? (await folder.read(file, LAYER_BYTES_MAX, readGisFile));
       files.set(file, read);
       taken.push(
-        within(`${file} (${layer}, source ${at + 1})`, () => {
+        await withinAsync(`${file} (${layer}, source ${at + 1})`, async () => {
           if (layer === 'facilities' && !source.type && !source.typeFrom)
             throw new InputFault('needs a type in layers.json.');
           return takeFeatures(featuresOfLayer(read, source.layer), { ...source, file }, layer, park);
@@ -92,7 +94,9 @@ export async function readLayers(folder: Folder, park: Park, options: LayerOptio
 
   const elevation =
     options.heights && layers.elevation
-      ? await folder.read(`${park.id}/${layers.elevation}`, ELEVATION_BYTES_MAX, readElevation)
+      ? await folder.read(`${park.id}/${layers.elevation}`, ELEVATION_BYTES_MAX, async bytes =>
+          (await import('../../packs/elevation/readElevation')).readElevation(bytes, layers.elevationUnit),
+        )
       : undefined;
   const inPark = <Item extends { parkId: string }>(items: readonly Item[]) =>
     items.filter(item => item.parkId === park.id);
@@ -108,8 +112,8 @@ export async function readLayers(folder: Folder, park: Park, options: LayerOptio
     boundary: layers.boundary.length > 0 ? boundaryFrom(await take('boundary')) : undefined,
     water: layers.water.length > 0 ? waterFrom(await take('water')) : undefined,
     trails: [
-      ...trailsFrom(await take('trails'), { ...making, kind: 'trail' }),
-      ...trailsFrom(await take('roads'), { ...making, kind: 'road' }),
+      ...(await trailsFrom(await take('trails'), { ...making, kind: 'trail' })),
+      ...(await trailsFrom(await take('roads'), { ...making, kind: 'road' })),
     ],
     facilities: facilitiesFrom(facilityDraftsOf(await take('facilities')), {
       ...making,

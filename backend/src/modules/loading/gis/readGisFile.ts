@@ -4,6 +4,7 @@ import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import type { Feature, Geometry } from 'geojson';
 import { basename } from 'node:path';
 import { messageOf } from '../../../errors';
+import { mapInTurns } from '../../../turns';
 import { InputFault, quoted } from '../faults';
 import { isZip, unzipped } from '../files/archive';
 import { jsonOf, utf8Text, valueKey } from '../files/text';
@@ -26,14 +27,14 @@ async function readGeoJson(bytes: Uint8Array): Promise<GisFeature[]> {
   if (!Array.isArray(items)) throw new InputFault('has no list of features.');
   const crs = json.crs?.properties?.name;
   const toDegrees = crs ? await projectionNamed(String(crs)) : undefined;
-  return items.map((item: Feature | Geometry | null, at) => {
+  return mapInTurns(items, (item: Feature | Geometry | null, at) => {
     if (item?.type !== 'Feature') return featureOf(at + 1, null, item, toDegrees);
     const properties = item.id == null ? item.properties : { id: item.id, ...item.properties };
     return featureOf(at + 1, properties, item.geometry, toDegrees);
   });
 }
 
-function readXml(bytes: Uint8Array): GisFeature[] {
+async function readXml(bytes: Uint8Array): Promise<GisFeature[]> {
   const text = utf8Text(bytes).trim();
   let document;
   try {
@@ -44,9 +45,8 @@ function readXml(bytes: Uint8Array): GisFeature[] {
   const root = document.documentElement?.localName;
   if (root !== 'kml' && root !== 'gpx') throw new InputFault(NOT_GIS);
   const { features } = root === 'kml' ? kml(document) : gpx(document);
-  return features
-    .filter(({ properties }) => properties?.['@geometry-type'] !== 'groundoverlay')
-    .map(({ properties, geometry }, at) => featureOf(at + 1, properties, geometry));
+  const drawn = features.filter(({ properties }) => properties?.['@geometry-type'] !== 'groundoverlay');
+  return mapInTurns(drawn, ({ properties, geometry }, at) => featureOf(at + 1, properties, geometry));
 }
 
 async function readText(bytes: Uint8Array): Promise<GisFeature[]> {

@@ -3,7 +3,8 @@
 /// <reference path="./shpjs.d.ts" />
 import { basename } from 'node:path';
 import type * as Shp from 'shpjs';
-import { InputFault, within } from '../faults';
+import { mapInTurns } from '../../../turns';
+import { InputFault, withinAsync } from '../faults';
 import { featureOf, type GisLayer } from './features';
 import { projectionFrom } from './projections';
 
@@ -31,22 +32,20 @@ export async function readShapefiles(entries: Map<string, Uint8Array>): Promise<
   // Its CommonJS build runs only in browsers, and import() always finds the ES module.
   const parser = await import('shpjs');
   const byLowerPath = new Map([...entries].map(([path, bytes]) => [path.toLowerCase(), bytes]));
-  return [...entries]
-    .filter(([path]) => /\.shp$/i.test(path))
-    .map(([path, shp]) =>
-      within(basename(path), () => {
-        const [prj, dbf, cpg] = ['prj', 'dbf', 'cpg'].map(end =>
-          byLowerPath.get(path.slice(0, -3).toLowerCase() + end),
-        );
-        if (!prj)
-          throw new InputFault('has no .prj file, so its coordinate system is unknown. Add the .prj to the zip.');
-        if (!dbf) throw new InputFault('has no .dbf file, which holds its names. Add the .dbf to the zip.');
-        const toDegrees = projectionFrom(new TextDecoder().decode(prj).trim());
-        const { shapes, rows } = parseParts(parser, shp, dbf, cpg);
-        const features = shapes.flatMap((shape, at) =>
-          isDeleted(dbf, at) ? [] : [featureOf(at + 1, rows[at], shape, toDegrees)],
-        );
-        return { name: basename(path).slice(0, -4), features };
-      }),
-    );
+  const layers: GisLayer[] = [];
+  for (const [path, shp] of entries) {
+    if (!/\.shp$/i.test(path)) continue;
+    await withinAsync(basename(path), async () => {
+      const [prj, dbf, cpg] = ['prj', 'dbf', 'cpg'].map(end => byLowerPath.get(path.slice(0, -3).toLowerCase() + end));
+      if (!prj) throw new InputFault('has no .prj file, so its coordinate system is unknown. Add the .prj to the zip.');
+      if (!dbf) throw new InputFault('has no .dbf file, which holds its names. Add the .dbf to the zip.');
+      const toDegrees = projectionFrom(new TextDecoder().decode(prj).trim());
+      const { shapes, rows } = parseParts(parser, shp, dbf, cpg);
+      const features = await mapInTurns(shapes, (shape, at) =>
+        isDeleted(dbf, at) ? [] : [featureOf(at + 1, rows[at], shape, toDegrees)],
+      );
+      layers.push({ name: basename(path).slice(0, -4), features: features.flat() });
+    });
+  }
+  return layers;
 }

@@ -1,5 +1,4 @@
 // Plans the import of a GIS layer into a park.
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Park, Trail } from '@guide/core/model';
 import type { Context } from '../../../context';
 import { storedElevation } from '../../packs';
@@ -42,8 +41,7 @@ export async function planLayer(
   features: readonly GisFeature[],
   { park, layer, source, replace }: LayerImport,
 ): Promise<ImportPlan> {
-  const taken = takeFeatures(features, source, layer, park);
-  await letOthersRun();
+  const taken = await takeFeatures(features, source, layer, park);
   const plan = emptyPlan(features.length, features.length - taken.length);
   const making = { parkId: park.id, updatedAt: park.updatedAt };
 
@@ -64,7 +62,7 @@ export async function planLayer(
   const known = await allRecords(context.db, 'trails', park.id);
   const knownById = new Map(known.map(trail => [trail.id, trail]));
   const heights = await storedElevation(context, park.id);
-  const trails = trailsFrom(taken, { ...making, kind, heights, known }).map(({ trail }) =>
+  const trails = (await trailsFrom(taken, { ...making, kind, heights, known })).map(({ trail }) =>
     withUnchosenKept(trail, knownById.get(trail.id), source),
   );
   const sameSort = known.filter(old => old.kind === kind);

@@ -2,6 +2,7 @@
 import { bboxOf } from '@guide/core/geo';
 import { FACILITY_TYPES, type Bbox, type LatLng } from '@guide/core/model';
 import * as v from 'valibot';
+import { mapInTurns } from '../../../turns';
 import { InputFault, quoted } from '../faults';
 import { faultInParkPlace } from '../fields/places';
 import { readCode } from '../fields/values';
@@ -94,12 +95,12 @@ const testsOf = (conditions: LayerSource['where'], names: readonly string[]) =>
     return (feature: GisFeature) => wanted.has(valueKey(read(feature)));
   });
 
-export function takeFeatures(
+export async function takeFeatures(
   features: readonly GisFeature[],
   source: LayerSource,
   layer: LayerName,
   park: LatLng,
-): TakenFeature[] {
+): Promise<TakenFeature[]> {
   if (features.length === 0) throw new InputFault('holds no features.');
   const names = attributeNamesOf(features);
   const attributes = { ...source, name: source.name ?? names.find(name => valueKey(name) === 'name') };
@@ -114,7 +115,7 @@ export function takeFeatures(
     throw new InputFault(`has more than ${LAYER_SHAPES_MAX.toLocaleString('en-US')} features for one park. Filter it.`);
   }
 
-  return taken.map(feature => {
+  return mapInTurns(taken, feature => {
     const [west, south, east, north] = bboxOf(positionsOf(feature)) as Bbox;
     const fault =
       faultInParkPlace({ lat: south, lng: west }, park) ?? faultInParkPlace({ lat: north, lng: east }, park);

@@ -2,6 +2,7 @@
 import { bboxOf, haversineM, lineLengthM } from '@guide/core/geo';
 import type { Bbox, Difficulty, Position, Trail } from '@guide/core/model';
 import { climbOf, estimateDifficulty } from '@guide/core/trails';
+import { mapInTurns } from '../../../turns';
 import type { Elevation } from '../../packs/elevation/readElevation';
 import { within } from '../faults';
 import { roundDegrees } from '../gis/features';
@@ -15,12 +16,13 @@ const HEIGHT_SPACING_M = 30;
 
 /** Adds heights, and vertices between those that are far apart, wherever the grid reaches. */
 export function drape(line: readonly Position[], heights: Heights | null): Position[] {
+  if (!heights) return line.map(([lng, lat]) => [lng, lat]);
   const placed = (lng: number, lat: number): Position => {
-    const heightM = heights?.heightAt(lat, lng) ?? null;
+    const heightM = heights.heightAt(lat, lng);
     return heightM === null ? [lng, lat] : [lng, lat, Math.round(heightM * 10) / 10];
   };
   return line.flatMap(([lng, lat], at) => {
-    if (at === 0 || !heights) return [placed(lng, lat)];
+    if (at === 0) return [placed(lng, lat)];
     const [fromLng, fromLat] = line[at - 1];
     const steps = Math.ceil(haversineM(fromLat, fromLng, lat, lng) / HEIGHT_SPACING_M);
     const between = Array.from({ length: Math.max(0, steps - 1) }, (_, step) => {
@@ -77,7 +79,7 @@ export interface TrailMaking {
 }
 
 /** One record for each part of each feature, beside the feature that it came from. */
-export function trailsFrom(
+export async function trailsFrom(
   features: readonly TakenFeature[],
   { parkId, kind, heights, known, updatedAt }: TrailMaking,
 ) {
@@ -85,10 +87,15 @@ export function trailsFrom(
   const ids = lastingIds(
     kind,
     parkId,
-    parts.map(({ feature, line }) => identityOf(kind, feature.name, line, feature.id)),
-    new Map(known.map(trail => [trail.id, identityOf(trail.kind, trail.name, trail.geometry.coordinates)])),
+    await mapInTurns(parts, ({ feature, line }) => identityOf(kind, feature.name, line, feature.id)),
+    new Map(
+      await mapInTurns(
+        known,
+        trail => [trail.id, identityOf(trail.kind, trail.name, trail.geometry.coordinates)] as const,
+      ),
+    ),
   );
-  return parts.map(({ feature, line }, at) => {
+  return mapInTurns(parts, ({ feature, line }, at) => {
     const stated = within(feature.origin, () => difficultyIn(feature.difficulty));
     const { name, blaze } = feature;
     const trail: Trail = {

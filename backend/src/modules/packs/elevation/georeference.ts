@@ -1,4 +1,5 @@
 // Where a GeoTIFF's pixels lie on the earth, and what unit its heights are in.
+import { METRES_PER_FOOT } from '@guide/core/terrain';
 import type { GeoTIFFImage } from 'geotiff';
 import { toProj4 } from 'geotiff-geokeys-to-proj4';
 import proj4 from 'proj4';
@@ -9,12 +10,20 @@ export interface Georeference {
   pixelOf(lat: number, lng: number): [column: number, row: number];
   placeOf(column: number, row: number): [lng: number, lat: number];
   /** Metres in one unit of height, where the coordinate system says. */
-  metresPerUnit: number;
+  metresPerUnit: number | undefined;
+  /** Whether x and y are in feet. */
+  isLaidOutInFeet: boolean;
 }
 
 const PIXEL_IS_POINT = 2;
 const WEB_MERCATOR = { GTModelTypeGeoKey: 1, ProjectedCSTypeGeoKey: 3857 };
 const NO_POSITION = 'The elevation file does not say where it lies. Export it as a GeoTIFF with a coordinate system.';
+
+const METRES_PER_UNIT: Record<number, number | undefined> = { 9001: 1, 9002: METRES_PER_FOOT, 9003: 1200 / 3937 };
+
+/** The first GeoTIFF standard's codes, from 5001 to 5106, name only a datum, and 32767 is a system of the file's own. */
+const namesUnit = (verticalCode = 0) =>
+  verticalCode > 0 && verticalCode < 32767 && (verticalCode < 5001 || verticalCode > 5106);
 
 /** Map x and y as `a * column + b * row + c`, counted from the first pixel's corner. */
 function readAffine(image: GeoTIFFImage): number[] {
@@ -49,7 +58,9 @@ export function readGeoreference(image: GeoTIFFImage): Georeference {
   const centre = keys.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0 : 0.5;
   const projection = proj4('WGS84', definition.replace(/\+axis=\w+/, ''));
   return {
-    metresPerUnit: units.z,
+    metresPerUnit:
+      METRES_PER_UNIT[keys.VerticalUnitsGeoKey] ?? (namesUnit(keys.VerticalCSTypeGeoKey) ? units.z : undefined),
+    isLaidOutInFeet: Math.abs(units.x - METRES_PER_FOOT) < 0.001 || /\+to_meter=0\.3048/.test(definition),
     pixelOf(lat, lng) {
       const [x, y] = projection.forward([lng, lat]);
       return [(e * (x - c) - b * (y - f)) / determinant - centre, (a * (y - f) - d * (x - c)) / determinant - centre];

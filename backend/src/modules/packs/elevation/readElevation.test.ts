@@ -47,12 +47,17 @@ it.each([
   ],
   ['UTM, tied at pixel centres', UTM_18, { ProjectedCSTypeGeoKey: 32618, GTRasterTypeGeoKey: 2 }],
 ])('places a file in %s', async (_, definition, keys) => {
-  expect((await readElevation(slopeIn(definition, keys))).heightAt(PIN.lat, PIN.lng)).toBeCloseTo(100, 1);
+  expect((await readElevation(slopeIn(definition, keys), 'meters')).heightAt(PIN.lat, PIN.lng)).toBeCloseTo(100, 1);
 });
 
-it('converts heights in feet', async () => {
-  const file = slopeIn(MARYLAND_FEET, { ProjectedCSTypeGeoKey: 2248, VerticalCSTypeGeoKey: 6360 });
-  expect((await readElevation(file)).heightAt(PIN.lat, PIN.lng)).toBeCloseTo(30.48, 1);
+it.each([
+  ['its vertical system', { VerticalCSTypeGeoKey: 6360 }, undefined, 30.48],
+  ['its vertical system, whatever else is said', { VerticalCSTypeGeoKey: 5703 }, 'feet', 100],
+  ['its vertical unit', { VerticalCSTypeGeoKey: 5103, VerticalUnitsGeoKey: 9002 }, undefined, 30.48],
+  ['the person who loads it', {}, 'feet', 30.48],
+] as const)("takes the unit of a file's heights from %s", async (_, keys, unit, metres) => {
+  const file = slopeIn(MARYLAND_FEET, { ProjectedCSTypeGeoKey: 2248, ...keys });
+  expect((await readElevation(file, unit)).heightAt(PIN.lat, PIN.lng)).toBeCloseTo(metres, 1);
 });
 
 it('takes an undeclared -9999 for no data', async () => {
@@ -79,6 +84,22 @@ it.each([
   ['hill shading', () => plainTiff(8, 'b-w'), 'is a picture'],
   ['a TIFF with no position', () => plainTiff(8, 'grey16'), 'does not say where'],
   ['NAD27', () => slopeIn(UTM_18, { ProjectedCSTypeGeoKey: 26718, GeogCitationGeoKey: 'NAD27' }), 'NAD27'],
+  [
+    'a state plane in feet with no unit',
+    () => slopeIn(MARYLAND_FEET, { ProjectedCSTypeGeoKey: 2248 }),
+    'elevationUnit',
+  ],
+  [
+    'the same with only a vertical datum',
+    () =>
+      slopeIn(MARYLAND_FEET, { ProjectedCSTypeGeoKey: 2248, ProjLinearUnitsGeoKey: 9003, VerticalCSTypeGeoKey: 5103 }),
+    'laid out in feet',
+  ],
+  [
+    'unnamed heights too great for metres',
+    () => slopeIn(UTM_18, { ProjectedCSTypeGeoKey: 32618 }, Array(9).fill(8200)),
+    'such as 8200',
+  ],
   ['too many pixels', () => claimingSide(90_000), '90000 × 90000 pixels'],
   ['no heights', () => hillFile(() => NaN), 'holds no heights'],
 ])('refuses %s, and says why', async (_, file, cause) => {

@@ -134,6 +134,21 @@ test('stops and saves by itself at twelve hours', async () => {
   expect(tracks()).toMatchObject([{ elapsedS: 43_200 }]);
 });
 
+test('the figures never show a point that is not on disk yet', async () => {
+  Object.assign(require('../config/config').config, { hasBackgroundLicence: false });
+  await record();
+  const { database } = require('../device/database');
+  const { batch } = database;
+  const shownDuringWrite = [];
+  jest.spyOn(database, 'batch').mockImplementation(async statements => {
+    for (let turn = 0; turn < 50; turn++) await Promise.resolve();
+    if (JSON.stringify(statements).includes('track_points')) shownDuringWrite.push(Math.round(live().distanceM));
+    return batch(statements);
+  });
+  await walk(1, 5);
+  expect([shownDuringWrite.pop(), Math.round(live().distanceM)]).toEqual([44, 56]);
+});
+
 test('on a full disk it says so, keeps every point, and saves them once there is room', async () => {
   await record();
   await walk(1, 5);

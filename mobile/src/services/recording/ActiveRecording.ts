@@ -60,7 +60,7 @@ export class ActiveRecording {
     this.state = 'paused';
   }
 
-  /** The figures change at once. Resolves when the points are on disk. */
+  /** Resolves when the points are on disk. */
   async take(fixes: readonly Fix[], now: ClockReading) {
     this.append(fixes.flatMap(fix => this.recorder.add(fix, now)));
     const dueMs = this.writeError ? RETRY_MS : this.points.length > this.pointsOnDisk ? 0 : WRITE_EVERY_MS;

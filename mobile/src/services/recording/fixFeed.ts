@@ -9,6 +9,7 @@ import { readClocks, type ActiveRecording } from './ActiveRecording';
 /** The two sources are never mixed, unless the queue has been silent this long. */
 const QUEUE_SILENCE_MS = 15_000;
 const TICK_MS = 1000;
+const DISK_PATIENCE_MS = 400;
 
 let lastQueuedMs = -Infinity;
 let stops: (() => void)[] = [];
@@ -59,6 +60,12 @@ export async function feedRecording(recording: ActiveRecording, fix: Fix | null,
     await backgroundLocation.drain(keep).catch(() => undefined);
   }
   const queueSpeaks = recording.inBackground && now.steadyMs - lastQueuedMs < QUEUE_SILENCE_MS;
-  // The live figures do not wait for the disk.
-  void recording.take(fix && !queueSpeaks ? [fix] : [], now);
+  // What is shown is already on disk, unless the disk is so slow that the figures would freeze.
+  await new Promise<void>(carryOn => {
+    const patience = setTimeout(carryOn, DISK_PATIENCE_MS);
+    void recording.take(fix && !queueSpeaks ? [fix] : [], now).finally(() => {
+      clearTimeout(patience);
+      carryOn();
+    });
+  });
 }

@@ -1,4 +1,5 @@
 // Numbers and times as GPX files really spell them.
+import { LAST_MS } from '../model';
 
 /** Null for anything that is no number. Some apps write their language's decimal comma. */
 export function gpxNumber(text: string | undefined): number | null {
@@ -21,5 +22,6 @@ export function gpxTime(text: string): number | null {
   const [, date, clock = '00:00', seconds = ':00', fraction = '', zoneHours, zoneMinutes = '00'] = found;
   const zone = zoneHours ? `${zoneHours}:${zoneMinutes}` : 'Z';
   const time = Date.parse(`${date}T${clock}${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}${zone}`);
+  if (time > LAST_MS) return NaN;
   return time <= 0 ? null : time;
 }

@@ -21,18 +21,25 @@ export const LngSchema = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
 export const AmountSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 export const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
-/** A moment, as an ISO timestamp. Parsing rewrites it in UTC, so two of them compare as strings. */
-export const InstantSchema = v.pipe(
-  v.string(),
-  v.isoTimestamp('must be an ISO time such as 2027-07-04T14:00:00Z'),
-  v.check(text => !Number.isNaN(Date.parse(text)), 'must be a real time'),
-  v.transform(text => new Date(text).toISOString()),
-);
+/** Outside these a time's year is not four digits, and it could be written but not read back. */
+const FIRST_MS = Date.parse('0000-01-01T00:00:00Z');
+export const LAST_MS = Date.parse('9999-12-31T23:59:59.999Z');
 
 const isRealDate = (text: string) => {
   const time = Date.parse(text);
   return !Number.isNaN(time) && new Date(time).toISOString().startsWith(text);
 };
+
+/** A moment, as an ISO timestamp. Parsing rewrites it in UTC, so two of them compare as strings. */
+export const InstantSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp('must be an ISO time such as 2027-07-04T14:00:00Z'),
+  v.check(
+    text => isRealDate(text.slice(0, 10)) && Date.parse(text) >= FIRST_MS && Date.parse(text) <= LAST_MS,
+    'must be a real time',
+  ),
+  v.transform(text => new Date(text).toISOString()),
+);
 
 /** A day on the calendar, with no zone. */
 export const PlainDateSchema = v.pipe(

@@ -5,6 +5,7 @@ import {
   CountSchema,
   IdSchema,
   InstantSchema,
+  LAST_MS,
   LatSchema,
   LngSchema,
   TitleSchema,
@@ -43,7 +44,7 @@ export const TracePointSchema = v.object({
   acc: v.nullish(AmountSchema, null),
   /** Milliseconds since 1970; null in an imported file with no times. An ISO time is accepted too. */
   t: v.nullish(
-    v.union([v.pipe(AmountSchema, v.maxValue(8.64e15)), v.pipe(InstantSchema, v.transform(Date.parse))]),
+    v.union([v.pipe(AmountSchema, v.maxValue(LAST_MS)), v.pipe(InstantSchema, v.transform(Date.parse))]),
     null,
   ),
   /** The segment's number. A pause ends a segment, and nothing is counted between two. */

@@ -31,7 +31,8 @@ function timeOf(exif: Exif | undefined, timeZone: string): number | null {
   const [date, clock] = [parts.slice(1, 4).join('-'), parts[4]];
   const offset = /^[+-]\d\d:\d\d$/.exec(exif?.OffsetTimeOriginal?.description ?? '')?.[0];
   const stated = Date.parse(`${date}T${clock}${offset ?? 'Z'}`);
-  if (!(stated > 0)) return null;
+  // A clock that was never set reads all zeros, or all nines.
+  if (!(stated > 0) || parts[1] === '9999') return null;
   return offset ? stated : instantIn(date, clock, timeZone);
 }
 

@@ -86,9 +86,16 @@ test('a visit is backed up, restored in a second browser, and a deleted track le
   await expect(second.page.locator('img[src*="/photos/"]').first()).not.toHaveJSProperty('naturalWidth', 0);
   await second.shot('account/restored-waypoint');
 
+  await second.open(`/app/Trip?tripId=${visit.track.tripId}`);
+  await expect(second.text(/^Backed up$/)).toBeVisible();
+  await second.text(/^Backed up$/).scrollIntoViewIfNeeded();
+  await second.shot('account/restored-trip');
+
   const call = await callerFor(server.url, 'Ana');
   expect((await call('GET', '/tracks')).items).toHaveLength(1);
   await second.open('/app/MyTrips?section=tracks');
+  await expect(second.text(/^Backed up$/)).toBeVisible();
+  await second.shot('account/restored-tracks');
   await second.tap(visit.track.name);
   await expect(second.text(/^Backed up$/)).toBeVisible();
   await second.tap('Delete');

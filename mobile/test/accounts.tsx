@@ -26,9 +26,11 @@ export const app = () => ({
   ...require('../src/services/account/waysOut'),
   ...require('../src/services/backup/backUp'),
   ...require('../src/services/favourites'),
+  ...require('../src/services/journal/visitEdits'),
   ...require('../src/services/prompts'),
   ...require('../src/services/records'),
   ...require('../src/services/waypointFiles'),
+  ...require('../src/services/waypoints/photoEdits'),
   ...require('../src/device/files'),
 });
 
@@ -98,19 +100,20 @@ const byId = (a, b) => a.id.localeCompare(b.id);
 
 /** In the form of `onServer`, so that the two can be compared whole. */
 export async function onPhone() {
-  const { trackRecords, waypointRecords, tripRecords, readPoints, favouriteParkIds } = app();
+  const { trackRecords, waypointRecords, tripRecords, recapRecords, readPoints, favouriteParkIds } = app();
   const tracks = trackRecords.get().map(async track => ({ ...track, points: await readPoints(track.id) }));
   return {
     tracks: (await Promise.all(tracks)).sort(byId),
     waypoints: [...waypointRecords.get()].sort(byId),
     trips: [...tripRecords.get()].sort(byId),
+    recaps: [...recapRecords.get()].sort(byId),
     favourites: [...favouriteParkIds.get()].sort(),
     photos: photoFiles(),
   };
 }
 
 export async function onServer({ call }: Pick<Account, 'call'>) {
-  const lists = { tracks: [], waypoints: [], trips: [] };
+  const lists = { tracks: [], waypoints: [], trips: [], recaps: [] };
   for (const kind of OWNED_KINDS) {
     for (let page = { more: true, updatedAt: '', items: [] }; page.more;) {
       page = (await call('GET', `/${kind}?since=${encodeURIComponent(page.updatedAt)}`)).body;

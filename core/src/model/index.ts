@@ -5,6 +5,7 @@ export * from './content';
 export * from './fields';
 export * from './owned';
 export * from './pack';
+export * from './recap';
 export * from './sync';
 export * from './track';
 export * from './trip';

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { CountSchema, UuidSchema } from './fields';
 
-export const OWNED_KINDS = ['tracks', 'waypoints', 'trips'] as const;
+export const OWNED_KINDS = ['tracks', 'waypoints', 'trips', 'recaps'] as const;
 export type OwnedKind = (typeof OWNED_KINDS)[number];
 
 export const ownedEntries = {

@@ -21,6 +21,9 @@ export const PLACE_PRIVACIES = ['exact', 'park', 'hidden'] as const;
 export type PlacePrivacy = (typeof PLACE_PRIVACIES)[number];
 
 export const WAYPOINT_PHOTOS_MAX = 12;
+/** Phones that are apart may each add up to the limit, and all of those are kept. */
+export const WAYPOINT_PHOTOS_HELD = 10 * WAYPOINT_PHOTOS_MAX;
+export const REMOVED_PHOTOS_KEPT = 1000;
 
 export const WaypointPhotoSchema = v.object({ id: UuidSchema, width: CountSchema, height: CountSchema });
 export type WaypointPhoto = v.InferOutput<typeof WaypointPhotoSchema>;
@@ -37,18 +40,27 @@ export const WaypointSchema = v.object({
   placedBy: v.nullish(v.picklist(['fix', 'hand', 'photo', 'track', 'file']), null),
   /** The visitor's own choice. Null follows the default for the type and place. */
   privacy: v.nullish(v.picklist(PLACE_PRIVACIES), null),
+  /** The revision that last changed who may see the place. */
+  privacyRevision: v.optional(CountSchema),
   elevationM: v.nullish(v.pipe(v.number(), v.finite()), null),
   parkId: v.nullish(IdSchema, null),
   trailName: v.nullish(v.pipe(v.string(), v.maxLength(200)), null),
   trackId: v.nullish(UuidSchema, null),
   tripId: v.nullish(UuidSchema, null),
   /** The first is the main photo. Files are found from these ids, so no stored path can go stale. */
-  photos: v.optional(v.pipe(v.array(WaypointPhotoSchema), v.maxLength(WAYPOINT_PHOTOS_MAX)), () => []),
+  photos: v.optional(v.pipe(v.array(WaypointPhotoSchema), v.maxLength(WAYPOINT_PHOTOS_HELD)), () => []),
+  /** A photo that is only missing from `photos` may be one that this version never saw. */
+  removedPhotoIds: v.optional(v.pipe(v.array(UuidSchema), v.maxLength(REMOVED_PHOTOS_KEPT))),
   /** The server's path to the main photo, once uploaded. */
   photoUrl: v.nullish(v.pipe(v.string(), v.maxLength(200)), null),
   createdAt: InstantSchema,
+  /** Its photo or file gave no time, so `createdAt` is only when it was added. */
+  undated: v.optional(v.boolean()),
 });
 export type Waypoint = v.InferOutput<typeof WaypointSchema>;
+
+export const takenAt = ({ createdAt, undated }: Pick<Waypoint, 'createdAt' | 'undated'>): string | null =>
+  undated ? null : createdAt;
 
 export type PlacedWaypoint = Waypoint & { lat: number; lng: number };
 

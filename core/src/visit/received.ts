@@ -10,6 +10,7 @@ import {
 } from '../formats';
 import { parkAt } from '../geo';
 import {
+  LAST_MS,
   NOTE_MAX,
   TITLE_MAX,
   WAYPOINT_KINDS,
@@ -53,7 +54,7 @@ function activityOf(type: string, speedMps: number): TrackActivity {
 function* toTrack({ name, type, points }: GpxLine, unnamed: string, { parks, nowMs, newId }: Receiving) {
   const { distanceM, elapsedS, movingS, climbM } = yield* measuring(points);
   const startMs = points.find(point => point.t !== null)?.t ?? nowMs;
-  const endMs = Math.max(points[points.length - 1].t ?? 0, startMs + elapsedS * 1000);
+  const endMs = Math.min(LAST_MS, Math.max(points[points.length - 1].t ?? 0, startMs + elapsedS * 1000));
   const probes = PARK_PROBES.map(share => parkAt(parks, points[Math.round(share * (points.length - 1))]));
   return {
     ...{ id: newId(), name: title(name) || unnamed, distanceM, climbM, points, tripId: null, imported: true },
@@ -76,6 +77,7 @@ const toWaypoint = (place: GpxPlace, unnamed: string, trackId: string | null, co
   placedBy: 'file',
   parkId: parkAt(context.parks, place)?.id ?? null,
   createdAt: new Date(place.t ?? context.nowMs).toISOString(),
+  ...(place.t === null && { undated: true }),
 });
 
 /** A route is kept as a track with no times, which can be followed all the same. */

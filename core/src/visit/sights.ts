@@ -21,11 +21,11 @@ export const privacyWithin = (waypoint: Waypoint, limit: PlacePrivacy): PlacePri
   PLACE_PRIVACIES[Math.max(PLACE_PRIVACIES.indexOf(privacyOf(waypoint)), PLACE_PRIVACIES.indexOf(limit))];
 
 export function sightOf(waypoint: Waypoint, limit: PlacePrivacy = 'exact'): Sight {
-  const { id, title, type, note, photos, parkId, elevationM, trailName, createdAt } = waypoint;
+  const { id, title, type, note, photos, parkId, elevationM, trailName, createdAt, undated } = waypoint;
   const privacy = privacyWithin(waypoint, limit);
   const place =
     privacy === 'exact' && isPlaced(waypoint)
-      ? { lat: waypoint.lat, lng: waypoint.lng, elevationM, trailName, t: Date.parse(createdAt) }
+      ? { lat: waypoint.lat, lng: waypoint.lng, elevationM, trailName, t: undated ? null : Date.parse(createdAt) }
       : null;
   return { id, title, type, note, photos, parkId: privacy === 'hidden' ? null : parkId, place };
 }

@@ -1,6 +1,5 @@
 // Gathers a visitor's tracks and waypoints into visits: a trip, or a day in one park.
-import * as v from 'valibot';
-import { NoteSchema, TitleSchema, type Track, type Trip, type Waypoint } from '../model';
+import type { Track, Trip, VisitEdits, Waypoint } from '../model';
 import { clockIn, dateIn, DAY_MS } from '../time';
 
 export interface Visit {
@@ -16,14 +15,6 @@ export interface Visit {
   waypoints: Waypoint[];
 }
 
-/** What the visitor changed in a recap. */
-export const VisitEditsSchema = v.object({
-  title: v.nullable(TitleSchema),
-  note: NoteSchema,
-  /** Photos, and waypoints that have none. */
-  leftOutIds: v.array(v.string()),
-});
-export type VisitEdits = v.InferOutput<typeof VisitEditsSchema>;
 export const NO_VISIT_EDITS: VisitEdits = { title: null, note: '', leftOutIds: [] };
 
 export interface OwnRecords {
@@ -58,7 +49,7 @@ export function dayOf(instant: string, zone: string): string {
 
 export const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
-/** Newest first. What came from someone else's file is no visit of the visitor's own. */
+/** Newest first. What came from someone else's file is no visit of the visitor's own, and a photo with no date joins none. */
 export function gatherVisits(
   { tracks, waypoints, trips }: OwnRecords,
   zoneOf: (parkId: string | null) => string,
@@ -86,7 +77,7 @@ export function gatherVisits(
     visit.tracks.push(track);
     visitOfTrack.set(track.id, visit);
   }
-  const ownWaypoints = waypoints.filter(waypoint => waypoint.placedBy !== 'file');
+  const ownWaypoints = waypoints.filter(waypoint => waypoint.placedBy !== 'file' && !waypoint.undated);
   for (const waypoint of ownWaypoints.sort((a, b) => compareText(a.createdAt, b.createdAt))) {
     // A photo stays with its walk, even past midnight or a step outside the boundary.
     (visitOfTrack.get(waypoint.trackId) ?? visitFor(waypoint, waypoint.createdAt)).waypoints.push(waypoint);

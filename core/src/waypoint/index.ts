@@ -1,3 +1,4 @@
+export * from './merging';
 export * from './photoTags';
 export * from './settling';
 export * from './sifting';

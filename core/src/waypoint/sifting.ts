@@ -38,7 +38,7 @@ export function siftWaypoints(
     waypoint =>
       (!type || waypoint.type === type) &&
       (!parkId || waypoint.parkId === parkId) &&
-      (!between || (waypoint.createdAt >= between[0] && waypoint.createdAt < between[1])) &&
+      (!between || (!waypoint.undated && waypoint.createdAt >= between[0] && waypoint.createdAt < between[1])) &&
       wanted.every(word => wordsOf(waypoint).includes(word) || labelWords(waypoint).includes(word)),
   );
 }

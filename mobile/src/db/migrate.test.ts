@@ -1,6 +1,6 @@
 // A database of every format that was ever released must open whole.
 import fs from 'node:fs';
-import { ParkSchema, TrackSchema, TripSchema, WaypointSchema } from '@guide/core/model';
+import { ParkSchema, RecapSchema, TrackSchema, TripSchema, WaypointSchema } from '@guide/core/model';
 import Sqlite from 'better-sqlite3';
 import * as v from 'valibot';
 import { folder } from '../../test/native/storage';
@@ -63,8 +63,27 @@ test.each(FORMATS)('%s opens with every record, and ends as a new install would'
   expect(await select('SELECT kind, settled FROM deletions')).toEqual([{ kind: 'tracks', settled: 0 }]);
 });
 
+const EDITS = { title: 'First snow', note: 'Cold.', leftOutIds: [] };
+const KEEP_EDITS = `INSERT INTO preferences VALUES ('visitEdits', '${JSON.stringify({ '2027-01-09_heron': EDITS })}');`;
+const ownedBy = (table: string) => `UPDATE ${table} SET body = replace(body, '"userId":null', '"userId":"ana"');`;
+
+test.each([
+  ['1.sql', KEEP_EDITS + ownedBy('trips'), null],
+  ['1.sql', KEEP_EDITS + ['tracks', 'waypoints', 'trips'].map(ownedBy).join(''), 'ana'],
+  ['2.sql', '', null],
+])(
+  'a recap’s words in %s are kept, and join an account only if it owns everything (%#)',
+  async (format, more, userId) => {
+    install(format, more);
+    await openStorage();
+    const recaps = require('../services/records').recapRecords.get();
+    expect(recaps).toMatchObject([{ ...EDITS, visitId: '2027-01-09_heron', userId, synced: false }]);
+    expect(v.parse(RecapSchema, recaps[0])).toEqual(recaps[0]);
+  },
+);
+
 test('data from a newer app is refused, and left as it is', async () => {
-  install('1.sql', 'INSERT INTO migrations VALUES (2)');
+  install('2.sql', 'INSERT INTO migrations VALUES (3)');
   await expect(openStorage()).rejects.toThrow('saved by a newer version of the app');
   expect(await select('SELECT id FROM waypoints')).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-// Tracks, waypoints and trips.
+// Tracks, waypoints, trips and recaps.
 import type { Owned, OwnedKind } from '@guide/core/model';
 import type { SqlStatement } from '../device/database.types';
 import { replaceRows, selectBodies } from './rows';

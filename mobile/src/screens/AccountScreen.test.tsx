@@ -1,5 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addTrack, app, newAccount, onServer, PASSWORD, signInAs } from '../../test/accounts';
+import {
+  addTrack,
+  addWaypoint,
+  app,
+  newAccount,
+  onServer,
+  PASSWORD,
+  photoFiles,
+  signInAs,
+  startBackup,
+} from '../../test/accounts';
 import { launchApp } from '../../test/launchApp';
 import { phone } from '../../test/phone';
 import { useServer } from '../../test/server';
@@ -62,6 +72,7 @@ test('a track shows whether it is backed up, and deleting it takes it from the l
   const { id } = await addTrack('Up the lane');
   await tap('My Trips', 'tab');
   await tap(/Tracks/, 'radio');
+  expect(await screen.findByRole('button', { name: 'Waiting to back up' })).toBeTruthy();
   await tap(/Up the lane/);
   expect(await screen.findByText('Waiting to back up')).toBeTruthy();
   await phone.goOnline();
@@ -73,6 +84,29 @@ test('a track shows whether it is backed up, and deleting it takes it from the l
   expect(screen.queryByText('Up the lane')).toBeNull();
   await phone.wait(2000);
   expect((await ana.call('GET', `/tracks/${id}`)).status).toBe(404);
+});
+
+test('a restored photo that arrives after its waypoint is loaded afresh', async () => {
+  await startBackup();
+  const ana = await newAccount(server);
+  await signInAs(ana);
+  const { id } = await addWaypoint();
+  await app().backUp();
+  await phone.reset();
+  await launchApp();
+  phone.state.intercept = (_method, path) => (path.includes('/photos/') ? 503 : undefined);
+  await signInAs(ana);
+  await phone.openLink(`parkguide://app/Waypoint?waypointId=${id}`);
+  await screen.findByRole('button', { name: 'Enlarge the photo' });
+  const images = () => screen.root.findAll(({ type, props }) => type === 'Image' && props.source.uri?.includes(id));
+  const failed = images();
+  expect([failed.length > 0, photoFiles()]).toEqual([true, []]);
+
+  phone.state.intercept = null;
+  await app().backUp();
+  await phone.settle();
+  expect(photoFiles()).toHaveLength(2);
+  expect(images().map(image => failed.includes(image))).toEqual(failed.map(() => false));
 });
 
 test('signing in says that it needs a connection', async () => {

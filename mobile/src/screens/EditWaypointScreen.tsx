@@ -1,5 +1,5 @@
 // Changes a saved waypoint. Photos and the place change at once; words and time on Save.
-import type { Waypoint } from '@guide/core/model';
+import { takenAt, type Waypoint } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { ActionButton, MissingPage, Page } from '../components/common';
 import { PhotoStage } from '../components/waypoint/PhotoStage';
@@ -25,10 +25,10 @@ function Editor({ waypoint }: { waypoint: Waypoint }) {
     async ({ date, clock, type, title, note }) => {
       const timeMs = typedTimeMs(date, clock);
       if (timeMs !== null) await dateWaypoint(waypoint.id, timeMs);
-      await waypointRecords.update(waypoint.id, ({ createdAt }) => ({
+      await waypointRecords.update(waypoint.id, latest => ({
         type,
         note,
-        title: title ?? defaultTitle(type, createdAt),
+        title: title ?? defaultTitle(type, takenAt(latest)),
       }));
       allowLeaving();
       navigation.goBack();
@@ -39,7 +39,7 @@ function Editor({ waypoint }: { waypoint: Waypoint }) {
   return (
     <Page title={t('waypoints.edit')} footer={<ActionButton icon="check" label={t('common.save')} onPress={save} />}>
       <PhotoStage editing waypoint={waypoint} />
-      <WordFields control={control} createdAt={waypoint.createdAt} />
+      <WordFields control={control} taken={takenAt(waypoint)} />
       <PlacePanel waypoint={waypoint} />
       <TimeFields control={control} />
     </Page>

@@ -1,5 +1,5 @@
 // A photo just taken or chosen: one tap saves it, and everything else is optional.
-import { privacyOf } from '@guide/core/model';
+import { privacyOf, takenAt } from '@guide/core/model';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ActionButton, ButtonRow, GlyphButton, Group, Page, Waiting } from '../components/common';
@@ -21,6 +21,7 @@ import {
   findDraft,
   hasPhotos,
   saveDraft,
+  waypointOf,
   type WaypointDraft,
 } from '../services/waypoints/drafts';
 import { dateWaypoint } from '../services/waypoints/placing';
@@ -29,7 +30,7 @@ import { selectDraft } from '../store/waypoints';
 
 function DraftForm({ draft }: { draft: WaypointDraft }) {
   const { t } = useWords();
-  const { waypoint } = draft;
+  const waypoint = waypointOf(draft);
   const { id } = waypoint;
   const { control, handleSubmit, watch, typedTimeMs } = useWaypointForm(waypoint);
 
@@ -78,7 +79,7 @@ function DraftForm({ draft }: { draft: WaypointDraft }) {
           <TimeFields control={control} />
         </Group>
       )}
-      <WordFields control={control} createdAt={waypoint.createdAt} />
+      <WordFields control={control} taken={takenAt(waypoint)} />
       <Group title={t('waypoints.share.title')}>
         <PrivacyOptions
           label={t('waypoints.share.title')}

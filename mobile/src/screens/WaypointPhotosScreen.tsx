@@ -1,13 +1,12 @@
 // A waypoint's photos at full size, to swipe through and zoom.
 import { useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MissingPage } from '../components/common';
 import { PictureViewer } from '../components/park/PictureViewer';
-import { files } from '../device/files';
 import { useWords } from '../hooks/useWords';
-import { waypointPhotoPath } from '../services/waypointFiles';
 import { useAppSelector } from '../store/appStore';
 import { selectDraftOrSaved } from '../store/waypoints';
+import { WaypointImage } from '../components/waypoint/WaypointImage';
 
 export function WaypointPhotosScreen({ route: { params } }: ScreenProps<'WaypointPhotos'>) {
   const { t } = useWords();
@@ -22,8 +21,10 @@ export function WaypointPhotosScreen({ route: { params } }: ScreenProps<'Waypoin
       page={page}
       onPageChange={setPage}
       renderPicture={photo => (
-        <Image
-          source={{ uri: files.uri(waypointPhotoPath(params.waypointId, photo.id)) }}
+        <WaypointImage
+          full
+          waypointId={params.waypointId}
+          photoId={photo.id}
           resizeMode="contain"
           accessible
           aria-label={title}

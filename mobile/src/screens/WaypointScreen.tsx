@@ -4,7 +4,17 @@ import { isPlaced, type Waypoint } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { BackupMark } from '../components/account/BackupMark';
-import { ActionButton, ButtonRow, GlyphButton, Group, ItemCard, MissingPage, Page, Txt } from '../components/common';
+import {
+  ActionButton,
+  ButtonRow,
+  GlyphButton,
+  Group,
+  ItemCard,
+  MissingPage,
+  Notice,
+  Page,
+  Txt,
+} from '../components/common';
 import { GuideButton } from '../components/guidance/GuideButton';
 import { MapPreview } from '../components/map/MapPreview';
 import { waypointPin } from '../components/map/sceneParts';
@@ -67,8 +77,9 @@ export function WaypointScreen({ route }: ScreenProps<'Waypoint'>) {
   const navigation = useNavigation();
   const waypoint = useAppSelector(state => selectWaypoint(state, route.params.waypointId));
   if (!waypoint) return <MissingPage />;
-  const { id, title, type, note, createdAt } = waypoint;
+  const { id, title, type, note, createdAt, undated } = waypoint;
   const zone = zoneOf(findPark(waypoint.parkId));
+  const edit = () => navigation.navigate('EditWaypoint', { waypointId: id });
 
   async function remove() {
     if (!(await askToDelete(title, t('waypoints.deleteBody')))) return;
@@ -77,20 +88,18 @@ export function WaypointScreen({ route }: ScreenProps<'Waypoint'>) {
   }
 
   return (
-    <Page
-      title={title}
-      actions={
-        <GlyphButton
-          icon="pencil"
-          label={t('waypoints.edit')}
-          onPress={() => navigation.navigate('EditWaypoint', { waypointId: id })}
-        />
-      }
-    >
+    <Page title={title} actions={<GlyphButton icon="pencil" label={t('waypoints.edit')} onPress={edit} />}>
       <PhotoStage waypoint={waypoint} />
       <Txt variant="detail">
-        {dotted(say.code('waypoint', type), say.date(createdAt, zone), say.time(createdAt, zone))}
+        {dotted(say.code('waypoint', type), ...(undated ? [] : [say.date(createdAt, zone), say.time(createdAt, zone)]))}
       </Txt>
+      {undated && (
+        <Notice
+          icon="calendar-question"
+          text={t('waypoints.fields.when')}
+          action={{ label: t('waypoints.addDate'), onPress: edit }}
+        />
+      )}
       <BackupMark record={waypoint} />
       {note ? <Txt selectable>{note}</Txt> : null}
       <Group title={t('waypoints.share.title')}>

@@ -19,6 +19,10 @@ interface Rules<T> {
   sortKey(record: T): string;
   alsoDelete?(id: string): SqlStatement[];
   afterDelete?(id: string): Promise<void>;
+  /** Has the last word on each edit. */
+  onEdit?(edited: T, before: T): T;
+  /** Only when the visitor deletes one on this phone. */
+  afterRemove?(record: T): Promise<void>;
 }
 
 export function ownedRecords<T extends Owned>(kind: OwnedKind, rules: Rules<T>) {
@@ -52,12 +56,13 @@ export function ownedRecords<T extends Owned>(kind: OwnedKind, rules: Rules<T>) 
 
   function asEdit(record: Unsaved<T>): T {
     const previous = byId.get(record.id);
-    return {
+    const edited = {
       ...record,
       userId: previous ? previous.userId : currentOwnerId(),
       revision: Math.max(Date.now(), (previous?.revision ?? 0) + 1),
       synced: false,
     } as T;
+    return (previous && rules.onEdit?.(edited, previous)) ?? edited;
   }
 
   async function edit(records: Unsaved<T>[], together: SqlStatement[]) {
@@ -106,9 +111,11 @@ export function ownedRecords<T extends Owned>(kind: OwnedKind, rules: Rules<T>) 
       }),
     remove: (id: string) =>
       inTurn(async () => {
-        const userId = byId.get(id)?.userId;
+        const record = byId.get(id);
+        const userId = record?.userId;
         await erase(id, userId ? [putDeletion({ userId, kind, id }, 'pending')] : []);
         noteOutboxChange();
+        if (record) await rules.afterRemove?.(record);
       }),
     /** For backup and import: writes exactly what `decide` returns, which sees the latest version and may decline. */
     reconcile: (

@@ -10,7 +10,7 @@ import { backupProgress } from '../services/backup/progress';
 import { refusedRecords } from '../services/backup/push';
 import { mirror, type StoreState } from './appStore';
 import { selectFavouriteParkIds } from './catalogSelectors';
-import { selectTracks, selectTrips, selectWaypoints } from './recordSelectors';
+import { selectRecaps, selectTracks, selectTrips, selectWaypoints } from './recordSelectors';
 
 export const selectSignedInUser = mirror('signedInUser', signedInUser);
 export const selectLapsedEmail = mirror('lapsedEmail', lapsedEmail);
@@ -30,9 +30,9 @@ export function selectRefusal(state: StoreState, { id, revision, synced }: Owned
 }
 
 export const selectBackupTally = createSelector(
-  [selectSignedInUser, selectTracks, selectWaypoints, selectTrips, selectRefusals],
-  (user, tracks, waypoints, trips, refusals) => {
-    const own = [...trips, ...tracks, ...waypoints].filter(record => record.userId === user?.id);
+  [selectSignedInUser, selectTracks, selectWaypoints, selectTrips, selectRecaps, selectRefusals],
+  (user, tracks, waypoints, trips, recaps, refusals) => {
+    const own = [...trips, ...tracks, ...waypoints, ...recaps].filter(record => record.userId === user?.id);
     const waiting = own.filter(record => !record.synced);
     const refused = waiting.filter(record => refusals[record.id]?.revision === record.revision);
     return { total: own.length, waiting: waiting.length, refused };
@@ -40,6 +40,14 @@ export const selectBackupTally = createSelector(
 );
 
 export const selectAdoptableCount = createSelector(
-  [selectSignedInUser, selectTracks, selectWaypoints, selectTrips, selectFavouriteParkIds, selectFavouriteLedger],
+  [
+    selectSignedInUser,
+    selectTracks,
+    selectWaypoints,
+    selectTrips,
+    selectRecaps,
+    selectFavouriteParkIds,
+    selectFavouriteLedger,
+  ],
   user => (user ? adoptableCount(user) : 0),
 );

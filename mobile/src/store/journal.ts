@@ -1,12 +1,12 @@
 // The visitor's records, gathered into visits.
 import { gatherVisits, NO_VISIT_EDITS, totalsOf } from '@guide/core/visit';
 import { createSelector } from '@reduxjs/toolkit';
-import { visitEdits } from '../services/journal/visitEdits';
-import { mirror, type StoreState } from './appStore';
+import { editsByVisit } from '../services/journal/visitEdits';
+import type { StoreState } from './appStore';
 import { selectGuideInfo, selectParksById } from './catalogSelectors';
-import { selectTracks, selectTrips, selectWaypoints } from './recordSelectors';
+import { selectRecaps, selectTracks, selectTrips, selectWaypoints } from './recordSelectors';
 
-const selectAllVisitEdits = mirror('visitEdits', visitEdits);
+const selectAllVisitEdits = createSelector(selectRecaps, editsByVisit);
 
 export const selectVisits = createSelector(
   [selectTracks, selectWaypoints, selectTrips, selectParksById, selectGuideInfo],

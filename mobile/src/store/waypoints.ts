@@ -4,6 +4,7 @@ import type { WaypointSieve } from '@guide/core/waypoint';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Unsaved } from '../services/ownedRecords';
 import { persisted } from '../services/persisted';
+import { latePhotos } from '../services/waypointFiles';
 import { draftInReview, waypointDrafts } from '../services/waypoints/drafts';
 import { libraryProgress } from '../services/waypoints/library';
 import { settlingIds } from '../services/waypoints/placing';
@@ -13,6 +14,7 @@ import { selectWaypoints } from './recordSelectors';
 export const waypointLayout = persisted<'list' | 'grid'>('waypointLayout', 'list');
 
 const selectDrafts = mirror('waypointDrafts', waypointDrafts);
+export const selectLatePhotos = mirror('latePhotos', latePhotos);
 export const selectSettlingIds = mirror('settlingIds', settlingIds);
 export const selectLibraryProgress = mirror('libraryProgress', libraryProgress);
 export const selectWaypointLayout = mirror('waypointLayout', waypointLayout);

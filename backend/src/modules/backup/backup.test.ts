@@ -136,7 +136,7 @@ test('a photo is stored upright, with no metadata', async () => {
   expect(headers['cache-control']).toBe('private, no-store');
 });
 
-test('further photos reach a second phone, and go when the waypoint drops them', async () => {
+test('further photos reach a second phone, and go only when one is removed', async () => {
   const photos = [randomUUID(), randomUUID()].map(id => ({ id, width: 400, height: 300 }));
   const waypoint = waypointBody({ photos, revision: 1 });
   await put('waypoints', waypoint);
@@ -148,7 +148,10 @@ test('further photos reach a second phone, and go when the waypoint drops them',
     { revision: 1, uploadedPhotoIds: photos.map(({ id }) => id) },
   ]);
   expect(await storedFiles()).toHaveLength(2);
-  await put('waypoints', { ...waypoint, revision: 2, photos: [photos[1]] });
+  const unaware = await put('waypoints', { ...waypoint, revision: 2, title: 'Renamed', photos: [] });
+  expect(unaware.body).toMatchObject({ accepted: true, title: 'Renamed', photos });
+  expect(await storedFiles()).toHaveLength(2);
+  await put('waypoints', { ...waypoint, revision: 3, photos: [photos[1]], removedPhotoIds: [photos[0].id] });
   expect(await storedFiles()).toHaveLength(1);
   expect((await ana.call(`GET /waypoints/${waypoint.id}/photo`)).status).toBe(200);
 });

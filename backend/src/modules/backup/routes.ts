@@ -1,8 +1,9 @@
-// The routes that back up and restore tracks, waypoints and trips.
+// The routes that back up and restore tracks, waypoints, trips and recaps.
 import multipart from '@fastify/multipart';
 import {
   FullTrackSchema,
   OWNED_KINDS,
+  RecapSchema,
   TripSchema,
   UuidSchema,
   WaypointSchema,
@@ -19,10 +20,10 @@ import { readPhoto, savePhoto } from './photos';
 import { readChanges, readRecord } from './reads';
 import { deleteRecord, saveRecord } from './writes';
 
-const SCHEMAS = { tracks: FullTrackSchema, waypoints: WaypointSchema, trips: TripSchema };
+const SCHEMAS = { tracks: FullTrackSchema, waypoints: WaypointSchema, trips: TripSchema, recaps: RecapSchema };
 
 /** The longest track that the schema allows is about 13 MB. */
-const BODY_BYTES_MAX = { tracks: 16_000_000, waypoints: 100_000, trips: 1_000_000 };
+const BODY_BYTES_MAX = { tracks: 16_000_000, waypoints: 100_000, trips: 1_000_000, recaps: 1_000_000 };
 
 const params = v.object({ id: UuidSchema });
 

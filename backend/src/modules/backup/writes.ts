@@ -1,5 +1,6 @@
 // Saves and deletes backed-up records. The later edit wins, and a deletion beats any edit, for ever.
-import type { FullTrack, Trip, Waypoint } from '@guide/core/model';
+import type { Owned, Waypoint } from '@guide/core/model';
+import { mergeWaypoints } from '@guide/core/waypoint';
 import type { Context } from '../../context';
 import type { Tx } from '../../db';
 import type { OwnedRow } from '../../db/migrations/004-accounts';
@@ -27,12 +28,13 @@ async function store(tx: Tx, row: OwnedRow) {
 }
 
 /** Returns the server's record as JSON, with `accepted` false if it kept a later edit instead. */
-export async function saveRecord(context: Context, key: RecordKey, record: FullTrack | Waypoint | Trip) {
-  const fields = { ...record, ...SET_BY_SERVER };
-  const body = JSON.stringify(fields);
+export async function saveRecord(context: Context, key: RecordKey, sent: Owned) {
   const { reply, freed } = await asUser(context.db, key.userId, async (tx, user) => {
     const old = await findOwnRow(tx, key);
     if (old?.body === null) throw wasDeleted();
+    const record = old && key.kind === 'waypoints' ? mergeWaypoints(sent as Waypoint, JSON.parse(old.body)) : sent;
+    const fields = { ...record, ...SET_BY_SERVER };
+    const body = JSON.stringify(fields);
     // A record with no revision counts as edited now.
     const revision = record.revision || Math.max(context.now(), (old?.revision ?? 0) + 1);
     const isRepeat = old?.revision === revision && old.body === body;

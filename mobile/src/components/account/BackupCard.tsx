@@ -46,7 +46,7 @@ export function BackupCard() {
       </Panel>
       {refused.slice(0, REFUSALS_LISTED).map(record => (
         <Panel key={record.id} edge={palette.destructiveText}>
-          <Txt variant="strong">{'title' in record ? record.title : record.name}</Txt>
+          <Txt variant="strong">{'name' in record ? record.name : (record.title ?? record.note)}</Txt>
           <BackupMark record={record} />
         </Panel>
       ))}

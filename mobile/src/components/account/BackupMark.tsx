@@ -23,18 +23,22 @@ function standingOf({ userId, synced }: Owned, signedInId: string | undefined, r
   return refused ? 'refused' : 'waiting';
 }
 
-export function BackupMark({ record }: { record: Owned }) {
+/** `inList` leaves out the cause of a refusal, which the item's own page gives. */
+export function BackupMark({ record, inList }: { record: Owned; inList?: boolean }) {
   const { t } = useWords();
   const user = useAppSelector(selectSignedInUser);
   const refusal = useAppSelector(state => selectRefusal(state, record));
   if (!user && record.userId === null) return null;
   const standing = standingOf(record, user?.id, refusal !== undefined);
   const { icon, tone } = LOOKS[standing];
+  const brief = inList && (standing === 'refused' || standing === 'signedOut');
   return (
     <View style={styles.mark}>
-      <Glyph name={icon} size={18} color={palette[tone]} />
+      <Glyph name={icon} size={inList ? 15 : 18} color={palette[tone]} />
       <Txt variant="detail" tone={tone} style={styles.text}>
-        {t(`account.mark.${standing}`, { cause: refusal ? describeRefusal(refusal) : '' })}
+        {brief
+          ? t('account.mark.not')
+          : t(`account.mark.${standing}`, { cause: refusal ? describeRefusal(refusal) : '' })}
       </Txt>
     </View>
   );

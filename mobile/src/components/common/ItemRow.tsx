@@ -13,6 +13,8 @@ export interface ItemRowProps {
   details?: string;
   /** A third line, in the accent colour. */
   highlight?: string;
+  /** Under the text. */
+  footnote?: ReactNode;
   icon?: IconName;
   iconColor?: string;
   /** In place of the icon. */
@@ -27,6 +29,7 @@ export function ItemRow({
   title,
   details,
   highlight,
+  footnote,
   icon,
   iconColor = palette.accent,
   leading,
@@ -45,6 +48,7 @@ export function ItemRow({
           {highlight}
         </Txt>
       ) : null}
+      {footnote}
     </Flanked>
   );
   return (

@@ -2,16 +2,15 @@
 import { privacyOf, WAYPOINT_KINDS, type Waypoint } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { files } from '../../device/files';
+import { StyleSheet, View } from 'react-native';
 import { useIsCramped } from '../../hooks/useTextRoom';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
 import { findPark, zoneOf } from '../../services/catalog';
 import { pickIdsOf } from '../../services/sharing/subjects';
-import { waypointThumbPath } from '../../services/waypointFiles';
 import { palette, radius, space, WAYPOINT_ICONS } from '../../theme';
 import { ActionButton, Glyph, Tap, Txt } from '../common';
+import { WaypointImage } from '../waypoint/WaypointImage';
 
 const SHOWN_AT_ONCE = 24;
 
@@ -38,10 +37,7 @@ export function SightGrid({ waypoints, manyDays }: { waypoints: readonly Waypoin
             <View style={styles.photo} aria-hidden>
               <Glyph name={WAYPOINT_ICONS[waypoint.type]} size={36} color={palette.outline} />
               {id !== waypoint.id && (
-                <Image
-                  source={{ uri: files.uri(waypointThumbPath(waypoint.id, id)) }}
-                  style={StyleSheet.absoluteFill}
-                />
+                <WaypointImage waypointId={waypoint.id} photoId={id} style={StyleSheet.absoluteFill} />
               )}
             </View>
             <View style={styles.caption}>

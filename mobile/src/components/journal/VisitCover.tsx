@@ -1,11 +1,10 @@
 // A visit's title over its first photo, or over its park's.
 import type { Waypoint } from '@guide/core/model';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { files } from '../../device/files';
-import { waypointPhotoPath, waypointThumbPath } from '../../services/waypointFiles';
+import { StyleSheet, View } from 'react-native';
 import { palette, space } from '../../theme';
 import { ParkCover, Shade } from '../common';
+import { WaypointImage } from '../waypoint/WaypointImage';
 
 const STRIP_PHOTOS = 3;
 
@@ -18,17 +17,14 @@ interface VisitCoverProps {
 }
 
 export function VisitCover({ waypoints, parkId, large, children }: VisitCoverProps) {
-  const paths = waypoints
-    .filter(waypoint => waypoint.photos.length > 0)
-    .slice(0, large ? 1 : STRIP_PHOTOS)
-    .map(({ id, photos }) => (large ? waypointPhotoPath : waypointThumbPath)(id, photos[0].id));
+  const pictured = waypoints.filter(waypoint => waypoint.photos.length > 0).slice(0, large ? 1 : STRIP_PHOTOS);
   return (
     <View style={[styles.cover, large && styles.large]}>
       <View style={styles.photos} aria-hidden>
-        {paths.map(path => (
-          <Image key={path} source={{ uri: files.uri(path) }} style={styles.photo} />
+        {pictured.map(({ id, photos }) => (
+          <WaypointImage key={id} waypointId={id} photoId={photos[0].id} full={large} style={styles.photo} />
         ))}
-        {paths.length === 0 && <ParkCover parkId={parkId} width={800} style={styles.photo} />}
+        {pictured.length === 0 && <ParkCover parkId={parkId} width={800} style={styles.photo} />}
       </View>
       <Shade from={0.1} strength={large ? 1 : 0.95} />
       {children}

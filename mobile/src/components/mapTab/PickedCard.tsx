@@ -74,7 +74,7 @@ export function PickedCard({ picked, from, onClose }: PickedCardProps) {
           leading={<WaypointThumb waypoint={waypoint} size={56} />}
           icon={WAYPOINT_ICONS[waypoint.type]}
           title={waypoint.title}
-          details={dotted(say.day(waypoint.createdAt), away(waypoint))}
+          details={dotted(!waypoint.undated && say.day(waypoint.createdAt), away(waypoint))}
           onClose={onClose}
         >
           <ButtonRow>

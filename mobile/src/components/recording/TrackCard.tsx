@@ -6,6 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
 import { zoneOf } from '../../services/catalog';
 import { palette, TRACK_ICONS } from '../../theme';
+import { BackupMark } from '../account/BackupMark';
 import { ItemCard } from '../common';
 
 export function TrackCard({ track }: { track: Track }) {
@@ -28,6 +29,7 @@ export function TrackCard({ track }: { track: Track }) {
         timed && say.duration(track.elapsedS),
         track.climbM > 0 && `↑ ${say.height(track.climbM)}`,
       )}
+      footnote={<BackupMark inList record={track} />}
       onPress={() => navigate('Track', { trackId: track.id })}
     />
   );

@@ -1,13 +1,12 @@
 // A sheet for ticking photos in or out, and setting who may see each one's place.
 import type { Waypoint } from '@guide/core/model';
-import { Image, StyleSheet, View } from 'react-native';
-import { files } from '../../device/files';
+import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { pickIdsOf } from '../../services/sharing/subjects';
-import { waypointThumbPath } from '../../services/waypointFiles';
 import { palette, radius, space, WAYPOINT_ICONS } from '../../theme';
 import { ActionButton, Glyph, Panel, Sheet, Tap, Txt } from '../common';
 import { PrivacyChoice } from './PrivacyChoice';
+import { WaypointImage } from '../waypoint/WaypointImage';
 
 interface PhotoChooserProps {
   visible: boolean;
@@ -35,8 +34,9 @@ export function PhotoChooser({ waypoints, leftOutIds, onChange, ...sheet }: Phot
         {id === waypoint.id ? (
           <Glyph name={WAYPOINT_ICONS[waypoint.type]} size={28} color={palette.secondary} />
         ) : (
-          <Image
-            source={{ uri: files.uri(waypointThumbPath(waypoint.id, id)) }}
+          <WaypointImage
+            waypointId={waypoint.id}
+            photoId={id}
             aria-hidden
             style={[StyleSheet.absoluteFill, !on && styles.off]}
           />

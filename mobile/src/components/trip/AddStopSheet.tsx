@@ -68,12 +68,12 @@ export function AddStopSheet({ trip, day, onClose }: { trip: Trip; day: number; 
       .filter(facility => !isStartingPlace(facility))
       .sort((a, b) => Number(a.type === 'campsite') - Number(b.type === 'campsite'))
       .map(site),
-    waypoints: waypoints.map(({ id, type, title, createdAt }) => ({
+    waypoints: waypoints.map(({ id, type, title, createdAt, undated }) => ({
       kind: 'waypoint',
       id,
       title,
       icon: WAYPOINT_ICONS[type],
-      details: () => say.date(createdAt),
+      details: () => (undated ? '' : say.date(createdAt)),
     })),
   };
   const stocked = SHELVES.filter(name => shelves[name].length > 0);

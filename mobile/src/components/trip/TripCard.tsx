@@ -10,6 +10,7 @@ import { t as translate } from '../../i18n';
 import { dotted } from '../../i18n/wording';
 import { todayAt } from '../../services/trips/tripEdits';
 import { palette, radius } from '../../theme';
+import { BackupMark } from '../account/BackupMark';
 import { ItemCard, ParkCover } from '../common';
 
 /** Blank once the trip is over. */
@@ -42,6 +43,7 @@ export function TripCard({ trip }: { trip: Trip }) {
         trip.stops.length > 0 && t('trips.stops', { count: trip.stops.length }),
       )}
       highlight={dotted(countdown, progress)}
+      footnote={<BackupMark inList record={trip} />}
       onPress={() => open(trip)}
     />
   );

@@ -6,7 +6,6 @@ import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { files } from '../../device/files';
 import { useWords } from '../../hooks/useWords';
 import { askYesOrNo } from '../../services/prompts';
-import { waypointPhotoPath, waypointThumbPath } from '../../services/waypointFiles';
 import { originalPath } from '../../services/waypoints/drafts';
 import { addPhotos, makeMainPhoto, removePhoto } from '../../services/waypoints/photoEdits';
 import { useAppSelector } from '../../store/appStore';
@@ -15,6 +14,7 @@ import { palette, radius, space } from '../../theme';
 import { GlyphButton, Tap, Txt } from '../common';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { WaypointThumb } from './WaypointThumb';
+import { WaypointImage } from './WaypointImage';
 
 /** The large photo keeps its own shape, within these. */
 const SHAPES = { viewing: { narrowest: 1.2, widest: 1.8 }, editing: { narrowest: 1.6, widest: 1.8 } };
@@ -23,7 +23,7 @@ export function PhotoStage({
   waypoint,
   editing,
 }: {
-  waypoint: Pick<Waypoint, 'id' | 'type' | 'photos' | 'photoUrl'>;
+  waypoint: Pick<Waypoint, 'id' | 'type' | 'photos'>;
   editing?: boolean;
 }) {
   const { t } = useWords();
@@ -70,10 +70,12 @@ export function PhotoStage({
           onPress={() => navigation.navigate('WaypointPhotos', { waypointId: id, photoId: photo.id })}
           style={StyleSheet.absoluteFill}
         >
-          {[waypointThumbPath, waypointPhotoPath].map((pathOf, layer) => (
-            <Image
-              key={`${layer} ${waypoint.photoUrl}`}
-              source={{ uri: files.uri(pathOf(id, photo.id)) }}
+          {[false, true].map(full => (
+            <WaypointImage
+              key={String(full)}
+              waypointId={id}
+              photoId={photo.id}
+              full={full}
               aria-hidden
               style={StyleSheet.absoluteFill}
             />

@@ -8,6 +8,7 @@ import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
 import { zoneOf } from '../../services/catalog';
 import { palette, radius, WAYPOINT_ICONS } from '../../theme';
+import { BackupMark } from '../account/BackupMark';
 import { Glyph, ItemCard, Tap } from '../common';
 import { WaypointThumb } from './WaypointThumb';
 
@@ -16,7 +17,9 @@ export function WaypointCard({ waypoint }: { waypoint: Waypoint }) {
   const navigation = useNavigation();
   const park = usePark(waypoint.parkId);
   const thisYear = new Date(waypoint.createdAt).getFullYear() === new Date().getFullYear();
-  const day = (thisYear ? say.day : say.date)(waypoint.createdAt, zoneOf(park));
+  const day = waypoint.undated
+    ? t('waypoints.undated')
+    : (thisYear ? say.day : say.date)(waypoint.createdAt, zoneOf(park));
   return (
     <ItemCard
       edge={isPlaced(waypoint) ? palette.accent : palette.warning}
@@ -24,6 +27,7 @@ export function WaypointCard({ waypoint }: { waypoint: Waypoint }) {
       title={waypoint.title}
       details={dotted(say.code('waypoint', waypoint.type), day, park && say.parkName(park))}
       highlight={isPlaced(waypoint) ? spacedCoordinates(waypoint) : t('waypoints.place.missing')}
+      footnote={<BackupMark inList record={waypoint} />}
       onPress={() => navigation.navigate('Waypoint', { waypointId: waypoint.id })}
     />
   );

@@ -26,7 +26,9 @@ function periodsOf(waypoints: readonly Waypoint[], say: Wording): FilterOption[]
   const now = new Date();
   const midnight = (days: number) => new Date(now.getFullYear(), now.getMonth(), now.getDate() + days);
   const months = new Set(
-    waypoints.map(({ createdAt }) => new Date(createdAt)).map(date => date.getFullYear() * 12 + date.getMonth()),
+    waypoints
+      .flatMap(({ createdAt, undated }) => (undated ? [] : new Date(createdAt)))
+      .map(date => date.getFullYear() * 12 + date.getMonth()),
   );
   const firstOf = (month: number) => new Date(Math.floor(month / 12), month % 12);
   return [

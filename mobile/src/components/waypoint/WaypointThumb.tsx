@@ -1,13 +1,12 @@
 // A waypoint's main photo, small, over its type's icon for one that has none.
 import type { Waypoint } from '@guide/core/model';
-import { Image, StyleSheet, View } from 'react-native';
-import { files } from '../../device/files';
-import { waypointThumbPath } from '../../services/waypointFiles';
+import { StyleSheet, View } from 'react-native';
 import { palette, radius, WAYPOINT_ICONS } from '../../theme';
 import { Glyph } from '../common';
+import { WaypointImage } from './WaypointImage';
 
 interface WaypointThumbProps {
-  waypoint: Pick<Waypoint, 'id' | 'type' | 'photos' | 'photoUrl'>;
+  waypoint: Pick<Waypoint, 'id' | 'type' | 'photos'>;
   /** Without it, a square as wide as its parent. */
   size?: number;
   photoId?: string;
@@ -18,13 +17,7 @@ export function WaypointThumb({ waypoint, size, photoId = waypoint.photos[0]?.id
     <View style={[styles.frame, { width: size ?? '100%' }]}>
       <Glyph name={WAYPOINT_ICONS[waypoint.type]} size={26} color={palette.outline} />
       {photoId && (
-        <Image
-          // A restored photo can arrive after its waypoint, and an image that failed never tries again.
-          key={waypoint.photoUrl}
-          source={{ uri: files.uri(waypointThumbPath(waypoint.id, photoId)) }}
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-        />
+        <WaypointImage waypointId={waypoint.id} photoId={photoId} aria-hidden style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { WAYPOINT_ICONS } from '../../theme';
 import { BoundField, Choice } from '../common';
 import type { WaypointControl } from './useWaypointForm';
 
-export function WordFields({ control, createdAt }: { control: WaypointControl; createdAt: string }) {
+export function WordFields({ control, taken }: { control: WaypointControl; taken: string | null }) {
   const { t, say } = useWords();
   const { field: type } = useController({ control, name: 'type' });
   const options = WAYPOINT_KINDS.map(value => ({
@@ -22,7 +22,7 @@ export function WordFields({ control, createdAt }: { control: WaypointControl; c
         control={control}
         name="title"
         label={t('waypoints.fields.title')}
-        placeholder={defaultTitle(type.value, createdAt)}
+        placeholder={defaultTitle(type.value, taken)}
         returnKeyType="done"
       />
       <BoundField control={control} name="note" label={t('waypoints.fields.note')} multiline />

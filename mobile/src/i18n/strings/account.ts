@@ -66,13 +66,14 @@ export const account = {
     running: ['Backing up…', 'Respaldando…'],
     last: ['Checked {{ago}}', 'Comprobado {{ago}}'],
     what: [
-      'Tracks, waypoints with their photos, trips and favourites go up by themselves. Sign in on another phone to get them there.',
-      'Los recorridos, los puntos con sus fotos, los viajes y los favoritos se suben solos. Inicia sesión en otro teléfono para tenerlos allí.',
+      'Tracks, waypoints with their photos, trips, recaps and favourites go up by themselves. Sign in on another phone to get them there.',
+      'Los recorridos, los puntos con sus fotos, los viajes, los resúmenes y los favoritos se suben solos. Inicia sesión en otro teléfono para tenerlos allí.',
     ],
     later: ['{{cause}}. The backup will carry on by itself.', '{{cause}}. La copia continuará sola.'],
     now: ['Back up now', 'Respaldar ahora'],
   },
   mark: {
+    not: ['Not backed up', 'Sin respaldo'],
     safe: ['Backed up', 'Respaldado'],
     waiting: ['Waiting to back up', 'Pendiente de respaldo'],
     refused: ['Not backed up. {{cause}}', 'Sin respaldo. {{cause}}'],

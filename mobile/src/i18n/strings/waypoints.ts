@@ -11,6 +11,14 @@ export const waypoints = {
     'Its photos are deleted too, here and in your backup.',
     'Sus fotos también se eliminan, aquí y en tu copia de seguridad.',
   ],
+  undated: ['No date', 'Sin fecha'],
+  addDate: ['Add a date', 'Añadir fecha'],
+  undatedTitle: {
+    plant: ['Plant', 'Planta'],
+    animal: ['Animal', 'Animal'],
+    view: ['View', 'Vista'],
+    other: ['Photo', 'Foto'],
+  },
   defaultTitle: {
     plant: ['Plant, {{day}}', 'Planta, {{day}}'],
     animal: ['Animal, {{day}}', 'Animal, {{day}}'],
@@ -53,6 +61,8 @@ export const waypoints = {
     added_other: ['{{count}} waypoints added.', '{{count}} puntos añadidos.'],
     unplaced_one: ['{{count}} needs a place.', '{{count}} necesita un lugar.'],
     unplaced_other: ['{{count}} need a place.', '{{count}} necesitan un lugar.'],
+    undated_one: ['{{count}} needs a date.', '{{count}} necesita una fecha.'],
+    undated_other: ['{{count}} need a date.', '{{count}} necesitan una fecha.'],
     interrupted_one: [
       'The app closed before {{count}} photo was added. It is still in your library.',
       'La aplicación se cerró antes de añadir {{count}} foto. Sigue en tu galería.',

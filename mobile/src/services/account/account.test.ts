@@ -138,6 +138,9 @@ test.each([false, true])('deleting the account, keeping a copy: %s', async keep 
     photos: { length: keep ? 2 : 0 },
     favourites: keep ? ['heron-lake'] : [],
   });
-  const stored = JSON.stringify([...(await require('../../db/preferencesTable').readPreferences())]);
+  const stored = JSON.stringify([
+    ...(await require('../../db/preferencesTable').readPreferences()),
+    app().recapRecords.get(),
+  ]);
   expect([ana.id, ana.credentials.email, 'Private'].map(trace => stored.includes(trace))).toEqual([false, false, keep]);
 });

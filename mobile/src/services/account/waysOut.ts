@@ -1,17 +1,14 @@
 // The two ways out: signing out, which needs no signal, and deleting the account.
 import type { Owned } from '@guide/core/model';
-import { gatherVisits } from '@guide/core/visit';
 import { dropDeletions } from '../../db/deletionsTable';
 import { t } from '../../i18n';
 import { inBackupTurn } from '../backup/backUp';
 import { dropFavouriteLedger, removeBackedUpFavourites, removeOwnFavourites } from '../backup/favourites';
 import { changeProgress, dropProgress } from '../backup/progress';
 import { noticeRestore } from '../backup/pull';
-import { findPark, zoneOf } from '../catalog';
 import { friendState, latestEnd } from '../friends/state';
-import { visitEdits } from '../journal/visitEdits';
 import { toast } from '../prompts';
-import { allRecords, trackRecords, tripRecords, waypointRecords } from '../records';
+import { allRecords } from '../records';
 import { wording } from '../settings';
 import { forgetOwner } from './adoption';
 import { retireRefreshToken, sendSignOuts } from './refreshTokens';
@@ -22,13 +19,6 @@ async function forgetRecords(mayGo: (record: Owned) => boolean) {
   for (const records of allRecords) {
     for (const { id } of records.get().filter(mayGo)) await records.forget(id, mayGo);
   }
-}
-
-/** A recap's title and note go with the last record of its visit. */
-function dropEditsOfLostVisits() {
-  const left = { tracks: trackRecords.get(), waypoints: waypointRecords.get(), trips: tripRecords.get() };
-  const visitIds = new Set(gatherVisits(left, parkId => zoneOf(findPark(parkId))).map(visit => visit.id));
-  return visitEdits.set(Object.fromEntries(Object.entries(visitEdits.get()).filter(([id]) => visitIds.has(id))));
 }
 
 /** What is not backed up always stays, and waits for this account's next sign-in. */
@@ -69,7 +59,6 @@ export async function deleteAccount(password: string, keepOnPhone: boolean): Pro
     } else {
       await forgetRecords(record => record.userId === userId);
       await removeOwnFavourites();
-      await dropEditsOfLostVisits();
     }
     await dropProgress(userId, [dropDeletions(userId)]);
     await dropFavouriteLedger();

@@ -1,5 +1,6 @@
 // Applies what the server says of one record: its version, or that it was deleted.
 import type { FullTrack, Owned } from '@guide/core/model';
+import { mergeWaypoints } from '@guide/core/waypoint';
 import { putDeletion, wasDeleted, type DeletionState } from '../../db/deletionsTable';
 import { isFreshImport, settleImport } from '../../db/importsTable';
 import { deletePoints, putPoints } from '../../db/pointsTable';
@@ -7,7 +8,7 @@ import type { AccountSession } from '../account/session';
 import type { OwnedRecords } from '../ownedRecords';
 import { waypointRecords } from '../records';
 import { giveNewId } from './newIds';
-import { downloadPhotos, photosToUpload, removeDroppedPhotos, withPhotosAddedHere, type HeldWaypoint } from './photos';
+import { downloadPhotos, photosToUpload, removeDroppedPhotos, type HeldWaypoint } from './photos';
 
 const isSame = (a: Owned, b?: Owned) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -29,7 +30,8 @@ async function takeWaypoint(session: AccountSession, there: HeldWaypoint) {
       id,
       async (here?: HeldWaypoint) => {
         if (!(await wants(here))) return undefined;
-        const merged = here ? withPhotosAddedHere(there, here) : there;
+        const joined = here && !here.synced ? mergeWaypoints(there, here) : there;
+        const merged = joined === there ? there : { ...joined, revision: there.revision + 1, synced: false };
         const next = { ...merged, synced: merged.synced && (await photosToUpload(merged)).length === 0 };
         before = here;
         return isSame(next, here) ? undefined : next;

@@ -167,11 +167,53 @@ test('a later edit elsewhere wins, but does not cost a photo added here', async 
   await phone.goOffline();
   const added = await addPhoto(id);
   const mine = await app().waypointRecords.update(id, { photos: [...photos, added] });
-  await ana.call('PUT', `/waypoints/${id}`, { ...mine, title: 'Renamed', photos: [], revision: mine.revision + 5 });
+  await ana.call('PUT', `/waypoints/${id}`, {
+    ...mine,
+    title: 'Renamed',
+    photos: [],
+    removedPhotoIds: [photos[0].id],
+    revision: mine.revision + 5,
+  });
   await phone.goOnline();
   await app().backUp();
   expect((await onServer(ana)).waypoints).toMatchObject([{ title: 'Renamed', uploadedPhotoIds: [added.id] }]);
   expect(await onPhone()).toEqual(await onServer(ana));
+});
+
+test('a later retitling here neither costs a photo added elsewhere nor opens a place hidden there', async () => {
+  const { id, photos } = await addWaypoint();
+  await app().backUp();
+  const swap = secondPhone();
+  await swap();
+  await signInAs(ana);
+  await app().waypointRecords.update(id, { photos: [...photos, await addPhoto(id)], privacy: 'hidden' });
+  await app().backUp();
+  await phone.goOffline();
+  await swap();
+  await app().waypointRecords.update(id, { title: 'Renamed' });
+  await phone.goOnline();
+  await app().backUp();
+  const held = await onServer(ana);
+  expect(held).toMatchObject({ waypoints: [{ title: 'Renamed', privacy: 'hidden' }], photos: { length: 4 } });
+  expect(await onPhone()).toEqual(held);
+});
+
+test('a recap’s words reach a new phone, and leave the backup with the visit’s last record', async () => {
+  const made = [await addTrack(), await addWaypoint()];
+  const words = { title: 'First snow', note: 'Cold.', leftOutIds: [made[1].photos[0].id] };
+  await Promise.all(
+    Object.entries(words).map(([name, value]) => app().editVisit('2027-01-09_heron', { [name]: value })),
+  );
+  await app().backUp();
+  await secondPhone()();
+  await signInAs(ana);
+  expect(app().editsByVisit(app().recapRecords.get())).toEqual({ '2027-01-09_heron': words });
+  await app().trackRecords.remove(made[0].id);
+  await app().backUp();
+  expect((await onServer(ana)).recaps).toMatchObject([words]);
+  await app().waypointRecords.remove(made[1].id);
+  await app().backUp();
+  expect((await onServer(ana)).recaps).toEqual([]);
 });
 
 test('a favourite removed after its addition lost its reply stays removed, and another phone’s is kept', async () => {

@@ -4,7 +4,6 @@ import { markImported } from '../../db/importsTable';
 import { movePoints } from '../../db/pointsTable';
 import { files } from '../../device/files';
 import { newId } from '../../device/newId';
-import { visitEdits } from '../journal/visitEdits';
 import { noteOutboxChange, type OwnedRecords } from '../ownedRecords';
 import { allRecords, waypointRecords } from '../records';
 import { waypointFolder } from '../waypointFiles';
@@ -32,6 +31,5 @@ export async function giveNewId(records: OwnedRecords<Owned>, id: string): Promi
     const linked = others.get().filter(record => JSON.stringify(record).includes(id));
     for (const record of linked) await others.update(record.id, latest => relinked(latest, newIds));
   }
-  if (id in visitEdits.get()) await visitEdits.set(relinked(visitEdits.get(), newIds));
   noteOutboxChange();
 }

@@ -1,14 +1,15 @@
 // Carries a waypoint's photos to and from the server.
-import { WAYPOINT_PHOTOS_MAX, type Waypoint } from '@guide/core/model';
+import type { Waypoint } from '@guide/core/model';
 import { DownloadStatusError } from '../../device/errors';
 import { files } from '../../device/files';
 import { newId } from '../../device/newId';
 import type { AccountSession } from '../account/session';
+import { waypointRecords } from '../records';
 import { writeThumbnail } from '../studio/cleanPhoto';
-import { waypointPhotoPath, waypointThumbPath } from '../waypointFiles';
+import { noteLatePhoto, waypointPhotoPath, waypointThumbPath } from '../waypointFiles';
 import { SLOW_TRANSFER } from './round';
 
-/** The phone keeps the server's list too, which tells a photo added here from one removed elsewhere. */
+/** The phone keeps the server's list too, which says what is left to upload. */
 export type HeldWaypoint = Waypoint & { uploadedPhotoIds?: string[] };
 
 const addressOf = (waypointId: string, photoId: string) => `/waypoints/${waypointId}/photos/${photoId}`;
@@ -40,6 +41,7 @@ export async function downloadPhotos(session: AccountSession, { id, uploadedPhot
       await session.download(addressOf(id, photoId), scratch);
       await writeThumbnail(scratch, waypointThumbPath(id, photoId));
       await files.move(scratch, waypointPhotoPath(id, photoId));
+      if (waypointRecords.find(id)) noteLatePhoto(photoId);
     } catch (error) {
       const removedMeanwhile = error instanceof DownloadStatusError && error.status === 404;
       if (!removedMeanwhile) throw error;
@@ -47,15 +49,6 @@ export async function downloadPhotos(session: AccountSession, { id, uploadedPhot
       await files.remove(scratch);
     }
   }
-}
-
-/** The server's version, with any photo that exists only on this phone. A later edit elsewhere must not cost one. */
-export function withPhotosAddedHere(there: HeldWaypoint, here: HeldWaypoint): HeldWaypoint {
-  const isKnown = (id: string) => here.uploadedPhotoIds?.includes(id) || there.photos.some(photo => photo.id === id);
-  const added = here.synced ? [] : here.photos.filter(photo => !isKnown(photo.id));
-  if (added.length === 0) return there;
-  const photos = [...there.photos, ...added].slice(0, WAYPOINT_PHOTOS_MAX);
-  return { ...there, photos, revision: there.revision + 1, synced: false };
 }
 
 export async function removeDroppedPhotos(before: Waypoint, after: Waypoint): Promise<void> {

@@ -119,7 +119,7 @@ describe('an archive', () => {
     return owner;
   }
   async function deleteAll() {
-    for (const records of app().allRecords) await records.remove(records.get()[0].id);
+    for (const records of app().allRecords) for (const { id } of records.get()) await records.remove(id);
   }
   async function expectWholeOuting(account) {
     const held = await onServer(account);

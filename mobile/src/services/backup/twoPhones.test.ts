@@ -26,6 +26,8 @@ const ACTS = [
   'edit',
   'edit',
   'photo',
+  'photo',
+  'unphoto',
   'remove',
   'favourite',
   'sync',
@@ -65,7 +67,7 @@ async function play(acts) {
   await swap();
   await signInAs(ana);
 
-  const expected = new Map<string, { label: string; photos: number }>();
+  const expected = new Map<string, { label: string; photoIds: string[] }>();
   const favourites = new Set<string>();
   let hand = 0;
   for (const [turn, { act, pick, fates }] of acts.entries()) {
@@ -77,8 +79,8 @@ async function play(acts) {
     const relabel = (change = {}) => records.update(record.id, { [record.title ? 'title' : 'name']: label, ...change });
 
     if (act === 'add') {
-      const { id, photos = [] } = await [addTrack, addWaypoint, addTrip][pick % 3](label);
-      expected.set(id, { label, photos: photos.length });
+      const { id, photos = [] } = await [addTrack, addWaypoint, addTrip, addWaypoint][pick % 4](label);
+      expected.set(id, { label, photoIds: photos.map(photo => photo.id) });
     } else if (act === 'favourite') {
       // Each phone has parks of its own, since two phones' toggles of one park have no right answer.
       const parkId = `park-${hand}-${pick % 2}`;
@@ -97,9 +99,17 @@ async function play(acts) {
     } else if (record && act === 'remove') {
       await records.remove(record.id);
       expected.delete(record.id);
+    } else if (record?.photos?.length && act === 'unphoto') {
+      const gone = record.photos[pick % record.photos.length].id;
+      await app().removePhoto(record.id, gone);
+      await relabel();
+      const photoIds = expected.get(record.id)?.photoIds.filter(id => id !== gone);
+      if (photoIds) expected.set(record.id, { label, photoIds });
     } else if (record) {
-      await relabel(act === 'photo' && record.photos ? { photos: [...record.photos, await addPhoto(record.id)] } : {});
-      if (expected.has(record.id)) expected.set(record.id, { label, photos: record.photos?.length ?? 0 });
+      const added = act === 'photo' && record.photos ? [await addPhoto(record.id)] : [];
+      await relabel(added.length ? { photos: [...record.photos, ...added] } : {});
+      const photoIds = expected.get(record.id)?.photoIds.concat(added.map(photo => photo.id));
+      if (photoIds) expected.set(record.id, { label, photoIds });
     }
     phone.sleep(10);
   }
@@ -119,13 +129,13 @@ async function play(acts) {
   );
   for (const { id, photos, uploadedPhotoIds } of held.waypoints) {
     expect(uploadedPhotoIds).toEqual(photos.map(photo => photo.id));
-    expect(photos.length).toBeGreaterThanOrEqual(expected.get(id)!.photos);
+    expect([...uploadedPhotoIds].sort()).toEqual(expected.get(id)!.photoIds.sort());
   }
   expect(held.favourites).toEqual([...favourites].sort());
 }
 
 test(
-  'two phones with edits, deletions, lost replies and restarts end equal to the server, with the last edit of each item',
+  'two phones with edits, deletions, lost replies and restarts end equal to the server, with the last edit of each item and every photo not removed',
   () =>
     fc.assert(fc.asyncProperty(fc.array(anAct, { minLength: 40, maxLength: 40 }), play), {
       seed: 9,

@@ -103,6 +103,22 @@ test('a later edit on the phone stays', async () => {
   expect(app().trackRecords.find(uuid(1)).name).toBe('Renamed');
 });
 
+test.each([1, 2 ** 50])(
+  'a photo that only the archive or only the phone has is kept, whichever is later (%d)',
+  async revision => {
+    const photos = [{ id: uuid(777), width: 4, height: 3 }];
+    await app().waypointRecords.reconcile(uuid(101), () => aWaypoint(1, { photos, revision }));
+    await restore(archive);
+    expect(
+      app()
+        .waypointRecords.find(uuid(101))
+        .photos.map(({ id }) => id)
+        .sort(),
+    ).toEqual([uuid(201), uuid(777)]);
+    expect(existsSync(phone.pathOf(`photos/${uuid(101)}/${uuid(201)}.jpg`))).toBe(true);
+  },
+);
+
 test('an import cut short by a full disk is finished by the next', async () => {
   await app().files.writeBytes('tmp/in', archive);
   phone.fillDisk(400);

@@ -1,15 +1,19 @@
 // The settings and lists that travel in the personal archive, and how each joins what a phone already has.
 import { ARCHIVE_INDEX, FileFault } from '@guide/core/formats';
-import { E164Schema, IdSchema, LanguageSchema } from '@guide/core/model';
-import { VisitEditsSchema } from '@guide/core/visit';
+import { E164Schema, IdSchema, LanguageSchema, VisitEditsSchema } from '@guide/core/model';
 import * as v from 'valibot';
 import { EMERGENCY_CONTACTS_MAX, emergencyContacts, type EmergencyContact } from '../emergencyContacts';
 import { favouriteParkIds } from '../favourites';
-import { visitEdits } from '../journal/visitEdits';
+import { addVisitEdits, editsByVisit } from '../journal/visitEdits';
 import type { Persisted } from '../persisted';
+import { recapRecords } from '../records';
 import { chosenLanguage, chosenUnits } from '../settings';
 
-function archived<T>(value: Persisted<T>, schema: v.GenericSchema<unknown, T>, merge: (here: T, there: T) => T) {
+function archived<T>(
+  value: Pick<Persisted<T>, 'get' | 'set'>,
+  schema: v.GenericSchema<unknown, T>,
+  merge: (here: T, there: T) => T,
+) {
   return {
     get: value.get as () => unknown,
     /** Null if the archive's value is not valid. */
@@ -45,7 +49,11 @@ const VALUES = Object.entries({
   units: archived(chosenUnits, v.nullable(v.picklist(['metric', 'imperial'])), unlessChosen),
   favourites: archived(favouriteParkIds, v.array(IdSchema), (here, there) => [...new Set([...here, ...there])]),
   emergencyContacts: archived(emergencyContacts, ContactsSchema, joinContacts),
-  visitEdits: archived(visitEdits, v.record(v.string(), VisitEditsSchema), (here, there) => ({ ...there, ...here })),
+  visitEdits: archived(
+    { get: () => editsByVisit(recapRecords.get()), set: addVisitEdits },
+    v.record(v.string(), VisitEditsSchema),
+    (_here, there) => there,
+  ),
 });
 
 export const valuesToArchive = () => Object.fromEntries(VALUES.map(([name, value]) => [name, value.get()]));

@@ -65,7 +65,7 @@ export async function writeArchive(path: string, onProgress?: OnProgress): Promi
       ...waypoint,
       name: waypoint.title,
       alt: waypoint.elevationM,
-      t: Date.parse(waypoint.createdAt),
+      t: waypoint.undated ? null : Date.parse(waypoint.createdAt),
     }));
   const trackEntries = tracks.flatMap(({ id, name }, number): ZipEntry[] => [
     [archivedPointsName(id), async () => inSlices(writingArchivedPoints(await readPointsInPages(id)))],

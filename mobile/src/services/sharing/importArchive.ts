@@ -7,7 +7,8 @@ import {
   type ArchiveIndex,
   type OpenZip,
 } from '@guide/core/formats';
-import type { Owned } from '@guide/core/model';
+import type { Owned, Waypoint } from '@guide/core/model';
+import { mergeWaypoints } from '@guide/core/waypoint';
 import { markImported, readSuccessors } from '../../db/importsTable';
 import { deletePoints, putPoints } from '../../db/pointsTable';
 import type { SqlStatement } from '../../device/database.types';
@@ -17,6 +18,7 @@ import { relinked } from '../backup/newIds';
 import { inSlices, type OnProgress } from '../inSlices';
 import { noteOutboxChange, type OwnedRecords } from '../ownedRecords';
 import { allRecords, trackRecords, tripRecords, waypointRecords } from '../records';
+import { noteLatePhoto } from '../waypointFiles';
 import { valueRestorers } from './archivedValues';
 import { photoFilesOf } from './exportArchive';
 
@@ -36,13 +38,32 @@ export async function openArchive(path: string): Promise<OpenArchive> {
 
 const isNewer = (there: Owned, here: Owned | undefined) => !here || here.revision < there.revision;
 
-const restore = <T extends Owned>(records: OwnedRecords<T>, archived: T[], together: SqlStatement[] = []) =>
-  records.reconcileEach(
+/** The archive's version, if it is the later one. */
+const laterOf = <T extends Owned>(there: T, here: T | undefined) => (isNewer(there, here) ? there : undefined);
+
+/** Neither version costs the other a photo. Undefined if the phone's needs no change. */
+function joinedWaypoint(there: Waypoint, here: Waypoint | undefined): Waypoint | undefined {
+  if (!here) return there;
+  const [later, earlier] = isNewer(there, here) ? [there, here] : [here, there];
+  const merged = mergeWaypoints(later, earlier);
+  return merged === later ? laterOf(there, here) : { ...merged, revision: later.revision + 1 };
+}
+
+function restore<T extends Owned>(
+  records: OwnedRecords<T>,
+  archived: T[],
+  together: SqlStatement[] = [],
+  join = laterOf<T>,
+) {
+  return records.reconcileEach(
     archived,
-    (there, here) =>
-      isNewer(there, here) ? { ...there, userId: here ? here.userId : currentOwnerId(), synced: false } : undefined,
+    (there, here) => {
+      const joined = join(there, here);
+      return joined && { ...joined, userId: here ? here.userId : currentOwnerId(), synced: false };
+    },
     ({ id }) => (records.find(id) ? together : [...together, markImported(id)]),
   );
+}
 
 /** Leaves out what an earlier import already brought back under a new id, and points the rest at it. */
 async function withoutRevived(index: ArchiveIndex): Promise<ArchiveIndex> {
@@ -75,13 +96,19 @@ export async function importArchive({ zip, index: whole }: OpenArchive, onProgre
   for (const waypoint of index.waypoints) {
     onProgress?.(done++ / total);
     const here = waypointRecords.find(waypoint.id);
+    const joined = joinedWaypoint(waypoint, here) ?? here ?? waypoint;
     // Paths come from checked ids and never from the zip, so no entry can write outside the photos folder.
-    for (const path of photoFilesOf(here && !isNewer(waypoint, here) ? here : waypoint)) {
-      if (zip.has(path) && !(await files.exists(path))) await files.writeBytes(path, await zip.bytesOf(path));
+    for (const photo of joined.photos) {
+      const lacking = [];
+      for (const path of photoFilesOf({ ...joined, photos: [photo] })) {
+        if (zip.has(path) && !(await files.exists(path))) lacking.push(path);
+      }
+      for (const path of lacking) await files.writeBytes(path, await zip.bytesOf(path));
+      if (here && lacking.length > 0) noteLatePhoto(photo.id);
     }
-    if (ready.push(waypoint) === WAYPOINTS_A_WRITE) await restore(waypointRecords, ready.splice(0));
+    if (ready.push(waypoint) === WAYPOINTS_A_WRITE) await restore(waypointRecords, ready.splice(0), [], joinedWaypoint);
   }
-  await restore(waypointRecords, ready);
+  await restore(waypointRecords, ready, [], joinedWaypoint);
   for (const restoreValue of valueRestorers(index.values)) await restoreValue();
   noteOutboxChange();
 }

@@ -15,6 +15,7 @@ export interface Heading {
   name: string | null;
   note: string;
   activity: TrackActivity | null;
+  /** Both blank where the day is not known. */
   startDate: string;
   endDate: string;
 }
@@ -40,7 +41,7 @@ export function visitTitle(
 }
 
 export const datesOf = ({ startDate, endDate }: Pick<Heading, 'startDate' | 'endDate'>, say: Wording) =>
-  startDate === endDate ? say.date(startDate) : `${say.monthDay(startDate)} – ${say.date(endDate)}`;
+  startDate === endDate ? startDate && say.date(startDate) : `${say.monthDay(startDate)} – ${say.date(endDate)}`;
 
 export const figureItems = (figures: VisitFigures | null, photoCount: number, say: Wording) =>
   [

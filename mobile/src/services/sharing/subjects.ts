@@ -1,6 +1,6 @@
 // The track, waypoint or visit being shared, and which of its photos go along.
-import { privacyOf, type Track, type Waypoint } from '@guide/core/model';
-import { dayOf, type Visit, type VisitEdits } from '@guide/core/visit';
+import { privacyOf, takenAt, type Track, type VisitEdits, type Waypoint } from '@guide/core/model';
+import { dayOf, type Visit } from '@guide/core/visit';
 import { findPark, zoneOf } from '../catalog';
 import type { Heading } from './story';
 import type { ShareSources } from './waitingShares';
@@ -27,13 +27,13 @@ export const sourcesOf = (tracks: readonly Track[], waypoints: readonly Waypoint
   waypoints: waypoints.map(waypoint => ({ id: waypoint.id, privacy: privacyOf(waypoint) })),
 });
 
-function oneDay(kind: Heading['kind'], instant: string, parkId: string | null): Heading {
-  const day = dayOf(instant, zoneOf(findPark(parkId)));
+function oneDay(kind: Heading['kind'], instant: string | null, parkId: string | null): Heading {
+  const day = instant ? dayOf(instant, zoneOf(findPark(parkId))) : '';
   return { kind, ownTitle: null, name: null, note: '', activity: null, startDate: day, endDate: day };
 }
 
 export const waypointSubject = (waypoint: Waypoint): Subject => ({
-  heading: oneDay('waypoint', waypoint.createdAt, waypoint.parkId),
+  heading: oneDay('waypoint', takenAt(waypoint), waypoint.parkId),
   tracks: [],
   waypoints: [waypoint],
   leftOutIds: [],
@@ -43,7 +43,11 @@ export const waypointSubject = (waypoint: Waypoint): Subject => ({
 export function trackSubject(track: Track, allWaypoints: readonly Waypoint[]): Subject {
   const waypoints = allWaypoints.filter(waypoint => waypoint.trackId === track.id).reverse();
   return {
-    heading: { ...oneDay('track', track.startedAt, track.parkId), name: track.name, activity: track.activity },
+    heading: {
+      ...oneDay('track', track.imported && !track.elapsedS ? null : track.startedAt, track.parkId),
+      name: track.name,
+      activity: track.activity,
+    },
     tracks: [track],
     waypoints,
     leftOutIds: waypoints.filter(waypoint => privacyOf(waypoint) !== 'exact').flatMap(pickIdsOf),

@@ -1,6 +1,6 @@
 // Waypoints on their way to being saved. A draft and its photos are on disk from the start, so a killed app loses neither.
 import { firstCharacters } from '@guide/core/formats';
-import { NOTE_MAX, TITLE_MAX, type Fix, type Waypoint, type WaypointKind } from '@guide/core/model';
+import { NOTE_MAX, takenAt, TITLE_MAX, type Fix, type Waypoint, type WaypointKind } from '@guide/core/model';
 import { files } from '../../device/files';
 import type { OutsideFile } from '../../device/files.types';
 import { newId } from '../../device/newId';
@@ -46,8 +46,14 @@ export const lacksFirstPhoto = (draft: WaypointDraft) => draft.purpose !== 'extr
 export const originalPath = (id: string, photoId: string) => `${waypointFolder(id)}/${photoId}-original.jpg`;
 
 /** It names no place or hour, since a title goes into shares that hide those. */
-export const defaultTitle = (type: WaypointKind, createdAt: string) =>
-  t(`waypoints.defaultTitle.${type}`, { day: wording.get().monthDay(createdAt, zoneOf(null)) });
+export const defaultTitle = (type: WaypointKind, taken: string | null) =>
+  taken
+    ? t(`waypoints.defaultTitle.${type}`, { day: wording.get().monthDay(taken, zoneOf(null)) })
+    : t(`waypoints.undatedTitle.${type}`);
+
+/** The draft's waypoint as it would be saved now. */
+export const waypointOf = ({ waypoint, undated }: WaypointDraft): Unsaved<Waypoint> =>
+  undated ? { ...waypoint, undated, trackId: null, tripId: null } : waypoint;
 
 export function blankDraft(purpose: WaypointDraft['purpose'], id = newId()): WaypointDraft {
   const rest = {
@@ -118,7 +124,7 @@ export const saveDraft = (id: string): Promise<Waypoint | undefined> =>
     await developAll(id);
     const draft = findDraft(id);
     if (!draft) return waypointRecords.find(id);
-    const { waypoint } = draft;
+    const waypoint = waypointOf(draft);
     const typed = firstCharacters(waypoint.title.trim(), TITLE_MAX).trim();
     const saved =
       draft.purpose === 'extra' || waypointRecords.find(id)
@@ -127,7 +133,7 @@ export const saveDraft = (id: string): Promise<Waypoint | undefined> =>
           }))
         : await waypointRecords.save({
             ...waypoint,
-            title: typed || defaultTitle(waypoint.type, waypoint.createdAt),
+            title: typed || defaultTitle(waypoint.type, takenAt(waypoint)),
             note: firstCharacters(waypoint.note, NOTE_MAX),
           });
     await waypointDrafts.set(without(id));

@@ -63,6 +63,21 @@ test('several become a waypoint each, one on its track by its time, and a bad fi
   expect([drafts().length, storedFiles().length]).toEqual([0, 6]);
 });
 
+test('photos with no time get no date, title day or visit until one is typed', async () => {
+  await pick(await cameraPhoto({ place: step(10) }), await cameraPhoto({ place: step(20) }));
+  expect(await screen.findByText('2 waypoints added. 2 need a date.')).toBeTruthy();
+  const visits = () => require('../../store/journal').selectVisits(require('../../store/appStore').appStore.getState());
+  expect([waypoints().map(({ title }) => title), visits()]).toEqual([['Photo', 'Photo'], []]);
+  expect(require('../sharing/shareWaypoint').waypointCaption(waypoints()[0])).not.toMatch(/ 20\d\d\b/);
+  expect(screen.getAllByText(/No date/)).toHaveLength(2);
+
+  await phone.openLink(`parkguide://app/Waypoint?waypointId=${waypoints()[0].id}`);
+  await tap('Add a date');
+  type(/^Date/, '2026-08-15');
+  await tap('Save');
+  expect(visits()).toMatchObject([{ startDate: '2026-08-15', waypoints: [{ title: 'Photo, August 15' }] }]);
+});
+
 test.each([
   [/^This photo cannot be read/, () => Buffer.from('not a picture')],
   ['This photo is larger than 60 MB.', () => Buffer.alloc(60_000_001)],

@@ -75,9 +75,11 @@ async function addEach(photos: OutsideFile[]) {
     }
   }
   const unplaced = saved.filter(waypoint => waypoint?.lat === null).length;
+  const undated = saved.filter(waypoint => waypoint?.undated).length;
   const summary = [
     saved.length > 0 && t('waypoints.library.added', { count: saved.length }),
     unplaced > 0 && t('waypoints.library.unplaced', { count: unplaced }),
+    undated > 0 && t('waypoints.library.undated', { count: undated }),
     firstFailure && t('waypoints.library.failed', { count: photos.length - saved.length, first: firstFailure }),
   ];
   toast(summary.filter(Boolean).join(' '));

@@ -1,5 +1,5 @@
 // Adding, removing and reordering the photos of a draft or a saved waypoint.
-import { WAYPOINT_PHOTOS_MAX } from '@guide/core/model';
+import { REMOVED_PHOTOS_KEPT, WAYPOINT_PHOTOS_MAX } from '@guide/core/model';
 import { camera } from '../../device/camera';
 import { files } from '../../device/files';
 import { t } from '../../i18n';
@@ -46,7 +46,10 @@ export async function addPhotos(id: string, source: PhotoSource): Promise<void> 
 }
 
 export async function removePhoto(id: string, photoId: string): Promise<void> {
-  await editDraftOrSaved(id, ({ photos }) => ({ photos: photos.filter(photo => photo.id !== photoId) }));
+  await editDraftOrSaved(id, ({ photos, removedPhotoIds = [] }) => ({
+    photos: photos.filter(photo => photo.id !== photoId),
+    removedPhotoIds: [...removedPhotoIds, photoId].slice(-REMOVED_PHOTOS_KEPT),
+  }));
   await Promise.all([files.remove(waypointPhotoPath(id, photoId)), files.remove(waypointThumbPath(id, photoId))]);
 }
 

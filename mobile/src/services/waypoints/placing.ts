@@ -20,10 +20,10 @@ export const stopSettling = (id: string) => stoppers.get(id)?.();
 export const placeWaypoint = (id: string, placing: Placing) =>
   inTurn(async () => {
     const fields = await placedFields(placing, Date.parse(draftOrSaved(id)?.createdAt ?? '') || Date.now());
-    await editDraftOrSaved(id, ({ tripId }) => {
+    await editDraftOrSaved(id, ({ tripId, undated }) => {
       const trip = tripRecords.find(tripId ?? '');
       const sameTrip = trip && (!fields.parkId || trip.parkIds.includes(fields.parkId));
-      return sameTrip ? { ...fields, tripId } : fields;
+      return sameTrip || undated ? { ...fields, tripId } : fields;
     });
   });
 
@@ -35,7 +35,8 @@ export function unplaceWaypoint(id: string) {
 
 /** Sets when it was taken. With no place of its own, it goes where the visitor's track was at that moment. */
 export async function dateWaypoint(id: string, timeMs: number): Promise<void> {
-  await editDraftOrSaved(id, ({ parkId }) => timedFields(timeMs, parkId));
+  await editDraftOrSaved(id, ({ parkId }) => ({ ...timedFields(timeMs, parkId), undated: undefined }));
+  if (findDraft(id)?.undated) await changeDraft(id, () => ({ undated: false }));
   const placing = (draftOrSaved(id)?.placedBy ?? 'track') === 'track' && (await placingOnTrack(timeMs));
   if (placing) await placeWaypoint(id, placing);
 }

@@ -11,7 +11,7 @@ import { accountRoutes, signInRoutes } from './modules/accounts';
 import { backupRoutes } from './modules/backup';
 import { contentRoutes } from './modules/content';
 import { friendRoutes } from './modules/friends';
-import { browserAppRoutes } from './modules/links';
+import { appLinkRoutes, browserAppRoutes } from './modules/links';
 import { packRoutes } from './modules/packs';
 import { pictureRoutes } from './modules/pictures';
 import { weatherRoutes } from './modules/weather';
@@ -26,6 +26,7 @@ const MODULES: Routes[] = [
   backupRoutes,
   friendRoutes,
   consoleRoutes,
+  appLinkRoutes,
   browserAppRoutes,
 ];
 

@@ -21,6 +21,10 @@ test.each([
   [{ S3_BUCKET: 'parks' }, 'an S3 store also needs S3_ENDPOINT, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY'],
   [{ PUBLIC_URL: 'parks.example.org' }, 'PUBLIC_URL must start with http:// or https://'],
   [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES must list addresses or ranges, such as loopback,10.0.0.0/8'],
+  [
+    { GUIDE_ANDROID_CERTIFICATES: 'AB:'.repeat(19) + 'AB' },
+    'GUIDE_ANDROID_CERTIFICATES must list SHA-256 fingerprints, each 32 pairs of digits joined by colons',
+  ],
   [{ WEATHER_STATION_TOKEN: 'short' }, 'WEATHER_STATION_TOKEN must be at least 24 characters'],
   [{ WEATHER_FEED_URL: 'http://localhost/' }, 'a weather feed needs both WEATHER_FEED_URL and WEATHER_FEED_FIELDS'],
   [{ WEATHER_FEED_FIELDS: 'tempC=t' }, 'WEATHER_FEED_FIELDS must map windKph, windMph or windMs'],

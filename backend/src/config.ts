@@ -23,6 +23,13 @@ const whole = (least: number, most: number) =>
 const isNetwork = (text: string) =>
   ['loopback', 'linklocal', 'uniquelocal'].includes(text) || isIP(text.replace(/\/\d{1,3}$/, '')) !== 0;
 
+const isSha256 = (text: string) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(text);
+
+const commaList = v.pipe(
+  v.string(),
+  v.transform(text => text.split(',').map(part => part.trim())),
+);
+
 const SettingsSchema = v.object({
   PORT: v.optional(whole(0, 65_535), '4700'),
   HOST: v.optional(v.string(), '127.0.0.1'),
@@ -37,8 +44,7 @@ const SettingsSchema = v.object({
   ),
   TRUSTED_PROXIES: v.optional(
     v.pipe(
-      v.string(),
-      v.transform(text => text.split(',').map(part => part.trim())),
+      commaList,
       v.check(parts => parts.every(isNetwork), 'must list addresses or ranges, such as loopback,10.0.0.0/8'),
     ),
   ),
@@ -53,6 +59,23 @@ const SettingsSchema = v.object({
   S3_REGION: v.optional(v.string(), 'us-east-1'),
   S3_PREFIX: v.optional(v.pipe(v.string(), v.regex(/^[\w-]+$/, 'must be letters, digits, hyphens or underscores'))),
   ACCOUNT_QUOTA_MB: v.optional(whole(1, 1_000_000), '2000'),
+  GUIDE_APP_ID: v.optional(
+    v.pipe(v.string(), v.regex(/^[a-z][\w-]*(\.[\w-]+)+$/i, 'must be an id such as org.example.guide')),
+    'org.stateparks.guide',
+  ),
+  GUIDE_IOS_TEAM: v.optional(
+    v.pipe(v.string(), v.regex(/^[A-Z0-9]{10}$/, 'must be a team id of 10 capitals and digits')),
+  ),
+  GUIDE_ANDROID_CERTIFICATES: v.optional(
+    v.pipe(
+      commaList,
+      v.transform(prints => prints.map(print => print.toUpperCase())),
+      v.check(
+        prints => prints.every(isSha256),
+        'must list SHA-256 fingerprints, each 32 pairs of digits joined by colons',
+      ),
+    ),
+  ),
   WEATHER_STATION_TOKEN: v.optional(v.pipe(v.string(), v.minLength(24, 'must be at least 24 characters'))),
   WEATHER_FEED_URL: v.optional(WebAddress),
   WEATHER_FEED_FIELDS: v.optional(FeedFieldsSchema),
@@ -102,6 +125,11 @@ export function readConfig(flags: Flags = {}, env: Record<string, string | undef
     databasePool: settings.DATABASE_POOL,
     s3: s3Of(settings),
     accountQuotaBytes: settings.ACCOUNT_QUOTA_MB * 1_000_000,
+    phoneApp: {
+      id: settings.GUIDE_APP_ID,
+      iosTeam: settings.GUIDE_IOS_TEAM ?? null,
+      androidCertificates: settings.GUIDE_ANDROID_CERTIFICATES ?? null,
+    },
     weatherStationToken: settings.WEATHER_STATION_TOKEN ?? null,
     weatherFeed: weatherFeedOf(settings),
   };

@@ -1,1 +1,2 @@
+export * from './appLinks';
 export * from './routes';

@@ -48,6 +48,32 @@ test.each([
   expect(body).toMatch('<meta property="og:image" content="https://parks.example.org/pictures/ab?w=800">');
 });
 
+test("the phone app's claim on shared links is served once its signers are set", async () => {
+  const paths = ['assetlinks.json', 'apple-app-site-association'].map(name => `/.well-known/${name}`);
+  for (const path of paths) expect((await get(path)).statusCode).toBe(404);
+
+  const print = Array(32).fill('AB').join(':');
+  const env = { GUIDE_APP_ID: 'org.example.parks', GUIDE_IOS_TEAM: 'ABCDE12345' };
+  const signed = await startTestServer({
+    env: { ...env, GUIDE_ANDROID_CERTIFICATES: `${print.toLowerCase()}, ${print}` },
+  });
+  const [android, apple] = await Promise.all(paths.map(path => signed.app.inject(path)));
+  await signed.close();
+  expect(android.json()).toEqual([
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: { namespace: 'android_app', package_name: 'org.example.parks', sha256_cert_fingerprints: [print, print] },
+    },
+  ]);
+  expect(apple.headers['content-type']).toMatch(/^application\/json/);
+  expect(apple.json().applinks.details).toEqual([
+    {
+      appIDs: ['ABCDE12345.org.example.parks'],
+      components: [{ '/': '/park/*' }, { '/': '/trail/*' }, { '/': '/event/*' }],
+    },
+  ]);
+});
+
 test('a preview follows the language', async () => {
   expect((await get('/park/gorge', { 'accept-language': 'es-MX,en' })).body).toMatch(
     '<title>Cañón · Parque de muestra</title>',

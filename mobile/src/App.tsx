@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { CrashGuard, CrashNotice } from './components/common/CrashGuard';
 import { useLoaded } from './hooks/useLoaded';
+import { WordsProvider } from './hooks/useWords';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { openStorage } from './services/launch';
 import { describeError } from './services/prompts';
@@ -19,8 +20,14 @@ const paperSettings: ProviderProps['settings'] = {
 
 function OnceStorageOpens() {
   const { loading, error, retry } = useLoaded(openStorage, []);
-  if (error) return <CrashNotice cause={describeError(error)} onRetry={retry} />;
-  return loading ? null : <NavigationRoot />;
+  if (loading) return null;
+  return (
+    <WordsProvider>
+      <CrashGuard>
+        {error ? <CrashNotice cause={describeError(error)} onRetry={retry} /> : <NavigationRoot />}
+      </CrashGuard>
+    </WordsProvider>
+  );
 }
 
 export function App() {
@@ -32,9 +39,7 @@ export function App() {
           <PaperProvider theme={paperTheme} settings={paperSettings}>
             {/* Android draws edge to edge, so there too the window keeps its size under the keyboard. */}
             <KeyboardAvoidingView behavior="padding" style={styles.app}>
-              <CrashGuard>
-                <OnceStorageOpens />
-              </CrashGuard>
+              <OnceStorageOpens />
             </KeyboardAvoidingView>
           </PaperProvider>
         </SafeAreaProvider>

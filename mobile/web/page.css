@@ -43,3 +43,8 @@ body {
   color: #c4a882;
   font-size: 1.25rem;
 }
+
+/* A phone holds the pressed look for a moment after a quick tap. So does :active, where the library's own look does not. */
+:is(button, [role='tab'], [role='radio'], [role='checkbox'], [role='switch']):not([aria-disabled='true']):active {
+  opacity: 0.65;
+}

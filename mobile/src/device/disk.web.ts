@@ -1,7 +1,6 @@
 // The browser's private file system. The service worker gives each file an address.
 import { asBytes } from './content';
 import type { Disk } from './disk.types';
-import type { FileEntry } from './files.types';
 import { STORED_FILES_URL, locate, openFile, openFolder, readStoredFile } from './storedFiles.web';
 
 type MovableFile = FileSystemFileHandle & { move(folder: FileSystemDirectoryHandle, name: string): Promise<void> };
@@ -38,12 +37,14 @@ export const disk: Disk = {
     }
   },
   async list(folder) {
-    const entries: FileEntry[] = [];
-    for await (const entry of (await openFolder(folder)).values()) {
-      const isFolder = entry.kind === 'directory';
-      entries.push({ name: entry.name, isFolder, sizeBytes: isFolder ? 0 : (await entry.getFile()).size });
-    }
-    return entries;
+    const entries = [];
+    for await (const entry of (await openFolder(folder)).values()) entries.push(entry);
+    return Promise.all(
+      entries.map(async entry => {
+        const isFolder = entry.kind === 'directory';
+        return { name: entry.name, isFolder, sizeBytes: isFolder ? 0 : (await entry.getFile()).size };
+      }),
+    );
   },
   async makeFolder(path) {
     await openFolder(path, true);

@@ -1,4 +1,4 @@
-// The one i18next instance. Components use useTranslation(); services use this `t`.
+// The one i18next instance. Components use useWords(); services use this `t`.
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { oneLanguage, type OneLanguage } from './pairs';

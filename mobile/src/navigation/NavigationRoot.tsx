@@ -8,9 +8,10 @@ import {
   type LinkingOptions,
   type NavigationState,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { createElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { AfterFirstFrame } from '../components/common/AfterFirstFrame';
 import { PromptHost } from '../components/common/PromptHost';
 import { links } from '../device/links';
 import type { Incoming } from '../device/links.types';
@@ -74,6 +75,12 @@ function startOnce() {
   }
 }
 
+/** The features' long-lived work, which the first screen does not wait for. */
+function Hosts() {
+  useEffect(startOnce, []);
+  return FEATURES.map(({ Host }, key) => Host && createElement(Host(), { key }));
+}
+
 export function NavigationRoot() {
   const [initialState] = useState(resumedState);
   return (
@@ -83,12 +90,13 @@ export function NavigationRoot() {
       linking={addressBar}
       initialState={initialState}
       documentTitle={{ formatter: () => guideInfo.get().name || 'Park Guide' }}
-      onReady={startOnce}
       onStateChange={rememberScreen}
     >
       <Portal.Host>
         <TabStacks />
-        {FEATURES.map(({ Host }, index) => Host && <Host key={index} />)}
+        <AfterFirstFrame>
+          <Hosts />
+        </AfterFirstFrame>
         <PromptHost />
       </Portal.Host>
     </NavigationContainer>

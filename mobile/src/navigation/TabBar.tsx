@@ -1,8 +1,9 @@
 // The tab bar, under the strips that last across screens.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { createElement, memo, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { AfterFirstFrame } from '../components/common/AfterFirstFrame';
 import { Glyph } from '../components/common/Glyph';
 import { Strip } from '../components/common/Strip';
 import { Tap } from '../components/common/Tap';
@@ -28,45 +29,47 @@ function useKeyboardOpen() {
   return open;
 }
 
+// The bar is drawn again on every move between screens, and these parts need not be.
+const Banners = memo(() => FEATURES.map(({ Banner }, key) => Banner && createElement(Banner(), { key })));
+
+type TabProps = Pick<BottomTabBarProps, 'navigation'> & { index: number; selected: boolean };
+
+const Tab = memo(function Tab({ index, selected, navigation }: TabProps) {
+  const { t } = useWords();
+  const { label, icon } = TABS[index];
+  const color = selected ? palette.warning : palette.secondary;
+  function open() {
+    const route = navigation.getState().routes[index];
+    // A stack answers this event by returning to its first screen, if its tab was already open.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!selected) navigation.navigate(route.name, route.params);
+  }
+  return (
+    <Tap role="tab" aria-selected={selected} aria-label={t(label)} onPress={open} style={styles.tab}>
+      <Glyph name={icon} size={24} color={color} />
+      <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }, selected && styles.selected]}>
+        {t(label)}
+      </Text>
+    </Tap>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useWords();
   const online = useOnline();
   const typing = useKeyboardOpen();
   const fullScreen = FULL_SCREEN.includes(findFocusedRoute(state)?.name ?? '');
-  const open = (index: number) => {
-    const route = state.routes[index];
-    // A stack answers this event by returning to its first screen, if its tab was already open.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(route.name, route.params);
-  };
   return (
     <View style={typing && styles.hidden} onLayout={event => toastClearance.set(event.nativeEvent.layout.height)}>
-      {FEATURES.map(({ Banner }, index) => Banner && <Banner key={index} />)}
+      <AfterFirstFrame>
+        <Banners />
+      </AfterFirstFrame>
       {!online && <Strip tone="warning" icon="cloud-off-outline" text={t('common.offline')} />}
       {fullScreen && <View style={{ height: insets.bottom }} />}
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }, fullScreen && styles.hidden]}>
-        {TABS.map(({ first, label, icon }, index) => {
-          const color = index === state.index ? palette.warning : palette.secondary;
-          return (
-            <Tap
-              key={first}
-              role="tab"
-              aria-selected={index === state.index}
-              aria-label={t(label)}
-              onPress={() => open(index)}
-              style={styles.tab}
-            >
-              <Glyph name={icon} size={24} color={color} />
-              <Text
-                allowFontScaling={false}
-                numberOfLines={1}
-                style={[styles.label, { color }, index === state.index && styles.selected]}
-              >
-                {t(label)}
-              </Text>
-            </Tap>
-          );
-        })}
+        {TABS.map(({ first }, index) => (
+          <Tab key={first} index={index} selected={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

@@ -1,9 +1,8 @@
 // The navigators: five tabs, each with a stack of every screen.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { createElement, type ComponentType } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
-import { MissingPage } from '../components/common/Page';
 import { FEATURES } from './features';
 import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
@@ -13,30 +12,42 @@ import { startsATab, tabName, TABS } from './tabs';
 const Tabs = createBottomTabNavigator();
 const Screens = createNativeStackNavigator();
 
-export const SCREENS: Record<string, ComponentType | undefined> = Object.assign(
+export const SCREENS: Record<string, () => ComponentType> = Object.assign(
   {},
-  ...FEATURES.map(feature => feature.screens),
+  ...FEATURES.map(({ screens }) => screens),
 );
 
+const IN_BROWSER = Platform.OS === 'web';
+
+/** In a browser, a screen out of view is neither drawn nor reached by the keyboard, but keeps its layout for a quick return. */
+const RESTING = { contentVisibility: 'hidden' } as ViewStyle;
+
+/** Loaded when the frame round it is filled, and so not within the tap that opens it. */
+const onFirstUse = (load: () => ComponentType) => (props: object) => createElement(load(), props);
+
 function stackFrom(first: string) {
-  const names = [first, ...Object.keys(SCREENS).filter(name => !startsATab(name))];
+  const screens = [first, ...Object.keys(SCREENS).filter(name => !startsATab(name))].map(name => (
+    <Screens.Screen key={name} name={name} component={onFirstUse(SCREENS[name])} />
+  ));
   return function TabStack() {
     return (
       <Screens.Navigator
         initialRouteName={first}
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ navigation, route }) => ({
+          headerShown: false,
+          // The library throws away the layout of a screen under any other presentation.
+          ...(IN_BROWSER && {
+            presentation: 'transparentModal',
+            contentStyle: navigation.getState().routes.at(-1)?.key !== route.key && RESTING,
+          }),
+        })}
         screenLayout={({ navigation, children }) => <ScreenFrame navigation={navigation}>{children}</ScreenFrame>}
       >
-        {names.map(name => (
-          <Screens.Screen key={name} name={name} component={SCREENS[name] ?? MissingPage} />
-        ))}
+        {screens}
       </Screens.Navigator>
     );
   };
 }
-
-/** In a browser the other tabs lie behind the open one, where the keyboard could still reach them. */
-const OUT_OF_VIEW = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 const STACKS = TABS.map(({ first }) => ({ name: tabName(first), component: stackFrom(first) }));
 
@@ -46,7 +57,7 @@ export function TabStacks() {
       backBehavior="history"
       screenOptions={({ navigation }) => ({
         headerShown: false,
-        sceneStyle: navigation.isFocused() ? undefined : OUT_OF_VIEW,
+        sceneStyle: IN_BROWSER && !navigation.isFocused() && RESTING,
       })}
       tabBar={props => <TabBar {...props} />}
       UNSTABLE_router={withScreenRouting}

@@ -7,7 +7,7 @@ import { Headlines } from '../components/home/Headlines';
 import { LastUpdated } from '../components/home/LastUpdated';
 import { NoParksYet } from '../components/home/NoParksYet';
 import { ParkShelves } from '../components/home/ParkShelves';
-import { AfterFirstFrame } from '../components/park/AfterFirstFrame';
+import { AfterFirstFrame } from '../components/common/AfterFirstFrame';
 import { UpcomingEvents } from '../components/park/UpcomingEvents';
 import { NextTripCard } from '../components/trip/NextTripCard';
 import { useNearbyOrigin } from '../hooks/useNearbyOrigin';

@@ -1,31 +1,20 @@
 // The More tab: safety, the agency's bulletins, the account and settings.
 import { useNavigation } from '@react-navigation/native';
-import { Choice, Group, ItemCard, ItemRow, Page } from '../components/common';
+import { ItemCard, ItemRow, Page } from '../components/common';
 import { SettingsCard } from '../components/more/SettingsCard';
 import { StorageRows } from '../components/more/StorageRows';
+import { WordingChoices } from '../components/more/WordingChoices';
 import { useWords } from '../hooks/useWords';
-import { chosenLanguage, chosenUnits } from '../services/settings';
 import { selectSignedInUser } from '../store/account';
 import { useAppSelector } from '../store/appStore';
 import { selectEmergencyContacts } from '../store/safety';
-import { selectChosenLanguage, selectChosenUnits } from '../store/settingsSelectors';
 import { palette } from '../theme';
-
-/** Each in its own language, so that it can be found from the other. */
-const LANGUAGE_NAMES = [
-  { value: 'en', label: 'English' },
-  { value: 'es', label: 'Español' },
-] as const;
-const UNITS = ['imperial', 'metric'] as const;
 
 export function MoreScreen() {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const user = useAppSelector(selectSignedInUser);
   const contacts = useAppSelector(selectEmergencyContacts);
-  const language = useAppSelector(selectChosenLanguage);
-  const units = useAppSelector(selectChosenUnits);
-  const automatic = { value: null, label: t('more.automatic') };
   return (
     <Page title={t('common.tabs.more')}>
       <SettingsCard title={t('more.safety')}>
@@ -66,22 +55,7 @@ export function MoreScreen() {
           onPress={() => navigate('Friends')}
         />
       </SettingsCard>
-      <Group title={t('more.language')}>
-        <Choice
-          label={t('more.language')}
-          options={[automatic, ...LANGUAGE_NAMES]}
-          value={language}
-          onChange={chosenLanguage.set}
-        />
-      </Group>
-      <Group title={t('more.units')}>
-        <Choice
-          label={t('more.units')}
-          options={[automatic, ...UNITS.map(value => ({ value, label: t(`more.${value}`) }))]}
-          value={units}
-          onChange={chosenUnits.set}
-        />
-      </Group>
+      <WordingChoices />
       <SettingsCard title={t('more.storage.title')}>
         <StorageRows />
       </SettingsCard>

@@ -1,6 +1,6 @@
 // My Trips: the journal, and the visitor's tracks, waypoints and maps.
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Choice, GlyphButton, Page, useSheet } from '../components/common';
 import { FilesSheet } from '../components/journal/FilesSheet';
@@ -12,6 +12,17 @@ import { useWords } from '../hooks/useWords';
 import { space } from '../theme';
 
 const SECTIONS = ['journal', 'tracks', 'waypoints', 'maps'] as const;
+
+const Section = memo(function Section({ name, onOpenFiles }: { name: (typeof SECTIONS)[number]; onOpenFiles(): void }) {
+  if (name === 'journal') return <JournalList onOpenFiles={onOpenFiles} />;
+  if (name === 'tracks') return <TrackList />;
+  if (name === 'waypoints') return <WaypointBrowser />;
+  return (
+    <ScrollView focusable contentContainerStyle={styles.maps}>
+      <StorageCard />
+    </ScrollView>
+  );
+});
 
 export function MyTripsScreen({ route }: ScreenProps<'MyTrips'>) {
   const { t } = useWords();
@@ -35,14 +46,7 @@ export function MyTripsScreen({ route }: ScreenProps<'MyTrips'>) {
         onChange={chosen => navigation.dispatch(CommonActions.setParams({ section: chosen }))}
         style={styles.sections}
       />
-      {listed === 'journal' && <JournalList onOpenFiles={filesSheet.open} />}
-      {listed === 'tracks' && <TrackList />}
-      {listed === 'waypoints' && <WaypointBrowser />}
-      {listed === 'maps' && (
-        <ScrollView focusable contentContainerStyle={styles.maps}>
-          <StorageCard />
-        </ScrollView>
-      )}
+      <Section name={listed} onOpenFiles={filesSheet.open} />
       <FilesSheet {...filesSheet.props} />
     </Page>
   );

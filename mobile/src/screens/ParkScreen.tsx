@@ -6,7 +6,7 @@ import { ReserveButton } from '../components/bulletins/ReserveButton';
 import { WeatherCard } from '../components/bulletins/WeatherCard';
 import { ActionButton, ButtonRow, Notice, Page, Txt } from '../components/common';
 import { PackButton } from '../components/packs/PackButton';
-import { AfterFirstFrame } from '../components/park/AfterFirstFrame';
+import { AfterFirstFrame } from '../components/common/AfterFirstFrame';
 import { CodePills } from '../components/park/CodePills';
 import { ContentPending } from '../components/park/ContentPending';
 import { FavouriteButton } from '../components/park/FavouriteButton';

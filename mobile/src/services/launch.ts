@@ -12,13 +12,14 @@ import { keepLatestFix, refreshWhereabouts } from './whereabouts';
 
 let opening: Promise<void> | undefined;
 
-async function openAll() {
-  await Promise.all([
-    files.ready().then(loadPictureCache),
-    migrateDatabase().then(loadPersisted).then(seedFromSnapshot),
-  ]);
+async function openDatabase() {
+  await migrateDatabase();
+  await loadPersisted();
+  await seedFromSnapshot();
   await Promise.all([reloadCatalog(['parks', 'photos', 'mapPacks', 'advisories', 'news', 'events']), loadRecords()]);
 }
+
+const openAll = async () => void (await Promise.all([files.ready().then(loadPictureCache), openDatabase()]));
 
 /** Loads what the phone has stored, once. Background tasks await it too. After a failure it can be tried again. */
 export function openStorage(): Promise<void> {

@@ -2,7 +2,7 @@ import { observable } from '../services/observable';
 import { mirror } from './appStore';
 import { storeWhileInView } from './storeWhileInView';
 
-test('a screen hears nothing while out of view, and catches up on its return', () => {
+test('a screen hears nothing while out of view, and catches up on its return', async () => {
   const [steps, focused] = [observable(0), observable(true)];
   const selectSteps = mirror('steps', steps);
   const store = storeWhileInView({
@@ -18,5 +18,6 @@ test('a screen hears nothing while out of view, and catches up on its return', (
   steps.set(3);
   expect(selectSteps(store.getState())).toBe(1);
   focused.set(true);
+  await new Promise(resolve => setTimeout(resolve));
   expect(heard).toEqual([1, 3]);
 });

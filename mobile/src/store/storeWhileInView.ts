@@ -6,7 +6,7 @@ export interface InView {
   addListener(event: 'focus', listener: () => void): () => void;
 }
 
-/** Its state stands still while the screen is out of view, and catches up when the screen returns. */
+/** Its state stands still while the screen is out of view, and catches up just after the tap that returns to it. */
 export function storeWhileInView(screen: InView): typeof appStore {
   let seen = appStore.getState();
   return {
@@ -16,7 +16,13 @@ export function storeWhileInView(screen: InView): typeof appStore {
       return seen;
     },
     subscribe(listener) {
-      const stops = [appStore.subscribe(() => screen.isFocused() && listener()), screen.addListener('focus', listener)];
+      const tell = () => screen.isFocused() && listener();
+      let catchingUp: ReturnType<typeof setTimeout> | undefined;
+      const stops = [
+        appStore.subscribe(tell),
+        screen.addListener('focus', () => (catchingUp = setTimeout(tell))),
+        () => clearTimeout(catchingUp),
+      ];
       return () => stops.forEach(stop => stop());
     },
   };

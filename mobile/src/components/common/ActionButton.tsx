@@ -1,7 +1,6 @@
 // A labelled button. While its action is under way it shows a spinner and ignores taps.
 import { createContext, useContext, useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { palette, radius, space, TOUCH_SIZE, type IconName } from '../../theme';
 import { Glyph } from './Glyph';
 import { Tap } from './Tap';
@@ -48,7 +47,7 @@ export function ActionButton({ label, onPress, kind = 'primary', icon, disabled,
       style={[styles.button, { backgroundColor: fill, borderColor: edge }, inRow && styles.inRow, style]}
     >
       {busy ? (
-        <ActivityIndicator size={18} color={ink} aria-hidden />
+        <ActivityIndicator size="small" color={ink} aria-hidden />
       ) : (
         icon && <Glyph name={icon} size={20} color={ink} />
       )}

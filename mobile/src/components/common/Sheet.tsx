@@ -1,12 +1,13 @@
 // A panel that rises from the bottom, over the whole app.
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useLayoutEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useContext, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../hooks/useWords';
 import { palette, radius, space } from '../../theme';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { GlyphButton } from './GlyphButton';
 import { raiseTapShield } from './TapShield';
 import { Txt } from './Txt';
@@ -32,40 +33,48 @@ export function Sheet({ visible, title, onClose, holdsTyping, footer, children }
   // Drawn in a portal and not as a system modal, of which iOS shows one at a time and none beside the share sheet.
   return (
     <Portal>
-      <Modal
-        isVisible
-        coverScreen={false}
-        onBackdropPress={() => holdsTyping || onClose()}
-        onBackButtonPress={onClose}
-        animationIn="fadeInUp"
-        animationInTiming={140}
-        backdropTransitionInTiming={140}
-        backdropOpacity={0.6}
-        style={[styles.modal, { paddingTop: top + 40 }]}
-      >
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: bottom + space.gap }]}
+      {/* The dimming answers the tap at once, and the sheet is built behind it. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        onPress={() => holdsTyping || onClose()}
+      />
+      <AfterFirstFrame>
+        <Modal
+          isVisible
+          coverScreen={false}
+          hasBackdrop={false}
+          useNativeDriver={Platform.OS !== 'web'}
+          onBackButtonPress={onClose}
+          animationIn="fadeInUp"
+          animationInTiming={140}
+          style={[styles.modal, { paddingTop: top + 40 }]}
         >
-          <NavigationContext value={navigation}>
-            <NavigationRouteContext value={route}>
-              <View style={styles.header}>
-                <Txt variant="title" style={styles.title}>
-                  {title}
-                </Txt>
-                <GlyphButton icon="close" label={t('common.close')} onPress={onClose} />
-              </View>
-              <ScrollView keyboardShouldPersistTaps="handled" focusable contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-              {footer && <View style={styles.footer}>{footer}</View>}
-            </NavigationRouteContext>
-          </NavigationContext>
-        </View>
-      </Modal>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { paddingBottom: bottom + space.gap }]}
+          >
+            <NavigationContext value={navigation}>
+              <NavigationRouteContext value={route}>
+                <View style={styles.header}>
+                  <Txt variant="title" style={styles.title}>
+                    {title}
+                  </Txt>
+                  <GlyphButton icon="close" label={t('common.close')} onPress={onClose} />
+                </View>
+                <ScrollView keyboardShouldPersistTaps="handled" focusable contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+                {footer && <View style={styles.footer}>{footer}</View>}
+              </NavigationRouteContext>
+            </NavigationContext>
+          </View>
+        </Modal>
+      </AfterFirstFrame>
     </Portal>
   );
 }
@@ -73,11 +82,13 @@ export function Sheet({ visible, title, onClose, holdsTyping, footer, children }
 /** `const sheet = useSheet()`, then `<Sheet {...sheet.props}>` and `onPress={sheet.open}`. */
 export function useSheet() {
   const [visible, setVisible] = useState(false);
-  const close = () => setVisible(false);
-  return { open: () => setVisible(true), close, props: { visible, onClose: close } };
+  const open = useCallback(() => setVisible(true), []);
+  const close = useCallback(() => setVisible(false), []);
+  return { open, close, props: { visible, onClose: close } };
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: palette.scrim },
   modal: { margin: 0, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,

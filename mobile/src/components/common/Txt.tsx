@@ -1,5 +1,5 @@
 // All text. `title`, `display` and `label` are headings to a screen reader.
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FULL_TEXT_SCALE, TextScaleLimit } from '../../hooks/useTextRoom';
 import { palette, scaledAtMost, TEXT_STYLES } from '../../theme';
@@ -15,7 +15,14 @@ const HEADINGS = ['display', 'title', 'label'];
 /** Text that starts large grows less, as the systems' own titles do, and stays larger than the rest. */
 const DISPLAY_SCALE = 1.5;
 
-export function Txt({ variant = 'body', tone, centred, style, maxFontSizeMultiplier, ...rest }: TxtProps) {
+export const Txt = memo(function Txt({
+  variant = 'body',
+  tone,
+  centred,
+  style,
+  maxFontSizeMultiplier,
+  ...rest
+}: TxtProps) {
   const inherited = useContext(TextScaleLimit);
   const limit = maxFontSizeMultiplier ?? (variant === 'display' ? Math.min(inherited, DISPLAY_SCALE) : inherited);
   return (
@@ -32,6 +39,6 @@ export function Txt({ variant = 'body', tone, centred, style, maxFontSizeMultipl
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ ...TEXT_STYLES, centred: { textAlign: 'center' } });

@@ -1,5 +1,6 @@
 // How much room maps and cached pictures take.
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { startTransition, useEffect } from 'react';
 import { files } from '../../device/files';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useWords } from '../../hooks/useWords';
@@ -14,11 +15,8 @@ export function StorageRows() {
   const { t, say } = useWords();
   const navigation = useNavigation();
   const packs = useAppSelector(selectSavedPacks);
-  const focused = useIsFocused();
-  const sizes = useLoaded(
-    () => (focused ? Promise.all([pictureCacheBytes(), files.freeBytes()]) : undefined),
-    [focused],
-  );
+  const sizes = useLoaded(() => Promise.all([pictureCacheBytes(), files.freeBytes()]), []);
+  useEffect(() => navigation.addListener('focus', () => startTransition(sizes.retry)), [navigation, sizes.retry]);
   const [cached, free] = sizes.value?.map(say.bytes) ?? [];
 
   async function clear() {

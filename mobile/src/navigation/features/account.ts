@@ -13,7 +13,7 @@ declare global {
 }
 
 export const accountFeature: AppFeature = {
-  screens: { Account: AccountScreen },
+  screens: { Account: () => AccountScreen },
   start() {
     keepBackedUp();
     onOwnerChange(() => void attempt(loadRecoveryCode));

@@ -24,14 +24,14 @@ declare global {
 
 export const bulletinsFeature: AppFeature = {
   screens: {
-    Advisories: AdvisoriesScreen,
-    Advisory: AdvisoryScreen,
-    News: NewsScreen,
-    NewsItem: NewsItemScreen,
-    Events: EventsScreen,
-    Event: EventScreen,
-    Reserve: ReserveScreen,
+    Advisories: () => AdvisoriesScreen,
+    Advisory: () => AdvisoryScreen,
+    News: () => NewsScreen,
+    NewsItem: () => NewsItemScreen,
+    Events: () => EventsScreen,
+    Event: () => EventScreen,
+    Reserve: () => ReserveScreen,
   },
-  start: startRaisingAdvisories,
-  Banner: RaisedAdvisoryStrip,
+  start: () => startRaisingAdvisories(),
+  Banner: () => RaisedAdvisoryStrip,
 };

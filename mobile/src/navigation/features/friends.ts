@@ -13,7 +13,7 @@ declare global {
 }
 
 export const friendsFeature: AppFeature = {
-  screens: { Friends: FriendsScreen, FriendGroup: FriendGroupScreen },
-  Banner: SharingBanner,
-  start: keepSharingPosition,
+  screens: { Friends: () => FriendsScreen, FriendGroup: () => FriendGroupScreen },
+  Banner: () => SharingBanner,
+  start: () => keepSharingPosition(),
 };

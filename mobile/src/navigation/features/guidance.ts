@@ -13,8 +13,8 @@ declare global {
 }
 
 export const guidanceFeature: AppFeature = {
-  screens: { Compass: CompassScreen },
-  Banner: WayBanner,
+  screens: { Compass: () => CompassScreen },
+  Banner: () => WayBanner,
   start() {
     watchOutings();
     return restoreGuidance();

@@ -10,4 +10,4 @@ declare global {
   }
 }
 
-export const journalFeature: AppFeature = { screens: { MyTrips: MyTripsScreen, Visit: VisitScreen } };
+export const journalFeature: AppFeature = { screens: { MyTrips: () => MyTripsScreen, Visit: () => VisitScreen } };

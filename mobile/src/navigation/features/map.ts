@@ -2,4 +2,4 @@
 import { MapScreen } from '../../screens/MapScreen';
 import type { AppFeature } from '../feature';
 
-export const mapFeature: AppFeature = { screens: { Map: MapScreen } };
+export const mapFeature: AppFeature = { screens: { Map: () => MapScreen } };

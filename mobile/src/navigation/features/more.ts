@@ -10,4 +10,4 @@ declare global {
   }
 }
 
-export const moreFeature: AppFeature = { screens: { More: MoreScreen, About: AboutScreen } };
+export const moreFeature: AppFeature = { screens: { More: () => MoreScreen, About: () => AboutScreen } };

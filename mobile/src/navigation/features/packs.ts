@@ -9,4 +9,4 @@ declare global {
   }
 }
 
-export const packsFeature: AppFeature = { screens: { Packs: PacksScreen }, start: startPacks };
+export const packsFeature: AppFeature = { screens: { Packs: () => PacksScreen }, start: () => startPacks() };

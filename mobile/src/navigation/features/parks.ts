@@ -18,10 +18,10 @@ declare global {
 
 export const parksFeature: AppFeature = {
   screens: {
-    Home: HomeScreen,
-    Park: ParkScreen,
-    ParkTrails: ParkTrailsScreen,
-    Trail: TrailScreen,
-    Gallery: GalleryScreen,
+    Home: () => HomeScreen,
+    Park: () => ParkScreen,
+    ParkTrails: () => ParkTrailsScreen,
+    Trail: () => TrailScreen,
+    Gallery: () => GalleryScreen,
   },
 };

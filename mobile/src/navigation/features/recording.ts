@@ -11,8 +11,8 @@ declare global {
 }
 
 export const recordingFeature: AppFeature = {
-  screens: { Track: TrackScreen },
-  Host: RecordingHost,
+  screens: { Track: () => TrackScreen },
+  Host: () => RecordingHost,
   start() {
     tendRecording();
     return restoreRecording();

@@ -10,4 +10,4 @@ declare global {
   }
 }
 
-export const safetyFeature: AppFeature = { screens: { Sos: SosScreen, Contacts: ContactsScreen } };
+export const safetyFeature: AppFeature = { screens: { Sos: () => SosScreen, Contacts: () => ContactsScreen } };

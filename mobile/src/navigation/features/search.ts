@@ -13,6 +13,6 @@ declare global {
 }
 
 export const searchFeature: AppFeature = {
-  screens: { Search: SearchScreen, MapSearch: MapSearchScreen },
-  start: keepSearchIndexed,
+  screens: { Search: () => SearchScreen, MapSearch: () => MapSearchScreen },
+  start: () => keepSearchIndexed(),
 };

@@ -15,8 +15,8 @@ declare global {
 }
 
 export const sharingFeature: AppFeature = {
-  screens: { Share: ShareScreen, Import: ImportScreen },
+  screens: { Share: () => ShareScreen, Import: () => ImportScreen },
   start: async () => void (await Promise.all([watchWaitingShares(), listenForFiles()])),
-  Banner: WaitingSharesStrip,
-  Host: SharingHost,
+  Banner: () => WaitingSharesStrip,
+  Host: () => SharingHost,
 };

@@ -27,14 +27,14 @@ declare global {
 
 export const tripsFeature: AppFeature = {
   screens: {
-    Trip: TripScreen,
-    PlanTrip: PlanTripScreen,
-    Compare: CompareScreen,
-    TripDay: TripDayScreen,
-    MakeWalk: MakeWalkScreen,
-    SuggestWalk: SuggestWalkScreen,
-    TripPacking: TripPackingScreen,
-    TripBooking: TripBookingScreen,
-    LeavePlan: LeavePlanScreen,
+    Trip: () => TripScreen,
+    PlanTrip: () => PlanTripScreen,
+    Compare: () => CompareScreen,
+    TripDay: () => TripDayScreen,
+    MakeWalk: () => MakeWalkScreen,
+    SuggestWalk: () => SuggestWalkScreen,
+    TripPacking: () => TripPackingScreen,
+    TripBooking: () => TripBookingScreen,
+    LeavePlan: () => LeavePlanScreen,
   },
 };

@@ -20,12 +20,12 @@ declare global {
 
 export const waypointsFeature: AppFeature = {
   screens: {
-    Waypoint: WaypointScreen,
-    NewWaypoint: NewWaypointScreen,
-    EditWaypoint: EditWaypointScreen,
-    PlaceWaypoint: PlaceWaypointScreen,
-    WaypointPhotos: WaypointPhotosScreen,
+    Waypoint: () => WaypointScreen,
+    NewWaypoint: () => NewWaypointScreen,
+    EditWaypoint: () => EditWaypointScreen,
+    PlaceWaypoint: () => PlaceWaypointScreen,
+    WaypointPhotos: () => WaypointPhotosScreen,
   },
-  start: resumeDrafts,
-  Banner: WaypointStrip,
+  start: () => resumeDrafts(),
+  Banner: () => WaypointStrip,
 };

@@ -1,4 +1,4 @@
-// Holds back the lower part of a long page, so that its top shows and answers taps sooner.
+// Holds back the heavy part of a page or sheet, so that the rest shows and answers the tap sooner.
 import { useDeferredValue, type ReactNode } from 'react';
 
 export function AfterFirstFrame({ children }: { children: ReactNode }) {

@@ -4,7 +4,7 @@ import { Command } from 'commander';
 import { addServeCommand } from './commands/serve';
 import { dataCommand, printProgress, withContext } from './commands/support';
 import type { Flags } from './config';
-import { addEditorCommands } from './console';
+import { addEditorCommands } from './console/access/commands';
 import { codeOf, messageOf } from './errors';
 import { loadContentFolder } from './modules/loading';
 import { addPackCommand } from './modules/packs';

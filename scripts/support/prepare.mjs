@@ -7,6 +7,7 @@ import {
   mkdtempSync,
   readdirSync,
   readFileSync,
+  renameSync,
   rmSync,
   statSync,
   writeFileSync,
@@ -49,7 +50,7 @@ async function buildIfChanged(name, output, sources, build) {
   }
   const fingerprint = hash.digest('hex');
   const record = join(root, 'node_modules/.cache/guide', name);
-  if (existsSync(join(dist, output)) && existsSync(record) && readFileSync(record, 'utf8') === fingerprint) return;
+  if (existsSync(output) && existsSync(record) && readFileSync(record, 'utf8') === fingerprint) return;
   console.error(`Building the ${name}`);
   rmSync(record, { force: true });
   await build();
@@ -57,13 +58,12 @@ async function buildIfChanged(name, output, sources, build) {
   writeFileSync(record, fingerprint);
 }
 
-/** Bundles the command and its workers with core. The root package's dependencies stay packages of their own. */
-export async function bundleServer(outdir) {
+/** Bundles Node programs with core. The root package's dependencies stay packages of their own. */
+async function bundle(entryPoints, outdir) {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
-  const workers = filesIn(join(root, 'backend/src')).filter(file => file.endsWith('.worker.ts'));
   const { outputFiles } = await build({
-    entryPoints: [join(root, 'backend/src/cli.ts'), ...workers],
+    entryPoints,
     entryNames: '[name]',
     outdir,
     outExtension: { '.js': '.mjs' },
@@ -80,15 +80,36 @@ export async function bundleServer(outdir) {
     write: false,
   });
   mkdirSync(outdir, { recursive: true });
-  for (const old of readdirSync(outdir)) if (old.endsWith('.mjs')) rmSync(join(outdir, old));
+  // Each file appears whole, so commands that start together can each build while another runs.
   for (const { path, text } of outputFiles) {
-    if (basename(path) === 'cli.mjs') writeFileSync(path, `#!/usr/bin/env node\n${text}`, { mode: 0o755 });
-    else writeFileSync(path, text);
+    const isCommand = basename(path) === 'cli.mjs';
+    writeFileSync(`${path}.${process.pid}`, isCommand ? `#!/usr/bin/env node\n${text}` : text, {
+      mode: isCommand ? 0o755 : 0o644,
+    });
+    renameSync(`${path}.${process.pid}`, path);
+  }
+  const built = new Set(outputFiles.map(({ path }) => basename(path)));
+  for (const name of readdirSync(outdir)) {
+    if (name.endsWith('.mjs') && !built.has(name)) rmSync(join(outdir, name), { force: true });
   }
 }
 
+export function bundleServer(outdir) {
+  const workers = filesIn(join(root, 'backend/src')).filter(file => file.endsWith('.worker.ts'));
+  return bundle([join(root, 'backend/src/cli.ts'), ...workers], outdir);
+}
+
+/** Returns the built program's path. */
+export async function ensureTryBuilt() {
+  const program = join(root, 'node_modules/.cache/guide/try/main.mjs');
+  await buildIfChanged('try command', program, ['backend/src', 'scripts/support', 'scripts/try'], () =>
+    bundle([join(root, 'scripts/try/main.ts')], dirname(program)),
+  );
+  return program;
+}
+
 export const ensureServerBuilt = () =>
-  buildIfChanged('server', 'cli.mjs', ['backend/src', 'scripts/support'], () => bundleServer(dist));
+  buildIfChanged('server', join(dist, 'cli.mjs'), ['backend/src', 'scripts/support'], () => bundleServer(dist));
 
 /**
  * Gives the phone app the starter content's snapshot, unless `guide snapshot` has written one. It is loaded into a folder of
@@ -108,7 +129,7 @@ export async function ensureSnapshot() {
 
 export async function ensureBrowserAppBuilt() {
   const sources = ['mobile/src', 'mobile/pages', 'mobile/web', 'mobile/vite.config.mjs', 'scripts'];
-  await buildIfChanged('browser app', 'web/index.html', sources, () =>
+  await buildIfChanged('browser app', join(dist, 'web/index.html'), sources, () =>
     runOrExit(process.execPath, ['scripts/build-web.mjs', join(dist, 'web')]),
   );
 }

@@ -1,10 +1,14 @@
 // A developer's window on the code that the app runs: `npm run -s try -- search|track|route ...`.
-const COMMANDS = ['search', 'track', 'route'];
+const COMMANDS = new Map<string, () => Promise<{ run(args: string[]): Promise<void> }>>([
+  ['search', () => import('./search')],
+  ['track', () => import('./track')],
+  ['route', () => import('./route')],
+]);
 
 async function main([name, ...args]: string[]) {
-  if (!COMMANDS.includes(name)) throw new Error(`Usage: npm run -s try -- ${COMMANDS.join('|')} ...`);
-  const command: { run(args: string[]): Promise<void> } = await import(`./${name}.ts`);
-  await command.run(args);
+  const load = COMMANDS.get(name);
+  if (!load) throw new Error(`Usage: npm run -s try -- ${[...COMMANDS.keys()].join('|')} ...`);
+  await (await load()).run(args);
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {

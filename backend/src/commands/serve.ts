@@ -1,13 +1,10 @@
 // `serve`: runs the server until it is told to stop.
 import { once } from 'node:events';
 import type { Command } from 'commander';
-import { buildApp } from '../app';
 import type { Flags } from '../config';
-import { createSetupPath } from '../console';
 import type { Context } from '../context';
 import { badInput, codeOf } from '../errors';
 import type { Api } from '../http';
-import { startUpkeep } from '../upkeep';
 import { loadIfEmpty } from './firstLoad';
 import { dataCommand, printProgress, withContext } from './support';
 
@@ -34,6 +31,12 @@ async function serve(context: Context, flags: Flags) {
     const cure = `Choose another --data folder, or add it with \`guide load ${flags.content}\``;
     printProgress(`${flags.content} was not loaded, because there is content already. ${cure}.`);
   }
+  // The HTTP libraries take longer to load than most other commands take to run.
+  const [{ buildApp }, { createSetupPath }, { startUpkeep }] = await Promise.all([
+    import('../app'),
+    import('../console'),
+    import('../upkeep'),
+  ]);
   const app = await buildApp(context);
   const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   const address = await listen(app, context);

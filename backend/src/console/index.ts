@@ -1,4 +1,3 @@
 // The editor console's entry points.
-export { addEditorCommands } from './access/commands';
 export { createSetupPath } from './access/editors';
 export { consoleRoutes } from './routes';

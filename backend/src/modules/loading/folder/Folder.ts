@@ -1,6 +1,6 @@
 // A content folder's files: its JSON settings and its tables.
 import * as v from 'valibot';
-import { PICTURE_BYTES_MAX } from '../../pictures';
+import { PICTURE_BYTES_MAX } from '../../pictures/decode';
 import { InputFault, quoted, withinAsync } from '../faults';
 import type { Field, RecordShape, RowSetting } from '../fields/field';
 import { dateOrderOf } from '../fields/times';

@@ -1,6 +1,5 @@
 // Reads GeoJSON, zipped shapefiles, KML, KMZ and GPX, telling them apart by what they hold.
-import { gpx, kml } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+// Each format's library is loaded only when a file needs it.
 import type { Feature, Geometry } from 'geojson';
 import { basename } from 'node:path';
 import { messageOf } from '../../../errors';
@@ -9,8 +8,6 @@ import { InputFault, quoted } from '../faults';
 import { isZip, unzipped } from '../files/archive';
 import { jsonOf, utf8Text, valueKey } from '../files/text';
 import { featureOf, positionsOf, type GisFeature, type GisLayer } from './features';
-import { projectionNamed } from './projections';
-import { readShapefiles } from './shapefile';
 
 const NOT_GIS = 'is not GeoJSON, a zipped shapefile, KML, KMZ or GPX. Export it as one of those.';
 
@@ -26,7 +23,7 @@ async function readGeoJson(bytes: Uint8Array): Promise<GisFeature[]> {
   const items = json.type === 'FeatureCollection' ? json.features : [json];
   if (!Array.isArray(items)) throw new InputFault('has no list of features.');
   const crs = json.crs?.properties?.name;
-  const toDegrees = crs ? await projectionNamed(String(crs)) : undefined;
+  const toDegrees = crs ? await (await import('./projections')).projectionNamed(String(crs)) : undefined;
   return mapInTurns(items, (item: Feature | Geometry | null, at) => {
     if (item?.type !== 'Feature') return featureOf(at + 1, null, item, toDegrees);
     const properties = item.id == null ? item.properties : { id: item.id, ...item.properties };
@@ -35,6 +32,10 @@ async function readGeoJson(bytes: Uint8Array): Promise<GisFeature[]> {
 }
 
 async function readXml(bytes: Uint8Array): Promise<GisFeature[]> {
+  const [{ gpx, kml }, { DOMParser, onErrorStopParsing }] = await Promise.all([
+    import('@tmcw/togeojson'),
+    import('@xmldom/xmldom'),
+  ]);
   const text = utf8Text(bytes).trim();
   let document;
   try {
@@ -63,7 +64,7 @@ async function readText(bytes: Uint8Array): Promise<GisFeature[]> {
 export async function readGisFile(bytes: Uint8Array): Promise<GisLayer[]> {
   if (!isZip(bytes)) return [{ name: '', features: await readText(bytes) }];
   const entries = unzipped(bytes, /\.(shp|dbf|prj|cpg|kml|gpx|geojson)$/i);
-  const layers = await readShapefiles(entries);
+  const layers = await (await import('./shapefile')).readShapefiles(entries);
   for (const [path, entry] of entries) {
     if (/\.(kml|gpx|geojson)$/i.test(path)) layers.push({ name: basename(path), features: await readText(entry) });
   }

@@ -4,10 +4,12 @@ const preset = require('@react-native/jest-preset');
 /** Packages that publish Flow, JSX or only ES modules, and so must be compiled. */
 const COMPILED = [
   '(jest-)?react-native[^/]*',
+  '@exodus',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
   '@shopify',
+  'encoding-sniffer',
   'flatbush',
   'flatqueue',
   'immer',

@@ -73,7 +73,7 @@ export function* readingArchivedPoints(bytes: Uint8Array, entry: string): Work<T
   const points: TracePoint[] = [];
   for (let at = 0, end = 0; at < bytes.length; at = end) {
     end = bytes.indexOf(NEWLINE, at) + 1 || bytes.length;
-    const result = v.safeParse(PointsSchema, parsed(strFromU8(bytes.subarray(at, end), true), entry));
+    const result = v.safeParse(PointsSchema, parsed(strFromU8(bytes.subarray(at, end), true).trim() || '[]', entry));
     if (!result.success) throw new FileFault('archiveDamaged', { entry });
     for (const point of result.output) points.push(point);
     if (points.length > TRACK_POINTS_MAX) throw new FileFault('tooManyPoints', { limit: TRACK_POINTS_MAX });

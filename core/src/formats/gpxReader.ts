@@ -1,14 +1,15 @@
 // Reads GPX 1.0 and 1.1 as a stream of tags, so that a large file never becomes a tree in memory.
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- Workspaces that import core need these types too.
 /// <reference path="./saxen.d.ts" />
-import { DecodeUTF8 } from 'fflate';
 import { Parser } from 'saxen';
 import { TRACK_POINTS_MAX, type TracePoint } from '../model';
 import { FileFault } from './fault';
 import { GPX_BYTES_MAX, type GpxDocument, type GpxLabels, type GpxLine } from './gpxDocument';
 import { gpxNumber, gpxTime } from './gpxValues';
+import { finish, type Work } from './work';
 
 const ITEMS_MAX = 5000;
+const CHARACTERS_A_STEP = 65_536;
 const OTHER_ROOTS: Record<string, string> = { kml: 'KML', TrainingCenterDatabase: 'TCX', html: 'HTML' };
 
 const localName = (name: string) => name.slice(name.indexOf(':') + 1);
@@ -151,16 +152,14 @@ export function gpxReader() {
   };
 }
 
-export function readGpx(xml: string): GpxDocument {
+export function* readingGpx(xml: string): Work<GpxDocument> {
   checkGpxSize(xml.length);
   const reader = gpxReader();
-  reader.write(xml);
+  for (let at = 0; at < xml.length; at += CHARACTERS_A_STEP) {
+    reader.write(xml.slice(at, at + CHARACTERS_A_STEP));
+    yield at / xml.length;
+  }
   return reader.end();
 }
 
-/** The same for a file's bytes, which are UTF-8. */
-export function gpxByteReader() {
-  const { write, end } = gpxReader();
-  const decoder = new DecodeUTF8(write);
-  return { write: (bytes: Uint8Array) => decoder.push(bytes), end };
-}
+export const readGpx = (xml: string): GpxDocument => finish(readingGpx(xml));

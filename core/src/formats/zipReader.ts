@@ -41,8 +41,18 @@ async function readDirectory(read: ReadRange, sizeBytes: number) {
   return entries;
 }
 
+/** A zip that a computer unpacked and packed again lies in a folder, with the system's own files beside it. */
+function asFirstPacked<Entry>(entries: Map<string, Entry>): Map<string, Entry> {
+  const own = [...entries]
+    .map(([name, entry]) => ({ name: name.replace(/\\/g, '/'), entry }))
+    .filter(({ name }) => !name.startsWith('__MACOSX/'));
+  const folder = own[0]?.name.slice(0, own[0].name.indexOf('/') + 1) ?? '';
+  const skip = own.every(({ name }) => name.startsWith(folder)) ? folder.length : 0;
+  return new Map(own.map(({ name, entry }) => [name.slice(skip), entry]));
+}
+
 export async function openZip(read: ReadRange, sizeBytes: number) {
-  const entries = await readDirectory(read, sizeBytes);
+  const entries = asFirstPacked(await readDirectory(read, sizeBytes));
 
   async function bytesOf(name: string): Promise<Uint8Array> {
     const damaged = () => new FileFault('archiveDamaged', { entry: name });

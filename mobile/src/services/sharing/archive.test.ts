@@ -77,6 +77,15 @@ test('export then import on a fresh install loses nothing, and a second import d
   expect(await everythingOnPhone()).toEqual(before);
 });
 
+test.each([
+  ['Finder', name => `My guide/${name}`, { '__MACOSX/My guide/._archive.json': strToU8('x') }],
+  ['PowerShell', name => `My guide/${name}`.replace(/\//g, '\\'), {}],
+])('an archive that %s unpacked and packed again restores the same', async (_who, rename, more) => {
+  const entries = Object.entries(unzipSync(archive)).map(([name, bytes]) => [rename(name), bytes]);
+  await restore(zipSync({ ...more, ...Object.fromEntries(entries) }));
+  expect(await everythingOnPhone()).toEqual(before);
+});
+
 test('the archive is complete, and says so', () => {
   const entries = unzipSync(archive);
   expect(strFromU8(entries['README.txt'])).toMatch(/is complete.*hidden ones too/);

@@ -1,5 +1,6 @@
 // A file from outside, on its way in: read and previewed first, and kept only when the visitor says so.
-import { checkGpxSize, FileFault, gpxByteReader, ZIP_BYTES_MAX } from '@guide/core/formats';
+import { xmlText } from '@guide/core/decoding';
+import { checkGpxSize, FileFault, readingGpx, ZIP_BYTES_MAX } from '@guide/core/formats';
 import type { TracePoint, Track } from '@guide/core/model';
 import { outlining, receiving, type Received } from '@guide/core/visit';
 import { putPoints } from '../../db/pointsTable';
@@ -39,13 +40,14 @@ async function readContents(path: string, name: string, onProgress: OnProgress):
   if (String.fromCharCode(...start) === 'PK') return { state: 'archive', archive: await openArchive(path) };
 
   checkGpxSize(size);
-  const reader = gpxByteReader();
+  const bytes = new Uint8Array(size);
   for (let at = 0; at < size; at += BYTES_A_READ) {
-    reader.write(await files.readBytes(path, { start: at, length: BYTES_A_READ }));
-    onProgress((0.85 * at) / size);
+    bytes.set(await files.readBytes(path, { start: at, length: BYTES_A_READ }), at);
+    onProgress((0.3 * at) / size);
   }
+  const document = await inSlices(readingGpx(xmlText(bytes)), stretchOf(onProgress, 0.3, 0.85));
   const context = { fallbackName: name.replace(/\.\w+$/, ''), parks: catalog.get().parks, nowMs: Date.now(), newId };
-  const received = await inSlices(receiving(reader.end(), context), stretchOf(onProgress, 0.85, 1));
+  const received = await inSlices(receiving(document, context), stretchOf(onProgress, 0.85, 1));
   return { state: 'gpx', received, outline: await inSlices(outlining(received.tracks.map(track => track.points))) };
 }
 

@@ -17,10 +17,10 @@ jest.setTimeout(120_000);
   });
 
   test.each([
-    [2120, { lat: 42.61688, lng: -72.362 }],
+    [2079, { lat: 42.61688, lng: -72.362 }],
     [3999, { lat: 42.60049, lng: -72.38758 }],
-  ])('a route that GDAL puts at %d m is within 2%% of that', (metres, to) => {
-    expect(Math.abs(routeBetween(network, TRAILHEAD, to)!.distanceM / metres - 1)).toBeLessThan(0.02);
+  ])('a route that GDAL puts at %d m is within 0.1%% of that', (metres, to) => {
+    expect(Math.abs(routeBetween(network, TRAILHEAD, to)!.distanceM / metres - 1)).toBeLessThan(0.001);
   });
 
   test('every named trail is listed', () => {

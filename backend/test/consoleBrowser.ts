@@ -1,10 +1,9 @@
 // Uses the console as a browser with no script would: it keeps cookies, and posts a page's own hidden inputs.
+import { unescape } from 'es-toolkit/string/unescape';
 import { saveEditor } from '../src/console/access/editors';
 import type { TestServer } from './testServer';
 
 export const PASSWORD = 'a long walk in the woods';
-
-const unescaped = (text: string) => text.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(Number(code)));
 
 type Fields = Record<string, string>;
 type Files = Record<string, Uint8Array | string>;
@@ -21,8 +20,8 @@ export function consoleBrowser({ app }: TestServer, remoteAddress?: string) {
       status: response.statusCode,
       headers: response.headers,
       html: response.body,
-      text: unescaped(response.body.replace(/<[^>]*>/g, ' ')).replace(/\s+/g, ' '),
-      hidden: Object.fromEntries(hidden.map(([, name, value]) => [name, unescaped(value)])) as Fields,
+      text: unescape(response.body.replace(/<[^>]*>/g, ' ')).replace(/\s+/g, ' '),
+      hidden: Object.fromEntries(hidden.map(([, name, value]) => [name, unescape(value)])) as Fields,
     };
   }
 

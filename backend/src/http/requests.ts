@@ -11,7 +11,7 @@ export const bearerTokenOf = (request: FastifyRequest) =>
 export function networkOf({ ip }: { ip: string }) {
   if (!ipaddr.isValid(ip)) return ip;
   const address = ipaddr.process(ip);
-  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+  return address instanceof ipaddr.IPv6 ? address.toNormalizedString().split(':', 4).join(':') : address.toString();
 }
 
 /** `since` is the `updatedAt` of the last page, or blank or 0 at first. */

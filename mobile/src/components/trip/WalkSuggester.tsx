@@ -34,7 +34,8 @@ import { endPins, routeLine } from '../map/sceneParts';
 import { ParkPills } from './ParkPills';
 import { frameOf } from './planScene';
 import { RouteFigures } from './RouteFigures';
-import { StartSheet, useStarts, type Start } from './StartSheet';
+import { StartSheet } from './StartSheet';
+import { useStarts, type Start } from './useStarts';
 import { useWalkSetting, type WalkToolProps } from './useWalkSetting';
 
 const DURATIONS = [30, 60, 90, 120, 180, 240, 360];

@@ -1,8 +1,8 @@
 // A sheet of paper with a sample park's terrain on it, and the marks that its printed maps share.
 import { createCanvas, loadImage, type SKRSContext2D } from '@napi-rs/canvas';
-import { bboxOf } from '@guide/core/geo';
+import { bboxOf, METRES_PER_FOOT } from '@guide/core/geo';
 import type { Bbox, FacilityType } from '@guide/core/model';
-import { METRES_PER_FOOT, TERRAIN_GROUND, tilesCovering, worldX, worldY } from '@guide/core/terrain';
+import { TERRAIN_GROUND, tilesCovering, worldX, worldY } from '@guide/core/terrain';
 import { readElevation } from '../../backend/src/modules/packs/elevation/readElevation';
 import { buildRelief } from '../../backend/src/modules/packs/render/relief';
 import { renderTile } from '../../backend/src/modules/packs/render/renderTile';

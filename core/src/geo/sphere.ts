@@ -2,6 +2,8 @@
 import type { LatLng, Position } from '../model';
 
 export const EARTH_RADIUS_M = 6_371_000;
+export const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_MILE = 1609.344;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 

@@ -1,7 +1,7 @@
 // Reads distances in a query: "near me", "within 20 miles", "under 3 km", "de 2 a 4 millas".
+import { METRES_PER_MILE } from '../geo';
 import type { Wish, WishSpan } from './wishes';
 
-const METRES_A_MILE = 1609.344;
 const NUMBER_WORDS =
   'one un una|two dos|three tres|four cuatro|five cinco|six seis|seven siete|eight ocho|nine nueve|ten diez'
     .split('|')
@@ -15,7 +15,7 @@ const ME = '(?:me|mi|here|aqui|my location|mi ubicacion)';
 
 const amountOf = (text: string) =>
   text === 'a' ? 1 : NUMBER_WORDS.findIndex(names => names.includes(text)) + 1 || Number(text);
-const metres = (amount: string, unit: string) => amountOf(amount) * (unit[0] === 'k' ? 1000 : METRES_A_MILE);
+const metres = (amount: string, unit: string) => amountOf(amount) * (unit[0] === 'k' ? 1000 : METRES_PER_MILE);
 const lengthWish = (minM: number, maxM: number): Wish => ({ kind: 'length', minM, maxM });
 const pattern = (source: string) => new RegExp(` (?:${source})(?= )`);
 

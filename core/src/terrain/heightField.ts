@@ -1,7 +1,5 @@
 // A rectangle of heights, and reading between its cells.
 
-export const METRES_PER_FOOT = 0.3048;
-
 /** Metres, row by row from the north-west. NaN marks a cell with no data. */
 export interface HeightField {
   width: number;

@@ -1,9 +1,7 @@
 // Figures as text. Both languages use a decimal point, as Spanish does in the United States.
+import { METRES_PER_FOOT, METRES_PER_MILE } from '@guide/core/geo';
 
 export type Units = 'metric' | 'imperial';
-
-const METRES_PER_MILE = 1609.344;
-export const METRES_PER_FOOT = 0.3048;
 
 const grouped = (value: number) => String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 const brief = (value: number) => (value < 19.95 ? value.toFixed(1) : grouped(value));

@@ -1,8 +1,7 @@
 // The map's scale, as a round length in the visitor's units.
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '@guide/core/geo';
+import { EARTH_RADIUS_M, METRES_PER_FOOT, RADIANS_PER_DEGREE } from '@guide/core/geo';
 import { StyleSheet, Text, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { METRES_PER_FOOT } from '../../i18n/measures';
 import { mapInk } from '../../theme';
 import type { SceneView } from '../map/scene';
 

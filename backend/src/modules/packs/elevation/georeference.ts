@@ -1,5 +1,5 @@
 // Where a GeoTIFF's pixels lie on the earth, and what unit its heights are in.
-import { METRES_PER_FOOT } from '@guide/core/terrain';
+import { METRES_PER_FOOT } from '@guide/core/geo';
 import type { GeoTIFFImage } from 'geotiff';
 import { toProj4 } from 'geotiff-geokeys-to-proj4';
 import proj4 from 'proj4';

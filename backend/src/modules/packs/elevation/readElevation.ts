@@ -1,8 +1,8 @@
 // Reads an agency's elevation model from a GeoTIFF.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { bboxOf, haversineM } from '@guide/core/geo';
+import { bboxOf, haversineM, METRES_PER_FOOT } from '@guide/core/geo';
 import type { Bbox } from '@guide/core/model';
-import { blendHeight, METRES_PER_FOOT, type HeightField } from '@guide/core/terrain';
+import { blendHeight, type HeightField } from '@guide/core/terrain';
 import { fromArrayBuffer, type GeoTIFFImage } from 'geotiff';
 import { PackError } from '../PackError';
 import { readGeoreference, type Georeference } from './georeference';

@@ -1,5 +1,6 @@
 // Which contours a tile shows, and where their labels go.
-import { METRES_PER_FOOT, TILE_PX } from '@guide/core/terrain';
+import { METRES_PER_FOOT } from '@guide/core/geo';
+import { TILE_PX } from '@guide/core/terrain';
 import { SURFACE_SIDE, surfaceIndex } from './surface';
 
 /** Every fifth contour is heavier, and carries the labels. */

@@ -1,5 +1,6 @@
 // Paints a tile's ground: a tint by height, hill shading and contour lines, all in one pass over its pixels.
-import { METRES_PER_FOOT, TILE_PX } from '@guide/core/terrain';
+import { METRES_PER_FOOT } from '@guide/core/geo';
+import { TILE_PX } from '@guide/core/terrain';
 import { CONTOUR_LIFT_M, contourIntervalFt, INDEX_EVERY, placeLabels, type ContourLabel } from './contours';
 import { labelGaps } from './lettering';
 import type { Relief } from './relief';

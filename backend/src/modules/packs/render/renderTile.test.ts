@@ -1,5 +1,5 @@
-import { bboxAround } from '@guide/core/geo';
-import { METRES_PER_FOOT, TILE_PX, tilesCovering, worldX, worldY } from '@guide/core/terrain';
+import { bboxAround, METRES_PER_FOOT } from '@guide/core/geo';
+import { TILE_PX, tilesCovering, worldX, worldY } from '@guide/core/terrain';
 import sharp from 'sharp';
 import { cone, hillFile, northOfPin, PIN, squareAround } from '../../../../test/terrain';
 import { readElevation } from '../elevation/readElevation';

@@ -1,4 +1,5 @@
 // The trails that a visitor knows: touching segments of one name, taken together.
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { metresBetween, toLatLng } from '../geo';
 import { DIFFICULTIES, type Difficulty, type LatLng, type Trail } from '../model';
 import { estimateDifficulty } from './effort';
@@ -70,15 +71,8 @@ function touchingGroups(segments: Trail[]): Trail[][] {
 
 /** The named trails of any number of parks, by name and then longest first. Roads and unnamed segments are left out. */
 export function summariseTrails(segments: readonly Trail[]): TrailSummary[] {
-  const byName = new Map<string, Trail[]>();
-  for (const segment of segments) {
-    if (segment.kind !== 'trail' || !segment.name.trim()) continue;
-    const key = `${segment.parkId} ${segment.name.trim().toLowerCase()}`;
-    const group = byName.get(key);
-    if (group) group.push(segment);
-    else byName.set(key, [segment]);
-  }
-  return [...byName.values()]
+  const named = segments.filter(({ kind, name }) => kind === 'trail' && name.trim());
+  return Object.values(groupBy(named, ({ parkId, name }) => `${parkId} ${name.trim().toLowerCase()}`))
     .flatMap(touchingGroups)
     .map(summariseTrail)
     .sort((a, b) => (a.name === b.name ? b.lengthM - a.lengthM : a.name < b.name ? -1 : 1));

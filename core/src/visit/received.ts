@@ -8,7 +8,7 @@ import {
   type GpxPlace,
   type Work,
 } from '../formats';
-import { parkAt } from '../geo';
+import { parkAlong, parkAt } from '../geo';
 import {
   LAST_MS,
   NOTE_MAX,
@@ -40,7 +40,6 @@ export interface Receiving {
 /** In metres a second. Faster than these, a walk is a run and a run is a ride. */
 const WALKING_MAX = 2;
 const RUNNING_MAX = 4.5;
-const PARK_PROBES = [0.5, 0, 1, 0.25, 0.75];
 
 const title = (text: string) => firstCharacters(writableText(text).replace(/\s+/g, ' ').trim(), TITLE_MAX).trim();
 
@@ -55,7 +54,7 @@ function* toTrack({ name, type, points }: GpxLine, unnamed: string, { parks, now
   const { distanceM, elapsedS, movingS, climbM } = yield* measuring(points);
   const startMs = points.find(point => point.t !== null)?.t ?? nowMs;
   const endMs = Math.min(LAST_MS, Math.max(points[points.length - 1].t ?? 0, startMs + elapsedS * 1000));
-  const probes = PARK_PROBES.map(share => parkAt(parks, points[Math.round(share * (points.length - 1))]));
+
   return {
     ...{ id: newId(), name: title(name) || unnamed, distanceM, climbM, points, tripId: null, imported: true },
     elapsedS: Math.round(elapsedS),
@@ -64,7 +63,7 @@ function* toTrack({ name, type, points }: GpxLine, unnamed: string, { parks, now
     state: 'saved' as const,
     startedAt: new Date(startMs).toISOString(),
     endedAt: new Date(endMs).toISOString(),
-    parkId: probes.find(Boolean)?.id ?? null,
+    parkId: parkAlong(parks, points)?.id ?? null,
   };
 }
 

@@ -1,14 +1,8 @@
 // Ordering of asynchronous work.
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 
 /** A queue whose jobs run one at a time. A job that fails does not stop the next. */
-export function oneAtATime() {
-  let last: Promise<unknown> = Promise.resolve();
-  return <T>(job: () => Promise<T>): Promise<T> => {
-    const result = last.then(job);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
+export const oneAtATime = () => limitAsync(<T>(job: () => Promise<T>) => job(), 1);
 
 /** Lets the screen draw and answer taps between the slices of a long job. */
 export const breathe = () => new Promise<void>(resolve => setTimeout(resolve, 0));

@@ -1,5 +1,6 @@
 // The published content, as screens read it.
 import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { catalog, guideInfo } from '../services/catalog';
 import { syncCursor, syncStatus } from '../services/contentSync';
 import { favouriteParkIds } from '../services/favourites';
@@ -29,15 +30,7 @@ export const selectParksById = createSelector(selectParks, parks => new Map(park
 export const selectCovers = createSelector(selectPhotos, coversOf);
 
 function byPark<T extends { parkId: string }>(select: (state: StoreState) => T[]) {
-  const selectGroups = createSelector(select, items => {
-    const groups = new Map<string, T[]>();
-    for (const item of items) {
-      const group = groups.get(item.parkId);
-      if (group) group.push(item);
-      else groups.set(item.parkId, [item]);
-    }
-    return groups;
-  });
+  const selectGroups = createSelector(select, items => new Map(Object.entries(groupBy(items, item => item.parkId))));
   const none: T[] = [];
   return (state: StoreState, parkId: string | null | undefined): T[] => selectGroups(state).get(parkId ?? '') ?? none;
 }

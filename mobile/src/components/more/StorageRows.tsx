@@ -5,6 +5,7 @@ import { files } from '../../device/files';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
+import { totalBytesOf } from '../../services/packs/packStatus';
 import { clearPictureCache, pictureCacheBytes } from '../../services/pictureCache';
 import { askYesOrNo } from '../../services/prompts';
 import { useAppSelector } from '../../store/appStore';
@@ -33,10 +34,7 @@ export function StorageRows() {
       <ItemRow
         icon="map-check"
         title={t('more.storage.maps')}
-        details={dotted(
-          say.bytes(packs.reduce((total, pack) => total + pack.sizeBytes, 0)),
-          free && t('more.storage.free', { size: free }),
-        )}
+        details={dotted(say.bytes(totalBytesOf(packs)), free && t('more.storage.free', { size: free }))}
         onPress={() => navigation.navigate('Packs')}
       />
       <ItemRow icon="image-multiple-outline" title={t('more.storage.cache')} details={cached ?? t('common.loading')} />

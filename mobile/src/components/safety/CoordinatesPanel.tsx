@@ -2,11 +2,10 @@
 import { coordinateText, spacedCoordinates } from '@guide/core/geo';
 import type { Fix } from '@guide/core/model';
 import { StyleSheet, View } from 'react-native';
-import { clipboard } from '../../device/clipboard';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
+import { copyText } from '../../services/copyText';
 import { parkNear } from '../../services/parkNear';
-import { toast } from '../../services/prompts';
 import { isFresh } from '../../services/whereabouts';
 import { palette, space } from '../../theme';
 import { GlyphButton, Panel, Txt } from '../common';
@@ -37,7 +36,7 @@ export function CoordinatesPanel({ fix, now }: { fix: Fix | null; now: number })
           icon="content-copy"
           color={palette.accent}
           label={t('safety.sos.copy')}
-          onPress={() => clipboard.copy(coordinateText(fix)).then(() => toast(t('common.copied')))}
+          onPress={() => copyText(coordinateText(fix))}
         />
       )}
     </Panel>

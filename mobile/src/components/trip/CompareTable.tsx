@@ -1,6 +1,6 @@
 // Parks side by side, a row for each thing that decides between them.
 import { metresBetween } from '@guide/core/geo';
-import { closedTrailIdsOf, DIFFICULTIES, type Park } from '@guide/core/model';
+import { closedTrailIdsOf, DIFFICULTIES, isSerious, type Park } from '@guide/core/model';
 import { advisoriesDuring, type Stay } from '@guide/core/trip';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -98,9 +98,7 @@ export function CompareTable({ parks, dates, onRemove, onPlan }: CompareTablePro
     const count = allTrails.filter(
       trail => trail.parkId === park.id && trail.segmentIds.some(id => closedIds.has(id)),
     ).length;
-    const serious = advisories.filter(
-      ({ severity, closedTrailIds }) => severity !== 'info' || closedTrailIds.length > 0,
-    );
+    const serious = advisories.filter(isSerious);
     if (serious.length === 0)
       return (
         <Txt variant="detail" tone={whole ? 'accent' : 'warning'}>

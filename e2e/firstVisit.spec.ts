@@ -60,3 +60,19 @@ for (const { content, id, name } of PARKS) {
     });
   });
 }
+
+test.describe("on another state's server", () => {
+  test.use({ content: 'erving' });
+
+  test('a first visit shows its parks before the sync, and never any others', async ({ visitor }) => {
+    const { page } = visitor;
+    await page.context().route(/\/sync/, () => {});
+    await page.addInitScript(
+      `new MutationObserver(() => (window.shown += document.body?.textContent)).observe(document, { childList: true, subtree: true })`,
+    );
+    await visitor.open();
+    await expect(visitor.text('Erving State Forest')).toBeVisible();
+    await visitor.shot('first-sync');
+    expect(await page.evaluate('shown')).not.toMatch(/Maryland|Heron Lake|No parks/);
+  });
+});

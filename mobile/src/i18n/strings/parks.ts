@@ -33,10 +33,7 @@ export const parks = {
     events: ['Coming up', 'Próximos eventos'],
     news: ['News', 'Noticias'],
     updated: ['Last updated {{when}}', 'Última actualización: {{when}}'],
-    neverUpdated: [
-      'Showing the park list that came with the app.',
-      'Se muestra la lista de parques incluida en la app.',
-    ],
+    neverUpdated: ['Only the list of parks has arrived so far.', 'Por ahora solo ha llegado la lista de parques.'],
     updateFailed: ['The last update did not finish.', 'La última actualización no terminó.'],
     updating: ['Updating…', 'Actualizando…'],
     update: ['Update now', 'Actualizar ahora'],

@@ -4,11 +4,9 @@ import { PACK_BYTES_MAX, type MapPack, type Park } from '@guide/core/model';
 import { badInput, notFound } from '../../errors';
 import { findEntry, type ContentEdit } from '../../modules/content';
 import { startBuildInTurn } from '../../modules/loading/applying/packBuilds';
-import { allRecords } from '../../modules/loading/applying/records';
 import { isInputFault } from '../../modules/loading/faults';
 import type { Field } from '../../modules/loading/fields/field';
 import { PARK_FIELD } from '../../modules/loading/fields/placeShapes';
-import { redrape } from '../../modules/loading/layers/trails';
 import { ELEVATION_BYTES_MAX, MEGABYTE } from '../../modules/loading/limits';
 import {
   HEIGHT_UNITS,
@@ -78,11 +76,6 @@ export const packs: Entity<MapPack> = {
       ? await elevationFor(park, upload, unit)
       : unit && (await storedElevation(visit.context, park.id, unit));
     const alongside = async (edit: ContentEdit) => {
-      const trails = elevation ? await allRecords(edit.tx, 'trails', park.id) : [];
-      await edit.put(
-        'trails',
-        trails.map(trail => redrape(trail, elevation ?? null)),
-      );
       const title = `Map of ${park.name.en}${upload ? ` from ${upload.name}` : ''}`;
       await logChange(edit.tx, visit, { action: 'built', section: 'packs', recordId: park.id, title });
     };

@@ -8,6 +8,7 @@ import type { PackBuildRow } from '../../db/migrations/002-packs';
 import { codeOf, GuideError, notFound } from '../../errors';
 import { editContent, findEntry, listEntries, type ContentEdit } from '../content';
 import type { OnTiles } from './drawPack';
+import { redrapeTrails } from './newTerrain';
 import { findBuildRow, saveBuildRow } from './queries';
 import { preparePack, publishPack } from './service';
 import type { PackSources } from './sources';
@@ -53,6 +54,7 @@ async function build(context: Context, parkId: string, request: BuildRequest, fo
       };
       const prepared = await preparePack(context, { ...mapped, ...sources }, { force, onProgress: count });
       const pack = await editContent(context, async edit => {
+        if (sources.elevation) await redrapeTrails(edit, parkId, sources.elevation);
         await alongside?.(edit);
         return prepared && publishPack(edit, prepared);
       });

@@ -37,6 +37,16 @@ async function untilBuilt(from = context) {
   }
 }
 
+it("gives the park's trails their heights from a new elevation file", async () => {
+  const coordinates = [northOfPin(500), PIN].map(({ lat, lng }) => [lng, lat]);
+  const trail = trailDraft('up', 'hill', { geometry: { type: 'LineString', coordinates } });
+  await editContent(context, edit => edit.put('trails', [trail]));
+  await rebuildPack(context, 'hill', { elevation });
+  const { climbM, geometry } = await findContent(context.db, 'trails', 'up');
+  expect(geometry.coordinates[0][2]).toBeCloseTo(200, 0);
+  expect(climbM).toBeGreaterThan(20);
+});
+
 it('serves every file that its manifest lists, and nothing else', async () => {
   await rebuildPack(context, 'hill', { elevation });
   const manifest = await manifestOf('hill');

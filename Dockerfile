@@ -1,4 +1,4 @@
-# Untested: this image has never been built. It installs the same package that `npm run test:package` checks.
+# Installs the same package that `npm run test:package` checks. docs/operators.md says how far this file has been tried.
 FROM node:20-bookworm AS build
 WORKDIR /source
 COPY . .

@@ -2,7 +2,8 @@
 import { FACILITY_TYPES, type LatLng } from '@guide/core/model';
 import type { TrailNetwork } from '@guide/core/trails';
 import { useWords } from '../../hooks/useWords';
-import { StartSheet, useStarts } from './StartSheet';
+import { StartSheet } from './StartSheet';
+import { useStarts } from './useStarts';
 import type { WalkToolProps } from './useWalkSetting';
 
 /** A campground has dozens of these, and is listed itself. */

@@ -7,6 +7,9 @@ export const METRES_PER_MILE = 1609.344;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+/** Round the world at this latitude, which is how wide a Web Mercator map is there. */
+export const parallelLengthM = (lat: number): number => 360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+
 export function haversineM(lat1: number, lng1: number, lat2: number, lng2: number): number {
   const north = Math.sin(((lat2 - lat1) * RADIANS_PER_DEGREE) / 2);
   const east = Math.sin(((lng2 - lng1) * RADIANS_PER_DEGREE) / 2);

@@ -28,6 +28,9 @@ function wallClockMs(timeMs: number, timeZone: string): number {
 
 const offsetMs = (timeMs: number, timeZone: string) => wallClockMs(timeMs, timeZone) - Math.floor(timeMs / 1000) * 1000;
 
+/** A day as YYYY-MM-DD, as against a moment. */
+export const isPlainDate = (time: string | number): boolean => typeof time === 'string' && time.length === 10;
+
 /** The day, as YYYY-MM-DD. */
 export const dateIn = (timeMs: number, timeZone: string): string =>
   new Date(wallClockMs(timeMs, timeZone)).toISOString().slice(0, 10);

@@ -1,5 +1,5 @@
 // Fits a route and its pins into a frame.
-import { bboxOf, EARTH_RADIUS_M, RADIANS_PER_DEGREE, toPosition } from '@guide/core/geo';
+import { bboxOf, parallelLengthM, toPosition } from '@guide/core/geo';
 import type { Bbox, Position } from '@guide/core/model';
 import { latOfWorldY, lngOfWorldX, worldX, worldY } from '@guide/core/terrain';
 import type { PosterMap } from '../../src/services/studio/studioProtocol';
@@ -11,7 +11,7 @@ const MARGIN_MAX = 78;
 
 export function viewOf(map: PosterMap, frame: Frame) {
   const [west, south, east, north] = bboxOf([...map.lines.flat(), ...map.pins.map(toPosition)]) ?? [0, 0, 0, 0];
-  const worldM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
+  const worldM = parallelLengthM((south + north) / 2);
   const margin = Math.min(MARGIN_MAX, 0.17 * Math.min(frame.width, frame.height));
   /** The width of the whole world, in pixels. */
   const worldPx = Math.min(

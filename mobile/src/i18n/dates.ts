@@ -1,6 +1,6 @@
 // Dates and times as text.
 import type { Language } from '@guide/core/model';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@guide/core/time';
+import { DAY_MS, HOUR_MS, isPlainDate, MINUTE_MS } from '@guide/core/time';
 import { t } from './index';
 
 /** Milliseconds, an ISO instant, or a plain date, which shows as that day in every zone. */
@@ -16,7 +16,6 @@ const STYLES = {
   dateTime: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-const isPlainDate = (moment: Moment) => typeof moment === 'string' && moment.length === 10;
 const toMs = (moment: Moment) => (typeof moment === 'string' ? Date.parse(moment) : moment);
 
 /** Each function takes a park's time zone, and uses the phone's without one. */

@@ -1,4 +1,5 @@
 // Codes, counts and times as editors read them.
+import { isPlainDate } from '@guide/core/time';
 
 /** boat_ramp as "Boat ramp". */
 export const labelOf = (code: string): string => code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');
@@ -13,7 +14,7 @@ export const counted = (count: number, one: string, many = `${one}s`): string =>
 /** A moment in the zone, which it names; or a plain date. */
 export function whenText(time: string | number, timeZone: string): string {
   const day = { month: 'short', day: 'numeric', year: 'numeric' } as const;
-  return typeof time === 'string' && time.length === 10
+  return isPlainDate(time)
     ? new Date(time).toLocaleDateString('en-US', { ...day, timeZone: 'UTC' })
     : new Date(time).toLocaleString('en-US', {
         ...day,

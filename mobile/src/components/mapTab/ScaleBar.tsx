@@ -1,5 +1,5 @@
 // The map's scale, as a round length in the visitor's units.
-import { EARTH_RADIUS_M, METRES_PER_FOOT, RADIANS_PER_DEGREE } from '@guide/core/geo';
+import { METRES_PER_FOOT, parallelLengthM } from '@guide/core/geo';
 import { StyleSheet, Text, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { mapInk } from '../../theme';
@@ -13,8 +13,7 @@ function roundDown(limit: number): number {
   return power * ([5, 2].find(step => step * power <= limit) ?? 1);
 }
 
-export const metresPerPointOf = (view: SceneView) =>
-  (2 * Math.PI * EARTH_RADIUS_M * Math.cos(view.center.lat * RADIANS_PER_DEGREE)) / (256 * 2 ** view.zoom);
+export const metresPerPointOf = (view: SceneView) => parallelLengthM(view.center.lat) / (256 * 2 ** view.zoom);
 
 export function ScaleBar({ view }: { view: SceneView }) {
   const { t, say } = useWords();

@@ -1,8 +1,9 @@
 // The fields of advisories, news, events and weather.
 import { CONDITION_CODES, SEVERITIES } from '@guide/core/model';
+import { isPlainDate } from '@guide/core/time';
 import type { Field, RecordShape, Values } from './field';
 import { PARK_FIELD } from './placeShapes';
-import { dayOf, endOf, isPlainDate, startOf } from './times';
+import { dayOf, endOf, startOf } from './times';
 
 const TITLE: Field = { key: 'title', label: 'Title', type: 'title', bilingual: true, required: true };
 const BODY: Field = { key: 'body', label: 'Details', type: 'paragraphs', bilingual: true };

@@ -1,6 +1,6 @@
 // Reads dates and times as people write them.
 import { PlainDateSchema } from '@guide/core/model';
-import { addDays, DAY_MS, dateIn, HOUR_MS, instantIn, MINUTE_MS } from '@guide/core/time';
+import { addDays, dateIn, DAY_MS, HOUR_MS, instantIn, isPlainDate, MINUTE_MS } from '@guide/core/time';
 import * as v from 'valibot';
 import { InputFault, quoted } from '../faults';
 
@@ -86,8 +86,6 @@ export function readTime(written: string, { timeZone, relativeTo, dateOrder }: T
   if (Number.isNaN(timeMs)) throw unreadable;
   return iso(timeMs);
 }
-
-export const isPlainDate = (time: string): boolean => time.length === 10;
 
 /** A day as the moment that it starts. */
 export const startOf = (time: string, timeZone: string): string =>

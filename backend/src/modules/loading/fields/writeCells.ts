@@ -1,9 +1,8 @@
 // A record as the text of its cells, which `readCells` reads back.
 import type { Position, Prose } from '@guide/core/model';
 import { readablePhone } from '@guide/core/phone';
-import { clockIn, dateIn } from '@guide/core/time';
+import { clockIn, dateIn, isPlainDate } from '@guide/core/time';
 import { columnsOf, type Cells, type Field, type RecordShape, type Values } from './field';
-import { isPlainDate } from './times';
 
 function timeText(time: string, timeZone: string): string {
   return isPlainDate(time) ? time : `${dateIn(Date.parse(time), timeZone)} ${clockIn(Date.parse(time), timeZone)}`;

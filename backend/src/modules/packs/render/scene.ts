@@ -1,5 +1,5 @@
 // Everything that a pack's tiles are drawn from, in world units and ready to hand to a worker thread.
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '@guide/core/geo';
+import { parallelLengthM } from '@guide/core/geo';
 import type { Bbox, Position } from '@guide/core/model';
 import { TILE_PX, worldX, worldY, type TileId } from '@guide/core/terrain';
 import type { Relief } from './relief';
@@ -50,8 +50,7 @@ export const extentOf = ([west, south, east, north]: Bbox): Extent => ({
   bottom: worldY(south),
 });
 
-export const metresPerUnitAt = (bbox: Bbox): number =>
-  2 * Math.PI * EARTH_RADIUS_M * Math.cos(((bbox[1] + bbox[3]) / 2) * RADIANS_PER_DEGREE);
+export const metresPerUnitAt = (bbox: Bbox): number => parallelLengthM((bbox[1] + bbox[3]) / 2);
 
 function toOutline(line: Position[]): Outline {
   const points = new Float64Array(line.length * 2);

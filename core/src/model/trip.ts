@@ -22,7 +22,6 @@ export const OWN_ITEMS_MAX = 100;
 export const BOOKING_TEXT_MAX = 40;
 
 export const PARTY_PACES = ['relaxed', 'steady', 'brisk'] as const;
-export type PartyPace = (typeof PARTY_PACES)[number];
 
 export const WIZARD_STEPS = ['when', 'stops', 'packing', 'review'] as const;
 export type WizardStep = (typeof WIZARD_STEPS)[number];
@@ -71,7 +70,6 @@ export const BookingSchema = v.object({
   place: v.nullish(PlaceSchema, null),
   note: v.optional(NoteSchema, ''),
 });
-export type Booking = v.InferOutput<typeof BookingSchema>;
 
 export const TripSchema = v.pipe(
   v.object({

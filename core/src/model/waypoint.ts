@@ -26,7 +26,6 @@ export const WAYPOINT_PHOTOS_HELD = 10 * WAYPOINT_PHOTOS_MAX;
 export const REMOVED_PHOTOS_KEPT = 1000;
 
 export const WaypointPhotoSchema = v.object({ id: UuidSchema, width: CountSchema, height: CountSchema });
-export type WaypointPhoto = v.InferOutput<typeof WaypointPhotoSchema>;
 
 export const WaypointSchema = v.object({
   ...ownedEntries,

@@ -2,7 +2,7 @@
 import { totalsOf, type Visit } from '@guide/core/visit';
 import { useMemo } from 'react';
 import { dotted } from '../i18n/wording';
-import { datesOf, visitTitle } from '../services/sharing/story';
+import { datesOf, parksUnsaidBy, visitTitle } from '../services/sharing/story';
 import { withoutLeftOut } from '../services/sharing/subjects';
 import { useAppSelector } from '../store/appStore';
 import { selectParksById } from '../store/catalogSelectors';
@@ -15,14 +15,14 @@ export function useVisitHeading(visit: Visit) {
   const parksById = useAppSelector(selectParksById);
   const parks = visit.parkIds.flatMap(id => parksById.get(id) ?? []);
   const title = visitTitle({ ...visit, ownTitle: edits.title, name: visit.trip?.name ?? null }, parks[0], say);
-  const unsaidParks = parks.filter(park => park.sample || !title.includes(say.prose(park.name)));
+
   const waypoints = useMemo(() => withoutLeftOut(visit.waypoints, edits.leftOutIds), [visit, edits]);
   return {
     title,
     edits,
     /** Those that the visitor has not left out. */
     waypoints,
-    subtitle: dotted(...unsaidParks.map(say.parkName), datesOf(visit, say)),
+    subtitle: dotted(...parksUnsaidBy(title, parks, say), datesOf(visit, say)),
     totals: totalsOf([{ ...visit, waypoints }]),
   };
 }

@@ -40,6 +40,10 @@ export function visitTitle(
     : t(startDate === endDate ? 'sharing.story.dayOut' : 'sharing.story.daysOut');
 }
 
+/** The names that a subtitle adds. A sample park is always named, so that it is marked as one. */
+export const parksUnsaidBy = (title: string, parks: Park[], say: Wording) =>
+  parks.filter(park => park.sample || !title.includes(say.prose(park.name))).map(park => say.parkName(park));
+
 export const datesOf = ({ startDate, endDate }: Pick<Heading, 'startDate' | 'endDate'>, say: Wording) =>
   startDate === endDate ? startDate && say.date(startDate) : `${say.monthDay(startDate)} – ${say.date(endDate)}`;
 
@@ -79,7 +83,7 @@ export function tellStory(heading: Heading, shown: Disclosure, trailNames: strin
   const only = heading.kind === 'waypoint' ? sights[0] : undefined;
   const showsPlace = shown.tracks.length > 0 || parks.length > 0;
   const title = only?.title ?? visitTitle({ ...heading, name: showsPlace ? heading.name : null }, parks[0], say);
-  const unsaidParks = parks.filter(park => park.sample || !title.includes(say.prose(park.name)));
+
   const photoCount = sights.reduce((count, sight) => count + sight.photos.length, 0);
   return {
     ...{ kind: heading.kind, language: say.language, brand, title, shown, parks, sights, trailNames },
@@ -88,7 +92,7 @@ export function tellStory(heading: Heading, shown: Disclosure, trailNames: strin
       ? dotted(only.kind, only.where, datesOf(heading, say))
       : dotted(
           heading.activity && say.code('track', heading.activity),
-          ...unsaidParks.map(park => say.parkName(park)),
+          ...parksUnsaidBy(title, parks, say),
           datesOf(heading, say),
         ),
     figures: only

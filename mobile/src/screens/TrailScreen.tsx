@@ -1,12 +1,12 @@
 // One trail: where it goes, how hard it is, who may use it, and where to park.
 import type { Advisory } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { AdvisoryCard } from '../components/bulletins/AdvisoryCard';
-import { ButtonRow, Group, ItemCard, Page, ParkCover, Pill, PillRow, Txt } from '../components/common';
+import { ButtonRow, Group, ItemCard, Page, Pill, PillRow, Txt } from '../components/common';
 import { FollowButton } from '../components/guidance/FollowButton';
 import { ContentPending } from '../components/park/ContentPending';
 import { parkKind } from '../components/park/parkLabels';
+import { ParkThumb } from '../components/park/ParkThumb';
 import { ShareLinkButton } from '../components/sharing/ShareLinkButton';
 import { NearestParking } from '../components/trail/NearestParking';
 import { TrailFigures } from '../components/trail/TrailFigures';
@@ -16,7 +16,6 @@ import { AddToTripButton } from '../components/trip/AddToTripButton';
 import { useAdvisoriesInForce, useClosedTrailIds, usePark } from '../hooks/usePark';
 import { useTrail } from '../hooks/useTrail';
 import { useWords } from '../hooks/useWords';
-import { radius } from '../theme';
 
 export function TrailScreen({ route: { params } }: ScreenProps<'Trail'>) {
   const { t, say } = useWords();
@@ -70,12 +69,10 @@ export function TrailScreen({ route: { params } }: ScreenProps<'Trail'>) {
         <ItemCard
           title={say.prose(park.name)}
           details={parkKind(park, say)}
-          leading={<ParkCover parkId={park.id} width={320} style={styles.cover} />}
+          leading={<ParkThumb parkId={park.id} />}
           onPress={() => navigation.navigate('Park', { parkId: park.id })}
         />
       </Group>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ cover: { width: 56, height: 56, borderRadius: radius.button } });

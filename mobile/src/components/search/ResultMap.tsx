@@ -11,12 +11,13 @@ import { useWords } from '../../hooks/useWords';
 import type { Wording } from '../../i18n/wording';
 import { useAppSelector } from '../../store/appStore';
 import { selectParks } from '../../store/catalogSelectors';
-import { FACILITY_LOOKS, mapInk, radius, space } from '../../theme';
-import { ActionButton, ButtonRow, Notice, ParkCover } from '../common';
+import { FACILITY_LOOKS, mapInk, space } from '../../theme';
+import { ActionButton, ButtonRow, Notice } from '../common';
 import { PlaceCard } from '../map/PlaceCard';
 import type { SceneCamera, SceneLayer, ScenePin } from '../map/scene';
 import { SceneMap } from '../map/SceneMap';
 import { parkPin } from '../map/sceneParts';
+import { ParkThumb } from '../park/ParkThumb';
 import { AlertMark } from './AlertMark';
 import { destinationDetails, destinationName } from './destinationLabels';
 import { reasonsLabel } from './searchLabels';
@@ -109,7 +110,7 @@ export function ResultMap({ search, onOpen }: { search: DestinationSearch; onOpe
             title={destinationName(selected, say)}
             details={destinationDetails(selected, request.origin, say)}
             highlight={reasonsLabel(outcome.reasonsFor(selected), say)}
-            leading={isRoomy && <ParkCover parkId={selected.park.id} width={320} style={styles.cover} />}
+            leading={isRoomy && <ParkThumb parkId={selected.park.id} />}
             onClose={() => setSelectedKey(undefined)}
           >
             {alert ? <AlertMark text={alert} /> : null}
@@ -133,5 +134,4 @@ const styles = StyleSheet.create({
   floating: { position: 'absolute', left: space.mapInset, right: space.mapInset },
   top: { top: space.mapInset },
   bottom: { bottom: space.section, maxHeight: '88%' },
-  cover: { width: 56, height: 56, borderRadius: radius.button },
 });

@@ -1,15 +1,14 @@
 // A sheet that finds one park by name, place or activity.
 import { metresBetween } from '@guide/core/geo';
 import type { Park } from '@guide/core/model';
-import { StyleSheet } from 'react-native';
 import { useDestinationSearch } from '../../hooks/useDestinationSearch';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
 import { useAppSelector } from '../../store/appStore';
 import { selectFavouriteParkIds, selectParksById } from '../../store/catalogSelectors';
-import { radius } from '../../theme';
-import { ItemRow, ParkCover, QueryBox, Sheet, Txt, Waiting } from '../common';
+import { ItemRow, QueryBox, Sheet, Txt, Waiting } from '../common';
 import { mainActivities, parkKind } from '../park/parkLabels';
+import { ParkThumb } from '../park/ParkThumb';
 
 const LISTED_MAX = 20;
 
@@ -35,7 +34,7 @@ export function ParkChooser({ except, onChoose, onClose }: ParkChooserProps) {
       {parks.map(park => (
         <ItemRow
           key={park.id}
-          leading={<ParkCover parkId={park.id} width={320} style={styles.cover} />}
+          leading={<ParkThumb parkId={park.id} />}
           title={say.prose(park.name)}
           details={dotted(parkKind(park, say), request.origin && say.distance(metresBetween(request.origin, park)))}
           highlight={mainActivities(park, 3, say)}
@@ -58,5 +57,3 @@ export function ParkChooser({ except, onChoose, onClose }: ParkChooserProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ cover: { width: 56, height: 56, borderRadius: radius.button } });

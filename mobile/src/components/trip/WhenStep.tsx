@@ -2,27 +2,14 @@
 import { PARTY_PACES, TRIP_PARKS_MAX, type Park, type Trip } from '@guide/core/model';
 import { withDates, withoutPark } from '@guide/core/trip';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { askYesOrNo } from '../../services/prompts';
 import { todayAt } from '../../services/trips/tripEdits';
 import { useAppSelector } from '../../store/appStore';
 import { selectParksById } from '../../store/catalogSelectors';
-import { radius } from '../../theme';
-import {
-  ActionButton,
-  ButtonRow,
-  Choice,
-  GlyphButton,
-  Group,
-  ItemCard,
-  ParkCover,
-  Pill,
-  PillRow,
-  Txt,
-  useSheet,
-} from '../common';
+import { ActionButton, ButtonRow, Choice, GlyphButton, Group, ItemCard, Pill, PillRow, Txt, useSheet } from '../common';
 import { parkKind } from '../park/parkLabels';
+import { ParkThumb } from '../park/ParkThumb';
 import { DatesField } from './DatesField';
 import { ParkChooser } from './ParkChooser';
 
@@ -58,7 +45,7 @@ export function WhenStep({ trip, onChange }: { trip: Trip; onChange(change: (tri
         {parks.map(park => (
           <ItemCard
             key={park.id}
-            leading={<ParkCover parkId={park.id} width={320} style={styles.cover} />}
+            leading={<ParkThumb parkId={park.id} />}
             title={say.prose(park.name)}
             details={parkKind(park, say)}
             trailing={
@@ -129,5 +116,3 @@ export function WhenStep({ trip, onChange }: { trip: Trip; onChange(change: (tri
     </>
   );
 }
-
-const styles = StyleSheet.create({ cover: { width: 56, height: 56, borderRadius: radius.button } });

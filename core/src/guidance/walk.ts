@@ -35,7 +35,11 @@ export function cuesAtBends(line: readonly Position[]): Cue[] {
   const ruler = new LineRuler(line);
   const cue = (turn: Turn, atM: number): Cue => ({
     ...ruler.placeAt(atM),
-    ...{ turn, atM, name: '', blaze: '', kind: 'trail' },
+    turn,
+    atM,
+    name: '',
+    blaze: '',
+    kind: 'trail',
     bearing: turn === 'arrive' ? ruler.bearingOver(atM - SIGHT_M, atM) : ruler.bearingOver(atM, atM + SIGHT_M),
   });
   const bends: { atM: number; degrees: number }[] = [];
@@ -55,7 +59,10 @@ export function reversedWalk({ line, cues, gaps, segmentIds }: Walk): Walk {
   const reversedCues = cues.map((cue, index): Cue => {
     const { name, blaze, kind } = cues[Math.max(0, index - 1)];
     return {
-      ...{ ...cue, name, blaze, kind },
+      ...cue,
+      name,
+      blaze,
+      kind,
       turn: MIRRORED[cue.turn] ?? cue.turn,
       atM: Math.max(0, ruler.lengthM - cue.atM),
       bearing: index === 0 ? wrapDegrees(cue.bearing + 180) : ruler.bearingOver(cue.atM, cue.atM - SIGHT_M),

@@ -54,7 +54,12 @@ export function cuesAlong(line: readonly Position[], along: readonly number[], p
   const course = (fromM: number) => bearingBetween(placeAt(fromM), placeAt(fromM + SIGHT_M));
   const cue = (turn: Turn, vertex: number, bearing: number, { name, blaze, kind }: Trail): Cue => ({
     ...toLatLng(line[vertex]),
-    ...{ turn, atM: along[vertex], bearing, name, blaze, kind },
+    turn,
+    atM: along[vertex],
+    bearing,
+    name,
+    blaze,
+    kind,
   });
 
   const cues: Cue[] = [];

@@ -75,7 +75,13 @@ export function routeAlong(network: TrailNetwork, path: readonly Stretch[], opti
 
   const { climbM, descentM } = climbOf(line) ?? { climbM: null, descentM: null };
   return {
-    ...{ distanceM, climbM, descentM, line, stretches, startOffM: 0, endOffM: 0 },
+    distanceM,
+    climbM,
+    descentM,
+    line,
+    stretches,
+    startOffM: 0,
+    endOffM: 0,
     minutes: walkingMinutes(distanceM, climbM, paceOf(options)),
     segmentIds: [...new Set(passages.map(passage => passage.onto.id))],
     cues: cuesAlong(line, along, passages),

@@ -34,8 +34,17 @@ export function layOutLines(segments: readonly Trail[]): Lines {
   const metresPerLng =
     METRES_PER_DEGREE * Math.cos((segments[0]?.geometry.coordinates[0][1] ?? 0) * RADIANS_PER_DEGREE);
   const lines: Lines = {
-    ...{ segments, firstVertex, x, y, mark, metresPerLng },
-    ...{ runSegment: [], runFirst: [], runLast: [], runBox: [], index: null },
+    segments,
+    firstVertex,
+    x,
+    y,
+    mark,
+    metresPerLng,
+    runSegment: [],
+    runFirst: [],
+    runLast: [],
+    runBox: [],
+    index: null,
   };
 
   let ruler = 0;

@@ -71,7 +71,9 @@ function pathsTo(network: TrailNetwork, from: LatLng, places: readonly LatLng[],
   for (const { edge } of walked) edgeCost[edge] = costBetween(edge, arcMark[edge * 2], arcMark[edge * 2 + 1]);
   const endsOf = (gate: Gate): (Seed & { gate: Gate; mark: number })[] =>
     [gate.edge * 2, gate.edge * 2 + 1].map(arc => ({
-      ...{ gate, node: arcNode[arc], mark: arcMark[arc] },
+      gate,
+      node: arcNode[arc],
+      mark: arcMark[arc],
       cost: gate.cost + costBetween(gate.edge, gate.mark, arcMark[arc]),
     }));
   const seeds = starts.flatMap(endsOf);

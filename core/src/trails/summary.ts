@@ -42,7 +42,12 @@ export function summariseTrail(unordered: readonly Trail[]): TrailSummary {
   const start = toLatLng(walk.start);
   const end = toLatLng(walk.end);
   return {
-    ...{ id, parkId, name, lengthM, climbM, ...start },
+    id,
+    parkId,
+    name,
+    lengthM,
+    climbM,
+    ...start,
     segmentIds: segments.map(segment => segment.id),
     difficulty: hardest ?? estimateDifficulty(lengthM, climbM),
     difficultyEstimated: hardest === undefined,

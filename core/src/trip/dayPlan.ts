@@ -133,7 +133,15 @@ export function planDay(
   const climbs = routes.flatMap(route => route.climbM ?? []);
   const startByMs = startBy(minutes);
   return {
-    ...{ day, date, timeZone, sun, stops, advisories, routes, minutes, startByMs },
+    day,
+    date,
+    timeZone,
+    sun,
+    stops,
+    advisories,
+    routes,
+    minutes,
+    startByMs,
     closed: [...new Set(stops.flatMap(({ leg, walk }) => [...(leg?.closed ?? []), ...(walk?.closed ?? [])]))],
     distanceM: routes.reduce((sum, route) => sum + route.distanceM, 0),
     climbM: climbs.length > 0 ? climbs.reduce((sum, climb) => sum + climb) : null,

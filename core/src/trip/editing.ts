@@ -72,7 +72,12 @@ export function withStopMoved(trip: Trip, stopId: string, step: -1 | 1): Trip {
 export function copyOfTrip(trip: Trip, name: string, startDate: string, newId: () => string): Trip {
   return {
     ...trip,
-    ...{ id: newId(), name, startDate, endDate: addDays(startDate, nightsOf(trip)), revision: 0, synced: false },
+    id: newId(),
+    name,
+    startDate,
+    endDate: addDays(startDate, nightsOf(trip)),
+    revision: 0,
+    synced: false,
     stops: trip.stops.filter(stop => stop.kind !== 'event').map(stop => ({ ...stop, id: newId() })),
     packing: { ...trip.packing, packed: [] },
     booking: { confirmation: '', campsite: '', place: null, note: '' },

@@ -56,7 +56,13 @@ function* toTrack({ name, type, points }: GpxLine, unnamed: string, { parks, now
   const endMs = Math.min(LAST_MS, Math.max(points[points.length - 1].t ?? 0, startMs + elapsedS * 1000));
 
   return {
-    ...{ id: newId(), name: title(name) || unnamed, distanceM, climbM, points, tripId: null, imported: true },
+    id: newId(),
+    name: title(name) || unnamed,
+    distanceM,
+    climbM,
+    points,
+    tripId: null,
+    imported: true,
     elapsedS: Math.round(elapsedS),
     movingS: Math.round(movingS),
     activity: activityOf(type, movingS ? distanceM / movingS : 0),
@@ -68,8 +74,17 @@ function* toTrack({ name, type, points }: GpxLine, unnamed: string, { parks, now
 }
 
 const toWaypoint = (place: GpxPlace, unnamed: string, trackId: string | null, context: Receiving): Fresh<Waypoint> => ({
-  ...{ id: context.newId(), lat: place.lat, lng: place.lng, elevationM: place.alt, trackId },
-  ...{ accM: null, privacy: null, trailName: null, tripId: null, photos: [], photoUrl: null },
+  id: context.newId(),
+  lat: place.lat,
+  lng: place.lng,
+  elevationM: place.alt,
+  trackId,
+  accM: null,
+  privacy: null,
+  trailName: null,
+  tripId: null,
+  photos: [],
+  photoUrl: null,
   title: title(place.name) || unnamed,
   note: firstCharacters(writableText(place.note), NOTE_MAX),
   type: WAYPOINT_KINDS.find(kind => kind === place.type.toLowerCase()) ?? 'other',

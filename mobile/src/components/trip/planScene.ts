@@ -19,8 +19,13 @@ export const closedLines = (segments: readonly Trail[]): SceneLine[] =>
   segments.map(({ id, geometry }) => ({ id: `closed-${id}`, path: geometry.coordinates, ...CLOSED_LINE }));
 
 export const campsitePin = (place: LatLng): ScenePin => ({
-  ...{ id: CAMPSITE_PIN, ...place, icon: 'tent', color: mapInk.camp, selected: true },
-  ...{ label: t('trips.booking.myCampsite'), spoken: t('trips.booking.myCampsite') },
+  id: CAMPSITE_PIN,
+  ...place,
+  icon: 'tent',
+  color: mapInk.camp,
+  selected: true,
+  label: t('trips.booking.myCampsite'),
+  spoken: t('trips.booking.myCampsite'),
 });
 
 export function planLayer(plan: DayPlan, campsite: LatLng | null, say: Wording): SceneLayer {

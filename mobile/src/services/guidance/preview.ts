@@ -19,7 +19,10 @@ export function playPreview(walk: Walk) {
   const tick = () => {
     const fix = {
       ...ruler.placeAt(atM),
-      ...{ acc: 5, alt: null, altAcc: null, speed: WALKING_MPS },
+      acc: 5,
+      alt: null,
+      altAcc: null,
+      speed: WALKING_MPS,
       t: (atM / WALKING_MPS) * 1000,
       heading: ruler.bearingOver(atM - 1, atM + STEP_M),
     };

@@ -99,7 +99,12 @@ export class ActiveRecording {
     const paused = this.state !== 'recording';
     liveRecording.set({
       ...recorder.figures(now),
-      ...{ id: draft.id, activity: draft.activity, paused, interrupted, inBackground, writeError },
+      id: draft.id,
+      activity: draft.activity,
+      paused,
+      interrupted,
+      inBackground,
+      writeError,
       speedMps: paused ? null : recorder.speedMps(now),
     });
   }

@@ -15,7 +15,14 @@ export function trackOf(draft: RecordingDraft, figures: TrackFigures, points: re
   const { elapsedS, movingS, distanceM, climbM } = figures;
   const park = parkAlong(catalog.get().parks, points);
   return {
-    ...{ id, activity, elapsedS, movingS, distanceM, climbM, state: 'saved', imported: false },
+    id,
+    activity,
+    elapsedS,
+    movingS,
+    distanceM,
+    climbM,
+    state: 'saved',
+    imported: false,
     // No park or time of day, since a name goes into shares that hide the place.
     name: t('recording.defaultName', { activity: say.code('track', activity), day: say.monthDay(startedAtMs) }),
     startedAt: new Date(startedAtMs).toISOString(),

@@ -67,14 +67,23 @@ export function pageOf(story: Story, map: PosterMap | null, say: Wording): Visit
   const [low, high] = [say.height(Math.min(...heights)), say.height(Math.max(...heights))];
   const length = say.distance(story.shown.figures?.distanceM ?? 0);
   return {
-    ...{ language, title, subtitle, note, brand, figures },
+    language,
+    title,
+    subtitle,
+    note,
+    brand,
+    figures,
     map: map && { picture: { map }, label: t('sharing.story.map') },
     profile: heights.length ? { heights, label: t('common.profile', { low, high, length }) } : null,
     trails: { heading: t('sharing.story.trails'), names: story.trailNames },
     seen: {
       heading: t('sharing.story.seen'),
       sights: story.sights.map(({ title, details, note, pin, link, photos }) => ({
-        ...{ title, details, note, pin, link },
+        title,
+        details,
+        note,
+        pin,
+        link,
         photos: photos.map(({ path }) => ({ path })),
       })),
     },

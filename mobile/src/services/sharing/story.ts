@@ -65,7 +65,13 @@ export function tellSight(
   const kind = type === 'other' ? '' : say.code('waypoint', type);
   const where = dotted(park && say.parkName(park), place?.trailName);
   return {
-    ...{ title, type, note, place, pin, kind, where },
+    title,
+    type,
+    note,
+    place,
+    pin,
+    kind,
+    where,
     details: dotted(kind, where, place?.t ? say.dateTime(place.t, context.zoneOf(park)) : null),
     link: place && { url: mapLinkTo(place), label: coordinateText(place) },
     photos: photos.map(photo => ({
@@ -86,7 +92,14 @@ export function tellStory(heading: Heading, shown: Disclosure, trailNames: strin
 
   const photoCount = sights.reduce((count, sight) => count + sight.photos.length, 0);
   return {
-    ...{ kind: heading.kind, language: say.language, brand, title, shown, parks, sights, trailNames },
+    kind: heading.kind,
+    language: say.language,
+    brand,
+    title,
+    shown,
+    parks,
+    sights,
+    trailNames,
     note: only?.note ?? heading.note,
     subtitle: only
       ? dotted(only.kind, only.where, datesOf(heading, say))

@@ -92,7 +92,11 @@ export function planText(trip: Trip, days: readonly DayPlan[], say: Wording): st
 }
 
 export const planCalendarEntry = (trip: Trip, days: readonly DayPlan[], say: Wording): CalendarEntry => ({
-  ...{ id: trip.id, title: trip.name, startsAt: trip.startDate, endsAt: trip.endDate, allDay: true },
+  id: trip.id,
+  title: trip.name,
+  startsAt: trip.startDate,
+  endsAt: trip.endDate,
+  allDay: true,
   note: planText(trip, days, say),
   location: trip.parkIds
     .map(id => parkNameOf(id, say))

@@ -86,6 +86,15 @@ test.each([
   expect(await everythingOnPhone()).toEqual(before);
 });
 
+test('an archive exported in the evening is named for that day', async () => {
+  const evening = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-09T21:00-05:00'));
+  jest.spyOn(require('../prompts'), 'askYesOrNo').mockResolvedValue(true);
+  const shareOut = jest.spyOn(require('./shareOut'), 'shareOut').mockResolvedValue('shared');
+  await app().exportEverything();
+  evening.mockRestore();
+  expect(shareOut.mock.calls[0][0].files[0].name).toContain('2027-01-09');
+});
+
 test('the archive is complete, and says so', () => {
   const entries = unzipSync(archive);
   expect(strFromU8(entries['README.txt'])).toMatch(/is complete.*hidden ones too/);

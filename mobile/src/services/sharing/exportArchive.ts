@@ -11,9 +11,11 @@ import {
   type ArchiveIndex,
 } from '@guide/core/formats';
 import { isPlaced, type Owned, type Waypoint } from '@guide/core/model';
+import { dateIn } from '@guide/core/time';
 import { readPointsInPages } from '../../db/pointPages';
 import { files } from '../../device/files';
 import { t } from '../../i18n';
+import { zoneOf } from '../catalog';
 import { inSlices, type OnProgress } from '../inSlices';
 import { askYesOrNo } from '../prompts';
 import { trackRecords, tripRecords, waypointRecords } from '../records';
@@ -91,7 +93,7 @@ export async function exportEverything(onProgress?: OnProgress): Promise<ShareRe
     yes: t('sharing.archive.confirm'),
   };
   if (!(await askYesOrNo(question))) return 'cancelled';
-  const title = t('sharing.archive.fileName', { date: new Date().toISOString().slice(0, 10) });
+  const title = t('sharing.archive.fileName', { date: dateIn(Date.now(), zoneOf(null)) });
   const file = {
     name: safeFileName(title, 'zip'),
     mimeType: 'application/zip',

@@ -24,6 +24,11 @@ const requiredProse = v.pipe(
 );
 const published = { id: IdSchema, updatedAt: InstantSchema };
 
+export const TOWNS_MAX = 2000;
+/** A place that visitors search near. */
+export const TownSchema = v.object({ name: v.pipe(v.string(), v.nonEmpty()), lat: LatSchema, lng: LngSchema });
+export type Town = v.InferOutput<typeof TownSchema>;
+
 /** The settings of the whole guide, from the content folder's guide.json. */
 export const GuideInfoSchema = v.object({
   name: v.string(),
@@ -31,6 +36,7 @@ export const GuideInfoSchema = v.object({
   timeZone: v.string(),
   emergencyNumber: v.optional(v.string(), '911'),
   sample: flag,
+  towns: v.optional(v.pipe(v.array(TownSchema), v.maxLength(TOWNS_MAX))),
 });
 export type GuideInfo = v.InferOutput<typeof GuideInfoSchema>;
 

@@ -1,8 +1,9 @@
 // What speaks for each place, for one word of a query.
 import { metresBetween } from '../geo';
+import type { LatLng } from '../model';
 import { NAME_WORDS_MAX, type Term } from './lexicon';
-import type { PlaceIndex } from './placeIndex';
-import { facetOf, isTrailTag, needsEvery, passesToTrails, type Tag } from './tags';
+import { townKey, type PlaceIndex } from './placeIndex';
+import { facetOf, isTrailTag, needsEvery, passesToTrails, valueOfTag, type Tag } from './tags';
 import { SURE, type Wish } from './wishes';
 
 export type Reason =
@@ -93,8 +94,10 @@ export class Evidence {
     } else if (wish.kind === 'without') {
       this.credit(lacking(this.index, wish.tag), points, reason, true);
     } else if (wish.kind === 'nearTown') {
-      // With no geocoder, a town lies where its own parks do.
-      const inTown = (tagged.get(wish.tag) ?? []).map(place => places[place].destination);
+      // A town lies where the guide says, and where its own parks do.
+      const listed = this.index.towns.get(townKey(valueOfTag(wish.tag)));
+      const inTown: LatLng[] = (tagged.get(wish.tag) ?? []).map(place => places[place].destination);
+      if (listed) inTown.push(listed);
       for (let park = 0; park < parkCount; park++) {
         const awayM = inTown.reduce(
           (least, own) => Math.min(least, metresBetween(own, places[park].destination)),

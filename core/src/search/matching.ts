@@ -3,6 +3,7 @@ import type { PlaceIndex } from './placeIndex';
 import { DESIGNATIONS, LAND_INITIALS } from './placeWords';
 import { onlyWishes, scorePlaces, type Scored } from './ranking';
 import { doubtEveryWord, type QueryWord, type Reading } from './reading';
+import { nearBefore } from './towns';
 
 export interface Matches {
   scored: Scored[];
@@ -12,6 +13,7 @@ export interface Matches {
 
 /** Enough of a name that a stray word beside it does not make it a guess. */
 const TELLING_LETTERS = 7;
+const IN_WORDS = ['in', 'en'];
 
 const letters = (words: QueryWord[]) => words.reduce((sum, word) => sum + word.text.length, 0);
 const isDesignation = ({ text }: QueryWord) => DESIGNATIONS.has(text) || LAND_INITIALS.has(text);
@@ -46,5 +48,13 @@ export function matchPlaces(index: PlaceIndex, reading: Reading, trailsOnly: boo
     const rest = required.filter(other => !ignored.includes(other) && !isDesignation(other));
     if (letters(rest) >= TELLING_LETTERS && !onlyWishes(rest)) matches ??= without(ignored, 0.8);
   }
+  // A place that the guide does not know, or a wish that none of its parks lists.
+  const texts = reading.words.map(({ text }) => text);
+  const placeAt = texts.findIndex((_, at) => nearBefore(texts, at) !== undefined || IN_WORDS.includes(texts[at - 1]));
+  const place = required.filter(word => placeAt >= 0 && reading.words.indexOf(word) >= placeAt);
+  const named = place.filter(word => !onlyWishes([word]));
+  const unmet = required.filter(word => word.span && word.evidence.isEmpty);
+  if (onlyWishes(required.filter(word => !named.includes(word))))
+    matches ??= without(named, 0) ?? (named.length > 0 ? without(place, 0) : without(unmet, 0));
   return matches ?? { scored: [], ignored: [] };
 }

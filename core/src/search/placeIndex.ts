@@ -1,6 +1,6 @@
 // Builds the search index in small steps, so that a phone can draw between them.
 import { finish, type Work } from '../formats/work';
-import type { Facility, Park } from '../model';
+import type { Facility, Park, Town } from '../model';
 import type { TrailSummary } from '../trails';
 import { declaredTags, parkDestination, siteDestination, trailDestination, type Destination } from './destinations';
 import { Lexicon, NAME_WORDS_MAX, QUALITY } from './lexicon';
@@ -16,6 +16,7 @@ export interface SearchSources {
   facilities: readonly Facility[];
   /** The state's name, which people add to a query and no park need match. */
   state?: string;
+  towns?: readonly Town[];
 }
 
 export interface IndexedPlace {
@@ -40,6 +41,8 @@ export interface PlaceIndex {
   /** Parks by their initials, such as "pvsp". */
   initials: Map<string, number[]>;
   stateNames: string[][];
+  /** By their words, run together. */
+  towns: Map<string, Town>;
 }
 
 const PLACES_A_STEP = 20;
@@ -51,6 +54,7 @@ function append<Key>(lists: Map<Key, number[]>, key: Key, place: number) {
   else lists.set(key, [place]);
 }
 
+export const townKey = (name: string) => foldedWords(name).join('');
 const nameWords = (name: string) => foldedWords(name).flatMap(word => LAND_INITIALS.get(word) ?? word);
 const weightOf = (word: string) => (DESIGNATIONS.has(word) ? 0.08 : FILLERS.has(word) || word.length < 2 ? 0.04 : 1);
 
@@ -133,6 +137,7 @@ export function* indexInSteps(sources: SearchSources): Work<PlaceIndex> {
     tagged: new Map(),
     initials: new Map(),
     stateNames: waysToWriteState(sources.state ?? ''),
+    towns: new Map(sources.towns?.map(town => [townKey(town.name), town])),
   };
   const total = sources.parks.length + sources.trails.length + sources.facilities.length;
   const progress = () => index.places.length / total;

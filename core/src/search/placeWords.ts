@@ -45,6 +45,8 @@ export const DESIGNATIONS = wordSet(`state national county regional park parks f
   management resources environment environmental conservation historic historical site memorial reserve preserve refuge
   scenic trail trails campground parque estatal nacional bosque reserva sendero campamento`);
 
+export const NEAR_WORDS = wordSet('near around cerca close outside');
+
 /** Words that a place need not match. */
 export const FILLERS = wordSet(`a an the of and or with in at on by to for from near nearby around next close along into
   i me my we our us you it is are am be can could do does go going get have has having take bring want need like would

@@ -118,7 +118,7 @@ function creditSpan(words: QueryWord[], span: WishSpan) {
 
 /** Takes words as typed where they mean something, and looks for slips in the others. */
 export function readQuery(index: PlaceIndex, texts: readonly string[]): Reading {
-  const wishSpans = readWishes(index.lexicon, texts);
+  const wishSpans = readWishes(index, texts);
   // These readings would hide the place that is really called "No Dogs Ridge", "Nearby Pond" or "Best Day".
   const hidesNames =
     wishSpans.some(span => isNearMe(span) || span.wishes[0].kind === 'without') ||

@@ -1,4 +1,6 @@
 import { metresBetween } from '../geo';
+import { indexPlaces } from '.';
+import { makePark, readLabelled } from './test/labelled';
 import { ask, names } from './test/asking';
 
 const THURMONT = { lat: 39.62, lng: -77.41 };
@@ -91,6 +93,52 @@ test('"near" a town reaches the parks around it', () => {
   const found = names('biking near thurmont');
   expect(found).toContain('Gambrill State Park');
   expect(found).not.toContain('Green Ridge State Forest');
+});
+
+describe('towns that no park lists', () => {
+  const towns = [
+    { name: 'Hagerstown', lat: 39.64, lng: -77.72 },
+    { name: 'Frederick', lat: 39.41, lng: -77.41 },
+    { name: 'Ocean City', lat: 38.34, lng: -75.08 },
+  ];
+  const index = indexPlaces({ ...readLabelled('maryland').sources, state: 'Maryland', towns });
+
+  test.each([
+    'fishing near hagerstown',
+    'fishing in Hagerstown, MD',
+    'pesca cerca de hagerstown',
+    'fishing near hagers',
+  ])('%s gives the fishing parks around it, nearest first', text => {
+    const { destinations, ignored } = ask(text, {}, index);
+    const parks = destinations.filter(({ kind }) => kind === 'park');
+    const awayM = parks.map(park => metresBetween(towns[0], park));
+    expect(parks.map(({ name }) => name.en)).toContain('Cunningham Falls State Park');
+    expect(parks.every(({ park }) => park.activities.includes('fishing'))).toBe(true);
+    expect(Math.max(...awayM)).toBeLessThan(40_000);
+    expect([awayM[0], ignored]).toEqual([Math.min(...awayM), []]);
+  });
+
+  test('may be made of words that mean something else, and never hide a park of the same name', () => {
+    expect(names('camping near ocean city', {}, index)[0]).toBe('Assateague State Park');
+    expect(names('fort frederick', {}, index)[0]).toBe('Fort Frederick State Park');
+  });
+
+  test.each([
+    ['fishing near scranton', ['scranton']],
+    ['fishing in wilkes barre', ['wilkes', 'barre']],
+  ])('%s gives every fishing park, and says what was left out', (text, words) => {
+    expect([names(text), ask(text).ignored]).toEqual([names('fishing'), words]);
+  });
+});
+
+test('a wish that no park lists is left out of a longer query, and said to be', () => {
+  const index = indexPlaces({
+    parks: [{ ...makePark('p', 'Pine Flat'), activities: ['camping'] }],
+    trails: [],
+    facilities: [],
+  });
+  expect(ask('camping with kids', {}, index)).toMatchObject({ destinations: [{ id: 'p' }], ignored: ['kids'] });
+  expect(names('playground', {}, index)).toEqual([]);
 });
 
 describe('near me', () => {

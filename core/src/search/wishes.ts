@@ -1,8 +1,10 @@
 // Finds the words of a query that ask for something, such as "easy", "boat ramp" or "no dogs", rather than name it.
 import { QUALITY, type Guess, type Lexicon } from './lexicon';
 import { readMeasures } from './measures';
+import type { PlaceIndex } from './placeIndex';
 import { FILLERS } from './placeWords';
 import { facetOf, type Tag } from './tags';
+import { nearBefore, readTowns } from './towns';
 
 export type Wish =
   | { kind: 'tag' | 'without' | 'nearTown'; tag: Tag }
@@ -22,7 +24,6 @@ export const SURE = 0.9;
 
 const PHRASE_WORDS_MAX = 4;
 const NEGATIONS = new Set(['no', 'not', 'without', 'sin']);
-const NEAR = new Set(['near', 'around', 'cerca', 'close', 'outside']);
 const EITHER = new Set(['or', 'o', 'to']);
 
 function spanOf(from: number, to: number, guesses: Guess[]): WishSpan | undefined {
@@ -88,16 +89,17 @@ function withPreposition(span: WishSpan, words: readonly string[]): WishSpan {
     return { ...span, from: span.from - 1, wishes: [{ kind: 'without', tag: tags[0] }] };
   }
   const town = tags.find(tag => facetOf(tag) === 'town');
-  const from = span.from - (['de', 'to'].includes(words[span.from - 1]) ? 2 : 1);
-  return town && tags.length === 1 && NEAR.has(words[from])
+  const from = nearBefore(words, span.from);
+  return town && tags.length === 1 && from !== undefined
     ? { ...span, from, wishes: [{ kind: 'nearTown', tag: town }] }
     : span;
 }
 
 const sameFacet = (a: Wish, b: Wish) => a.kind === 'tag' && b.kind === 'tag' && facetOf(a.tag) === facetOf(b.tag);
 
-export function readWishes(lexicon: Lexicon, words: readonly string[]): WishSpan[] {
-  const measures = readMeasures(words);
+export function readWishes(index: PlaceIndex, words: readonly string[]): WishSpan[] {
+  const { lexicon } = index;
+  const measures = [...readMeasures(words), ...readTowns(index, words)];
   const spans: WishSpan[] = [];
   for (let at = 0; at < words.length;) {
     const measure = measures.find(({ from }) => from === at);

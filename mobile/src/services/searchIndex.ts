@@ -1,5 +1,6 @@
 // Keeps the search index in step with the content, building it between frames.
 import { indexInSteps, type PlaceIndex, type SearchSources } from '@guide/core/search';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { catalog, guideInfo } from './catalog';
 import { inSlices } from './inSlices';
 import { breathe, oneAtATime } from './inTurn';
@@ -15,13 +16,16 @@ let indexed: SearchSources | undefined;
 async function rebuildIfChanged() {
   await breathe();
   const { parks, trails, facilities } = catalog.get();
-  if (parks === indexed?.parks && trails === indexed.trails && facilities === indexed.facilities) return;
-  indexed = { parks, trails, facilities, state: guideInfo.get().state };
+  const { state, towns } = guideInfo.get();
+  const same = parks === indexed?.parks && trails === indexed.trails && facilities === indexed.facilities;
+  if (same && isEqual(towns, indexed?.towns)) return;
+  indexed = { parks, trails, facilities, state, towns };
   searchIndex.set(await inSlices(indexInSteps(indexed)));
 }
 
 export function keepSearchIndexed(): void {
   const refresh = () => void attempt(() => inTurn(rebuildIfChanged));
   catalog.subscribe(refresh);
+  guideInfo.subscribe(refresh);
   refresh();
 }

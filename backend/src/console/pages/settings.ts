@@ -47,8 +47,9 @@ export async function saveSettings(visit: Visit) {
   const [opened, mine] = [parseSnapshot(cells.opened), cellsOf(values)];
   try {
     await editContent(visit.context, async edit => {
-      expectSnapshot(opened, cellsOf(await readGuide(edit.tx)));
-      await edit.setGuide(values as GuideInfo);
+      const stored = await readGuide(edit.tx);
+      expectSnapshot(opened, cellsOf(stored));
+      await edit.setGuide({ ...(values as GuideInfo), towns: stored.towns });
       const changes = changesBetween(GUIDE_SHAPE, opened, mine);
       await logChange(edit.tx, visit, {
         action: 'edited',

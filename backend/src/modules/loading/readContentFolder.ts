@@ -1,10 +1,10 @@
 // Reads and checks a whole content folder, with no database.
-import { GuideInfoSchema, ParkSchema, type Facility, type Trail } from '@guide/core/model';
+import { GuideInfoSchema, ParkSchema, TOWNS_MAX, TownSchema, type Facility, type Trail } from '@guide/core/model';
 import * as v from 'valibot';
 import { InputFault } from './faults';
 import type { Field, RowSetting } from './fields/field';
 import { GUIDE_SHAPE } from './fields/guideShape';
-import { PARK_SHAPE } from './fields/placeShapes';
+import { PARK_SHAPE, TOWN_SHAPE } from './fields/placeShapes';
 import { readCells } from './fields/readCells';
 import { writeCells } from './fields/writeCells';
 import { Folder } from './folder/Folder';
@@ -32,7 +32,12 @@ async function readGuide(folder: Folder) {
   const cells = writeCells(GUIDE_SHAPE, guide, 'UTC');
   const [fault] = Object.entries(readCells(GUIDE_SHAPE, cells, { timeZone: 'UTC', parks: [] }).faults);
   if (fault) throw new InputFault(`guide.json: ${fault.join(': ')}`);
-  return guide;
+  if (!(await folder.has('towns.csv'))) return guide;
+  const towns = await folder.table('towns.csv', TOWN_SHAPE, [], { timeZone: guide.timeZone, parks: [] }, rows => {
+    if (rows.length > TOWNS_MAX) throw new InputFault(`has ${rows.length} towns, and the most is ${TOWNS_MAX}.`);
+    return rows.map(({ values }) => v.parse(TownSchema, values));
+  });
+  return { ...guide, towns };
 }
 
 export async function readContentFolder(dir: string, options: ReadOptions = {}) {

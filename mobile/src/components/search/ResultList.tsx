@@ -26,15 +26,23 @@ function inSections(destinations: Destination[]): Row[] {
 
 const COMPARED = 3;
 
-function CompareButton({ destinations }: { destinations: Destination[] }) {
+/** The next step is offered once, under the list, so that each row stays one target. */
+function NextStep({ destinations }: { destinations: Destination[] }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const ids = destinations
     .filter(({ kind }) => kind === 'park')
     .slice(0, COMPARED)
     .map(({ id }) => id);
-  if (ids.length < 2) return null;
-  return (
+  if (ids.length === 0) return null;
+  return ids.length === 1 ? (
+    <ActionButton
+      kind="quiet"
+      icon="calendar-plus"
+      label={t('journal.plan')}
+      onPress={() => navigation.navigate('PlanTrip', { parkId: ids[0] })}
+    />
+  ) : (
     <ActionButton
       kind="quiet"
       icon="compare-horizontal"
@@ -92,7 +100,7 @@ export function ResultList({ request, outcome, header, empty, onOpen }: ResultLi
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       ListHeaderComponent={header}
-      ListFooterComponent={<CompareButton destinations={outcome.destinations} />}
+      ListFooterComponent={<NextStep destinations={outcome.destinations} />}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
     />

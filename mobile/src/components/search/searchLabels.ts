@@ -68,7 +68,9 @@ export function countLabel(destinations: readonly Destination[], total?: number)
   for (const { kind } of destinations) counts[kind]++;
   const count = counts.park;
   const parks =
-    total === undefined || count === total ? t('search.parkCount', { count }) : t('search.parksOf', { count, total });
+    total === undefined || total <= Math.max(1, count)
+      ? t('search.parkCount', { count })
+      : t('search.parksOf', { count, total });
   return dotted(
     (count > 0 || destinations.length === 0) && parks,
     counts.trail > 0 && t('search.trailCount', { count: counts.trail }),

@@ -24,6 +24,10 @@ const PLACE_FIELDS: Field[] = [
 const placeOf = ({ lat, lng }: Values) => ({ lat, lng }) as LatLng;
 const onLatitude = (fault: string | undefined) => (fault ? { lat: fault } : undefined);
 
+export const TOWN_SHAPE: RecordShape = {
+  fields: [{ key: 'name', label: 'Name', type: 'title', required: true, aliases: ['town', 'city'] }, ...PLACE_FIELDS],
+};
+
 export const PARK_SHAPE: RecordShape = {
   fields: [
     { key: 'name', label: 'Name', type: 'title', bilingual: true, required: true, aliases: ['park name', 'site name'] },

@@ -63,6 +63,12 @@ export const parkAt = (parks: readonly Park[], place: LatLng): Park | undefined 
     parks.filter(park => parkContains(park, place)),
   );
 
+const SITE_REACH_M = 50;
+
+/** Agencies' boundaries often leave out their own car parks and viewpoints, which are public ground all the same. */
+export const siteAt = <Site extends LatLng>(sites: readonly Site[], place: LatLng): Site | undefined =>
+  sites.find(site => metresBetween(site, place) <= SITE_REACH_M);
+
 /** The park of a track: at its middle if that is in one, and then further towards its ends. */
 export const parkAlong = (parks: readonly Park[], points: readonly LatLng[]): Park | undefined =>
   [0.5, 0.25, 0.75, 0, 1]

@@ -137,6 +137,20 @@ describe('trimming', () => {
     });
   });
 
+  test('takes a park’s own car park beyond its boundary as public, but not a house down the road', () => {
+    const tracks = [aTrack(steps(-20, 200))];
+    const withLotAt = (step: number) =>
+      finish(
+        disclosing(
+          { tracks, waypoints: [] },
+          { limit: 'exact', trimEnds: true },
+          { parks: [park], sites: steps(step, step) },
+        ),
+      );
+    expect(withLotAt(-19)).toMatchObject({ hasPrivateEnds: false, tracks: [{ points: tracks[0].points }] });
+    expect(withLotAt(-10).hasPrivateEnds).toBe(true);
+  });
+
   test('shares nothing of a stroll that never leaves the block', () => {
     expect(disclose({ tracks: [aTrack(steps(-30, -20))] })).toMatchObject({
       tracks: [],

@@ -3,6 +3,7 @@ import { asPart, type Work } from '../formats';
 import {
   privacyOf,
   type FullTrack,
+  type LatLng,
   type Park,
   type PlacePrivacy,
   type TracePoint,
@@ -55,6 +56,8 @@ export interface SharedRecords {
 
 export interface Ground {
   parks: readonly Park[];
+  /** The parks' facilities. */
+  sites?: readonly LatLng[];
   /** Of the parks that the tracks are in. */
   networks?: readonly TrailNetwork[];
 }
@@ -78,7 +81,7 @@ function* disclosingTrack(
 export function* disclosing(
   records: SharedRecords,
   { limit, trimEnds }: ShareChoices,
-  { parks, networks = [] }: Ground,
+  { parks, sites = [], networks = [] }: Ground,
 ): Work<Disclosure> {
   const showsRoute = limit !== 'hidden';
   const unpinned = records.waypoints.filter(waypoint => privacyWithin(waypoint, limit) !== 'exact');
@@ -93,7 +96,7 @@ export function* disclosing(
   for (const [index, track] of records.tracks.entries()) {
     const stage = <T>(work: Work<T>, from: number, to: number) =>
       asPart(work, (index + from) / records.tracks.length, (index + to) / records.tracks.length);
-    const ends = showsRoute ? privateEnds(track.points, parks) : [];
+    const ends = showsRoute ? privateEnds(track.points, parks, sites) : [];
     hasPrivateEnds ||= ends.length > 0;
     const places = showsRoute ? yield* stage(findingPrivatePlaces(track, secrets), 0, 0.1) : [];
     const shown = yield* stage(disclosingTrack(track, trimEnds ? ends : [], places, networks), 0.1, 0.7);

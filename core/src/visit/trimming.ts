@@ -1,6 +1,6 @@
 // Cuts the ends off a track that starts or stops outside a park, where home may be.
 import { POINTS_A_STEP, type Work } from '../formats';
-import { metresBetween, offsetByMetres, parkAt } from '../geo';
+import { metresBetween, offsetByMetres, parkAt, siteAt } from '../geo';
 import type { LatLng, Park, TracePoint } from '../model';
 
 /** Nothing this close to such an end is shared. */
@@ -21,8 +21,12 @@ function circleOver(end: LatLng, trackId: string): LatLng {
   return offsetByMetres(end, reachM * Math.sin(angle), reachM * Math.cos(angle));
 }
 
-export const privateEnds = (points: readonly TracePoint[], parks: readonly Park[]): TracePoint[] =>
-  points.length ? [points[0], points[points.length - 1]].filter(end => !parkAt(parks, end)) : [];
+export const privateEnds = (
+  points: readonly TracePoint[],
+  parks: readonly Park[],
+  sites: readonly LatLng[],
+): TracePoint[] =>
+  points.length ? [points[0], points[points.length - 1]].filter(end => !parkAt(parks, end) && !siteAt(sites, end)) : [];
 
 /** A later pass by the same place is cut too, and breaks the line there. */
 export function* trimming(trackId: string, points: readonly TracePoint[], ends: readonly LatLng[]): Work<TracePoint[]> {

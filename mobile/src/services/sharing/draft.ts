@@ -53,7 +53,8 @@ export async function draftShare(subject: Subject, choices: DraftChoices, onProg
   const others = waypointRecords.get().filter(({ id }) => !waypoints.some(sent => sent.id === id));
   const tracks = await withPoints(subject.tracks);
   const parkIds = new Set(tracks.flatMap(track => track.parkId ?? []));
-  const ground = { parks: catalog.get().parks, networks: await Promise.all([...parkIds].map(loadParkNetwork)) };
+  const { parks, facilities: sites } = catalog.get();
+  const ground = { parks, sites, networks: await Promise.all([...parkIds].map(loadParkNetwork)) };
   const shown = await inSlices(
     disclosing({ tracks, waypoints, others }, choices, ground),
     stretchOf(onProgress, 0.3, 0.9),

@@ -1,5 +1,5 @@
 // What a waypoint knows from where and when it was made.
-import { parkAt } from '@guide/core/geo';
+import { parkAt, siteAt } from '@guide/core/geo';
 import type { Fix, LatLng, Waypoint } from '@guide/core/model';
 import { placeAtTime } from '@guide/core/track';
 import { MINUTE_MS } from '@guide/core/time';
@@ -11,6 +11,7 @@ import { trackRecords } from '../records';
 import { currentTripId } from '../trips/currentTrip';
 
 const NEAR_TRAIL_M = 150;
+const ON_TRAIL_M = 10;
 /** A photo at the trailhead is often taken just before Record, or after Stop. */
 const TRACK_GRACE_MS = 5 * MINUTE_MS;
 
@@ -62,7 +63,10 @@ export const UNPLACED = {
 export async function placedFields({ lat, lng, placedBy, accM = null, alt = null }: Placing, timeMs: number) {
   const place = { lat, lng };
   const { park: mapped, nearest, heightM } = await groundAt(place, accM, NEAR_TRAIL_M);
-  const parkId = parkAt(catalog.get().parks, place)?.id ?? null;
+  const { parks, facilities } = catalog.get();
+  // A road may pass anyone's door, but the park's own trails and sites are public beyond its boundary too.
+  const onParkTrail = nearest?.segment.kind === 'trail' && nearest.offM <= ON_TRAIL_M;
+  const parkId = parkAt(parks, place)?.id ?? (onParkTrail ? mapped?.id : siteAt(facilities, place)?.parkId) ?? null;
   return {
     ...place,
     accM,

@@ -31,6 +31,7 @@ const HARDWARE_LIBRARIES = [
   '@react-native-clipboard/*',
   '@react-native-community/*',
   '@react-native-documents/*',
+  '@sayem314/react-native-keep-awake',
   'react-native-add-calendar-event',
   'react-native-background-*',
   'react-native-contacts',

@@ -8,6 +8,7 @@ const COMPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  '@sayem314',
   '@shopify',
   'encoding-sniffer',
   'flatbush',

@@ -37,6 +37,7 @@ beforeEach(() => phone.reset());
 test('records in a pocket under a notification, and saves the figures that it showed', async () => {
   await record('Run');
   expect(phone.state.tracker.config.app.notification.title).toBe('Recording your track');
+  expect(phone.state.screenHeldOn).toBe(false);
   await phone.toBackground();
   await walk(1, 60);
   await phone.toForeground();
@@ -168,10 +169,14 @@ test('with no licence for the background it records on screen, and says so', asy
   Object.assign(require('../config/config').config, { hasBackgroundLicence: false });
   await record();
   await walk(1, 9);
-  expect(screen.getByText('Records only while the app is on screen.')).toBeTruthy();
+  expect(screen.getByText('Records only on screen, so the screen stays on.')).toBeTruthy();
   expect(live().distanceM).toBeCloseTo(100.1, 0);
   await phone.moveTo(step(10, { acc: 60 }));
   expect(screen.getByText(/No points are added/)).toBeTruthy();
+
+  const heldOn = [phone.state.screenHeldOn];
+  for (const name of ['Pause', 'Resume', 'Stop']) await tap(name).then(() => heldOn.push(phone.state.screenHeldOn));
+  expect(heldOn).toEqual([true, false, true, false]);
 });
 
 test('with location refused, Record explains what it needs', async () => {

@@ -5,6 +5,7 @@ import { appState } from '../device/appState';
 import { backgroundLocation } from '../device/backgroundLocation';
 import { haptics } from '../device/haptics';
 import { newId } from '../device/newId';
+import { screenLock } from '../device/screenLock';
 import { t } from '../i18n';
 import { oneAtATime } from './inTurn';
 import { persisted } from './persisted';
@@ -146,6 +147,12 @@ export async function catchUpRecording() {
 export function tendRecording() {
   const ifRunning = (step: (recording: ActiveRecording, now: ClockReading) => Promise<void>) => () =>
     void withRecording(async (recording, now) => (recording.state === 'recording' ? step(recording, now) : undefined));
+  let needsScreen = false;
+  liveRecording.subscribe(live => {
+    // A screen that locked itself would end the fixes, with nothing to tell the visitor.
+    const needed = live !== null && !live.paused && !live.inBackground;
+    if (needed !== needsScreen) screenLock.holdOff((needsScreen = needed));
+  });
   locationSaver.subscribe(ifRunning(runInBackground));
   appState.subscribe(ifRunning((recording, now) => recording.write(now)));
 }

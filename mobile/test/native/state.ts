@@ -35,6 +35,7 @@ const fresh = () => ({
   shares: [] as { subject?: string; text?: string; files: { name: string; bytes: Buffer }[] }[],
   calendarEvents: [] as Record<string, unknown>[],
   vibrations: [] as unknown[],
+  screenHeldOn: false,
   clipboard: '',
   keychain: new Map<string, string>(),
   /** Each request that left the phone, such as "GET /sync". */

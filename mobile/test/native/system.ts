@@ -25,6 +25,11 @@ defineModule('RNDeviceInfo', {
   getPowerState: () => state.battery,
   getFreeDiskStorage: () => state.freeBytes,
 });
+defineModule(
+  'ReactNativeKCKeepAwake',
+  {},
+  { activate: () => (state.screenHeldOn = true), deactivate: () => (state.screenHeldOn = false) },
+);
 defineModule('RNCClipboard', {}, { setString: text => (state.clipboard = text) });
 defineModule('DeviceEventManager', {}, { invokeDefaultBackPressHandler: () => (state.foreground = false) });
 

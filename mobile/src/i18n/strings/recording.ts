@@ -15,7 +15,7 @@ export const recording = {
     'Recording needs your location to draw your track.',
     'Para grabar se necesita tu ubicación y así trazar tu recorrido.',
   ],
-  onScreenOnly: ['Records only while the app is on screen.', 'Solo graba con la app en pantalla.'],
+  onScreenOnly: ['Records only on screen, so the screen stays on.', 'Solo graba en pantalla, que seguirá encendida.'],
   weak: ['Weak GPS. No points are added until it improves.', 'GPS débil. No se añaden puntos hasta que mejore.'],
   notSaving: ['Track not being saved', 'El recorrido no se está guardando'],
   notWritten: [
@@ -29,8 +29,8 @@ export const recording = {
       'El GPS sigue activo en segundo plano y puede gastar mucha batería. Empieza con la carga completa. La grabación se detiene y se guarda sola a las 12 horas.',
     ],
     onScreen: [
-      'GPS can drain the battery heavily. This version cannot record in the background, so keep the app on screen. Recording stops and saves by itself after 12 hours.',
-      'El GPS puede gastar mucha batería. Esta versión no puede grabar en segundo plano, así que mantén la app en pantalla. La grabación se detiene y se guarda sola a las 12 horas.',
+      'GPS can drain the battery heavily. This version cannot record in the background, so leave the app open: the screen stays on until you pause. Recording stops and saves by itself after 12 hours.',
+      'El GPS puede gastar mucha batería. Esta versión no puede grabar en segundo plano, así que deja la app abierta: la pantalla sigue encendida hasta que pauses. La grabación se detiene y se guarda sola a las 12 horas.',
     ],
   },
   notification: {

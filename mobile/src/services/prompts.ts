@@ -22,6 +22,15 @@ export const openQuestion = observable<(Question & { answer(key: string | null):
 export const openToast = observable<Toast | null>(null);
 /** The height of the tab bar and its strips, which a toast stays above. */
 export const toastClearance = observable(0);
+/** What else it stays above, as heights over the tab bar. A sheet's is endless, which sends it to the top. */
+export const toastObstacles = observable<readonly { height: number }[]>([]);
+
+/** Until the function that it returns is called. */
+export function keepToastsAbove(height: number): () => void {
+  const obstacle = { height };
+  toastObstacles.set([...toastObstacles.get(), obstacle]);
+  return () => toastObstacles.set(toastObstacles.get().filter(other => other !== obstacle));
+}
 
 const inTurn = oneAtATime();
 

@@ -1,25 +1,17 @@
 // Shows the questions and brief messages that services/prompts raises.
-import { useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
 import { useWords } from '../../hooks/useWords';
-import { openToast, toastClearance } from '../../services/prompts';
 import { useAppSelector } from '../../store/appStore';
 import { selectQuestion, selectToast } from '../../store/phoneSelectors';
-import { palette, TOUCH_SIZE } from '../../theme';
 import { ActionButton } from './ActionButton';
 import { Sheet } from './Sheet';
 import { TapShield } from './TapShield';
+import { ToastBar } from './ToastBar';
 import { Txt } from './Txt';
-
-/** Long enough to read it twice. */
-const readingTimeMs = (text: string) => 2500 + text.length * 60;
 
 export function PromptHost() {
   const { t } = useWords();
   const question = useAppSelector(selectQuestion);
   const message = useAppSelector(selectToast);
-  const bottom = useSyncExternalStore(toastClearance.subscribe, toastClearance.get);
   return (
     <>
       <TapShield />
@@ -41,28 +33,7 @@ export function PromptHost() {
           />
         </Sheet>
       )}
-      {message && (
-        <Portal key={message.text}>
-          <Snackbar
-            visible
-            duration={readingTimeMs(message.text)}
-            onDismiss={() => openToast.set(null)}
-            action={message.action && { ...message.action, textColor: palette.primary, contentStyle: styles.action }}
-            wrapperStyle={[styles.wrapper, { bottom }]}
-            style={!message.action && styles.passive}
-          >
-            <Txt variant="detail" tone="page">
-              {message.text}
-            </Txt>
-          </Snackbar>
-        </Portal>
-      )}
+      {message && <ToastBar key={message.text} {...message} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  wrapper: { paddingBottom: 0 },
-  action: { minHeight: TOUCH_SIZE },
-  passive: { pointerEvents: 'none' },
-});

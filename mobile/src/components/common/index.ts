@@ -1,6 +1,7 @@
 export * from './ActionButton';
 export * from './CheckRow';
 export * from './Choice';
+export * from './ClearOfToasts';
 export * from './Field';
 export * from './Figures';
 export * from './Flanked';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FULL_TEXT_SCALE, TextScaleLimit, useTextScale } from '../../hooks/useTextRoom';
 import { useWords } from '../../hooks/useWords';
 import { palette, radius, space } from '../../theme';
-import { ActionButton, GlyphButton, Shade, Sheet } from '../common';
+import { ClearOfToasts, ActionButton, GlyphButton, Shade, Sheet } from '../common';
 import type { SceneInsets } from '../map/scene';
 import { RAIL_WIDTH, ToolRail, type MapTool } from './ToolRail';
 
@@ -112,7 +112,7 @@ export function MapOverlay({ messages, tools, foot, foldable, hasCard, onInsetsC
           )}
           <ToolRail tools={tools} height={upperHeight} />
         </View>
-        <View style={styles.lower} onLayout={measureLower}>
+        <ClearOfToasts style={styles.lower} onLayout={measureLower}>
           {foot(foldButton)}
           <ScrollView persistentScrollbar style={[styles.card, folds && !unfolded && { maxHeight: foldedHeight }]}>
             <View onLayout={measureCard}>{!largePrint && children}</View>
@@ -122,7 +122,7 @@ export function MapOverlay({ messages, tools, foot, foldable, hasCard, onInsetsC
               <Shade from={0} />
             </View>
           )}
-        </View>
+        </ClearOfToasts>
       </View>
       <Sheet visible={largePrint} title={t('map.tools.largePrint')} onClose={() => setLargePrint(false)}>
         <TextScaleLimit value={FULL_TEXT_SCALE}>

@@ -1,6 +1,7 @@
 // The compass, pointing at a target if it was given one or the visitor is being guided.
 import { useState } from 'react';
-import { ActionButton, Page, useSheet } from '../components/common';
+import { ActionButton, Notice, Page, useSheet } from '../components/common';
+import { useFriendTarget } from '../components/friends/useFriendTarget';
 import { CompassTargetSheet } from '../components/guidance/CompassTargetSheet';
 import { CompassView } from '../components/guidance/CompassView';
 import { useWords } from '../hooks/useWords';
@@ -19,7 +20,10 @@ export function CompassScreen({ route }: ScreenProps<'Compass'>) {
   const sheet = useSheet();
   const guidedTo = useAppSelector(selectPlannedWay)?.target;
   const [choice, setChoice] = useState<{ target: WayTarget | null; over: unknown }>();
-  const target = choice && choice.over === route.params ? choice.target : (targetIn(route.params) ?? guidedTo ?? null);
+  const chosenHere = choice && choice.over === route.params ? choice : undefined;
+  const friend = useFriendTarget(chosenHere ? undefined : route.params?.groupId, route.params?.userId);
+  const given = friend === undefined ? (targetIn(route.params) ?? guidedTo ?? null) : friend;
+  const target = chosenHere ? chosenHere.target : given;
   const choose = (chosen: WayTarget | null) => {
     sheet.close();
     setChoice({ target: chosen, over: route.params });
@@ -27,6 +31,7 @@ export function CompassScreen({ route }: ScreenProps<'Compass'>) {
   return (
     <Page title={t('guidance.compass.title')}>
       <CompassView target={target} onClear={() => choose(null)}>
+        {friend === null && <Notice text={t('friends.targetGone')} />}
         <ActionButton
           kind="outline"
           icon="crosshairs"

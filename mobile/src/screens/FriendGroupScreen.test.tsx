@@ -152,3 +152,20 @@ test('a friend shows within 15 s with an age, becomes the compass’s target, an
   await phone.wait(5000);
   expect(screen.getByText('Not sharing')).toBeTruthy();
 });
+
+test('the compass follows a friend as they move, and lets go when they stop sharing', async () => {
+  await bo.call('POST', '/shares', { groupId: group.id, hours: 1 });
+  await bo.call('PUT', '/shares', { groupId: group.id, ...step(100), accM: 8 });
+  await phone.wait(15_000);
+  await tap(/0.7 mi N/);
+  await screen.findByLabelText('Distance: 0.7 mi');
+
+  await bo.call('PUT', '/shares', { groupId: group.id, ...step(200), accM: 8 });
+  await phone.wait(15_000);
+  expect(await screen.findByLabelText('Distance: 1.4 mi')).toBeTruthy();
+
+  await bo.call('DELETE', '/shares');
+  await phone.wait(15_000);
+  expect(await screen.findByText('Your friend is no longer sharing their position.')).toBeTruthy();
+  expect(screen.queryByLabelText(/^Distance/)).toBeNull();
+});

@@ -14,6 +14,7 @@ import { InviteCard } from './InviteCard';
 import { MemberList } from './MemberList';
 import { ReachNotice } from './ReachNotice';
 import { SharePanel } from './SharePanel';
+import { friendTarget } from './useFriendTarget';
 import { useGroupPositions } from './useGroupPositions';
 
 const CLOCK_MS = 5000;
@@ -27,9 +28,8 @@ export function GroupView({ group, userId }: { group: FriendGroup; userId: strin
   const own = isFresh(fix, nowMs) ? fix : null;
   const { others, elsewhere, ...reach } = useGroupPositions(group, userId, nowMs);
 
-  // The target does not follow the friend, so its name says when they were there.
-  const onPick = ({ displayName, updatedAt, lat, lng }: LocationShare) =>
-    openCompass({ name: t('friends.target', { name: displayName, time: say.time(updatedAt) }), lat, lng });
+  const onPick = (share: LocationShare) =>
+    openCompass(friendTarget(share, say), { groupId: group.id, userId: share.userId });
 
   async function leave() {
     const question = { title: t('friends.leave.title', { name: group.name }), body: t('friends.leave.body') };

@@ -7,7 +7,7 @@ import { fetchPositions, refreshGroups } from '../../services/friends/groups';
 import { useAppSelector } from '../../store/appStore';
 import { selectFriends, selectOwnShare } from '../../store/friends';
 
-const POLL_MS = 15_000;
+export const POLL_MS = 15_000;
 
 export function useGroupPositions({ id: groupId, memberIds }: FriendGroup, userId: string, nowMs: number) {
   const sharing = useAppSelector(state => !!selectOwnShare(state, groupId));

@@ -4,5 +4,6 @@ import type { WayTarget } from '../../services/guidance/state';
 
 export function useOpenCompass() {
   const { navigate } = useNavigation();
-  return ({ name, lat, lng }: WayTarget) => navigate('Compass', { name, lat: String(lat), lng: String(lng) });
+  return ({ name, lat, lng }: WayTarget, friend?: { groupId: string; userId: string }) =>
+    navigate('Compass', { name, lat: String(lat), lng: String(lng), ...friend });
 }

@@ -14,6 +14,7 @@ export const friends = {
     'The group can see where you are only if the app can.',
     'El grupo solo puede ver dónde estás si la aplicación también puede.',
   ],
+  targetGone: ['Your friend is no longer sharing their position.', 'Esa persona ya no comparte su posición.'],
   target: ['{{name}}, at {{time}}', '{{name}} ({{time}})'],
   none: {
     title: ['No groups yet', 'Aún no hay grupos'],

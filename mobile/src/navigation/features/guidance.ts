@@ -7,8 +7,8 @@ import type { AppFeature } from '../feature';
 
 declare global {
   interface AppRoutes {
-    /** A target to point at. */
-    Compass: { name: string; lat: string; lng: string } | undefined;
+    /** A target to point at. With a group and a user, it follows that friend. */
+    Compass: { name: string; lat: string; lng: string; groupId?: string; userId?: string } | undefined;
   }
 }
 

@@ -3,7 +3,7 @@ export type { Cue, Turn } from './cues';
 export type { TrailRoute } from './describe';
 export * from './effort';
 export * from './heights';
-export { nearestOnTrail, type TrailPoint } from './nearest';
+export { nameNear, nearestOnTrail, type TrailPoint } from './nearest';
 export { buildNetwork, type TrailNetwork } from './network';
 export * from './routing';
 export * from './summary';

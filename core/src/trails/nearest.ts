@@ -46,3 +46,7 @@ export function pointsNear(
 
 export const nearestOnTrail = (network: TrailNetwork, place: LatLng, reachM?: number): TrailPoint | null =>
   pointsNear(network, place, reachM)[0] ?? null;
+
+/** The name of the nearest line that has one. */
+export const nameNear = (network: TrailNetwork, place: LatLng, reachM: number): string | undefined =>
+  pointsNear(network, place, reachM, reachM).find(({ segment }) => segment.name !== '')?.segment.name;

@@ -1,13 +1,15 @@
 // Finds a park's parking, trails and places, or one of the visitor's waypoints, to add to a day.
+import { nearestFirst } from '@guide/core/geo';
 import { isPlaced, type Facility, type Trip } from '@guide/core/model';
 import { foldedWords } from '@guide/core/search';
-import { nearestOnTrail } from '@guide/core/trails';
 import { useState } from 'react';
 import { useParkNetwork } from '../../hooks/usePark';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
+import { findPark } from '../../services/catalog';
 import { parkOfDay, stopFrom, type StopSource } from '../../services/trips/stops';
 import { saveStop } from '../../services/trips/tripEdits';
+import { whereSiteLies, type Bearings } from '../../services/trips/whereSiteLies';
 import { useAppSelector } from '../../store/appStore';
 import { selectParkFacilities, selectParkTrails } from '../../store/catalogSelectors';
 import { selectWaypoints } from '../../store/recordSelectors';
@@ -36,7 +38,11 @@ export function AddStopSheet({ trip, day, onClose }: { trip: Trip; day: number; 
   const [query, setQuery] = useState('');
   const network = useParkNetwork(parkId);
   const trails = useAppSelector(state => selectParkTrails(state, parkId));
-  const facilities = useAppSelector(state => selectParkFacilities(state, parkId));
+  const last = trip.stops.filter(stop => stop.day === day && stop.parkId === parkId && stop.points.length > 0).pop();
+  const place = last?.points.at(last.thereAndBack ? 0 : -1) ?? findPark(parkId);
+  const from: Bearings | undefined = place && { place, of: last ? 'stop' : 'park' };
+  const parkFacilities = useAppSelector(state => selectParkFacilities(state, parkId));
+  const facilities = place ? nearestFirst(place, parkFacilities) : parkFacilities;
   const waypoints = useAppSelector(selectWaypoints).filter(
     waypoint => isPlaced(waypoint) && waypoint.parkId === parkId,
   );
@@ -48,12 +54,8 @@ export function AddStopSheet({ trip, day, onClose }: { trip: Trip; day: number; 
       icon: FACILITY_LOOKS[facility.type].icon,
       title: say.facilityName(facility),
     },
-    // Many are called only "Parking", so the trail beside each tells them apart.
     details: () =>
-      dotted(
-        facility.name && say.code('facility', facility.type),
-        network && nearestOnTrail(network, facility, 150)?.segment.name,
-      ),
+      dotted(facility.name && say.code('facility', facility.type), from && whereSiteLies(facility, network, from, say)),
   });
   const shelves: Record<(typeof SHELVES)[number], Candidate[]> = {
     parking: facilities.filter(isStartingPlace).map(site),

@@ -25,7 +25,7 @@ export function StartSheet({
           key={start.id}
           icon={start.icon}
           title={start.name}
-          details={start.beside}
+          details={start.where?.()}
           onPress={() => {
             onChoose(start);
             onClose();

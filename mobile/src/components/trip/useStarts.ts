@@ -8,6 +8,7 @@ import { useCampsitePlace } from '../../hooks/useTrip';
 import { useWords } from '../../hooks/useWords';
 import { findPark } from '../../services/catalog';
 import { nameOfStop } from '../../services/trips/stops';
+import { whereSiteLies } from '../../services/trips/whereSiteLies';
 import { useAppSelector } from '../../store/appStore';
 import { selectParkFacilities, selectParkTrails } from '../../store/catalogSelectors';
 import { FACILITY_LOOKS, type IconName } from '../../theme';
@@ -17,8 +18,8 @@ export interface Start extends LatLng {
   id: string;
   icon: IconName;
   name: string;
-  /** The trail or road beside it. */
-  beside?: string;
+  /** Where it lies. Worked out only for a list that is opened. */
+  where?(): string;
 }
 
 const STARTING_TYPES: FacilityType[] = ['trailhead', 'parking', 'campground', 'visitor_center'];
@@ -57,9 +58,8 @@ export function useStarts(
       ...sites,
       ...trails.flatMap(trail => own(trail.id, 'hiking', trail.name, trail)),
       ...own('any', 'pine-tree', say.prose(park.name), trails.length === 0 && anyLine ? toLatLng(anyLine[0]) : null),
-    ].flatMap(start => {
-      const spot = nearestOnTrail(network, start, TRAIL_REACH_M);
-      return spot ? { ...start, beside: spot.segment.name } : [];
-    });
+    ]
+      .filter(start => nearestOnTrail(network, start, TRAIL_REACH_M))
+      .map(start => ({ ...start, where: () => whereSiteLies(start, network, { place: park, of: 'park' }, say) }));
   }, [parkId, network, plan, replacing, facilities, trails, campsite, here, types, say, t]);
 }

@@ -165,6 +165,14 @@ export const trips = {
     trails: ['Trails', 'Senderos'],
     places: ['Places', 'Lugares'],
     waypoints: ['My waypoints', 'Mis puntos'],
+    beside: ['By {{name}}', 'Junto a {{name}}'],
+    from: {
+      park: [
+        '{{distance}} {{direction}} of the park’s center',
+        'A {{distance}} al {{direction}} del centro del parque',
+      ],
+      stop: ['{{distance}} {{direction}} of your last stop', 'A {{distance}} al {{direction}} de tu última parada'],
+    },
     noMatch: ['Nothing here has that name.', 'Aquí no hay nada con ese nombre.'],
     nothing: [
       'The guide has no trails or places for this park yet.',
@@ -206,12 +214,14 @@ export const trips = {
   },
   visit: {
     start: ['Start visit', 'Iniciar visita'],
+    resume: ['Continue visit', 'Seguir la visita'],
     end: ['End visit', 'Terminar la visita'],
+    ended: ['Visit ended.', 'Visita terminada.'],
+    today: ['Today’s plan', 'El plan de hoy'],
     nothing: [
       'No stops today. What you record joins this trip.',
       'Hoy no hay paradas. Lo que grabes se suma a este viaje.',
     ],
-    rerouted: ['Goes around a closed trail.', 'Rodea un sendero cerrado.'],
     afterDark: ['Starting now, you would finish after dark.', 'Si sales ahora, terminarás de noche.'],
   },
 } satisfies Strings;

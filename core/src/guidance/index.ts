@@ -1,3 +1,4 @@
+export * from './ahead';
 export * from './guide';
 export * from './heading';
 export * from './plan';

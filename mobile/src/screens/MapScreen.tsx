@@ -29,7 +29,7 @@ import { useTappedInView } from '../components/mapTab/useTappedInView';
 import { RecordButton } from '../components/recording/RecordButton';
 import { MapSearchBar } from '../components/search/MapSearchBar';
 import { TodayCard } from '../components/trip/TodayCard';
-import { useVisitFrame, useVisitLayers } from '../components/trip/useVisitLayers';
+import { useVisitLayers } from '../components/trip/useVisitLayers';
 import { useWayScene } from '../components/guidance/useWayScene';
 import { useWords } from '../hooks/useWords';
 import { parkNear } from '../services/parkNear';
@@ -77,8 +77,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   }, [way.following, follow, setPicked]);
 
   const own = useMapTabLayers(picked, view, realDot);
-  const visitLayers = useVisitLayers();
-  const visitFrame = useVisitFrame(visitLayers);
+  const { layers: visitLayers, frame: visitFrame } = useVisitLayers();
   const frameVisit = useEffectEvent(() => {
     if (!visitFrame || sentSomewhere || way.active) return;
     setPicked(undefined);
@@ -158,7 +157,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
             following={following}
             onFollow={async () => (dot || (await needLocation(t('map.location.reason')))) && follow()}
           >
-            {foldButton ?? (!picked && <RecordButton />)}
+            {foldButton ?? ((picked || !way.active) && <RecordButton />)}
           </MapFoot>
         )}
       >

@@ -6,15 +6,17 @@ import { ActionButton, ButtonRow, ItemCard, MissingPage, Page, ParkCover, Shade,
 import { TripMenu } from '../components/trip/TripMenu';
 import { TripOverview } from '../components/trip/TripOverview';
 import { WithDays } from '../components/trip/WithDays';
+import { useNow } from '../hooks/useNow';
 import { useTrip } from '../hooks/useTrip';
 import { useWords } from '../hooks/useWords';
 import { dotted } from '../i18n/wording';
 import { findPark } from '../services/catalog';
 import { syncContent } from '../services/contentSync';
-import { startVisit } from '../services/trips/currentTrip';
+import { startVisit, tripOfVisit } from '../services/trips/currentTrip';
 import { todayAt } from '../services/trips/tripEdits';
 import { useAppSelector } from '../store/appStore';
 import { selectVisit } from '../store/journal';
+import { selectStartedVisit } from '../store/trips';
 import { palette, space } from '../theme';
 
 export function TripScreen({ route }: ScreenProps<'Trip'>) {
@@ -23,6 +25,8 @@ export function TripScreen({ route }: ScreenProps<'Trip'>) {
   const { tripId } = route.params;
   const trip = useTrip(tripId);
   const hasRecap = useAppSelector(state => !!selectVisit(state, tripId));
+  const nowMs = useNow();
+  const underWay = useAppSelector(state => !!trip && !!tripOfVisit(selectStartedVisit(state), [trip], nowMs));
   if (!trip) return <MissingPage />;
   const campsite = trip.booking.campsite.trim();
   const start = async () => {
@@ -52,7 +56,7 @@ export function TripScreen({ route }: ScreenProps<'Trip'>) {
         label={t('trips.leave.button')}
         onPress={() => navigation.navigate('LeavePlan', { tripId })}
       />
-      <ActionButton label={t('trips.visit.start')} onPress={start} />
+      <ActionButton label={t(underWay ? 'trips.visit.resume' : 'trips.visit.start')} onPress={start} />
     </ButtonRow>
   );
   return (

@@ -6,9 +6,9 @@ import { HOUR_MS } from '@guide/core/time';
 import { haptics } from '../device/haptics';
 import { t } from '../i18n';
 import { catalog } from './catalog';
-import { AWAY_M, planGoal, takesClosedTrail } from './guidance/planning';
+import { AWAY_M, closureAhead, planGoal, takesClosedTrail } from './guidance/planning';
 import { playPreview, stopPreview } from './guidance/preview';
-import { plannedWay, simulatedFix, wayFrame, wayProgress, type WayGoal } from './guidance/state';
+import { plannedWay, reachedStopIds, simulatedFix, wayFrame, wayProgress, type WayGoal } from './guidance/state';
 import { oneAtATime } from './inTurn';
 import { persisted } from './persisted';
 import { attempt, toast } from './prompts';
@@ -45,7 +45,7 @@ function frameWay() {
   wayFrame.set(box && padBbox(box, 60));
 }
 
-async function plan(goal: WayGoal, byBike: boolean) {
+async function plan(goal: WayGoal, byBike: boolean, detoured = false) {
   const asked = endings;
   plansWaiting++;
   await inTurn(async () => {
@@ -54,11 +54,12 @@ async function plan(goal: WayGoal, byBike: boolean) {
     const way = await planGoal(goal, from, byBike);
     if (asked !== endings) return;
     guide = new WayGuide(way.walk, way.target);
-    plannedWay.set(way);
+    plannedWay.set({ ...way, detoured: detoured && way.walk !== null && !way.usesClosed });
     const fix = recentFix();
     showProgress(fix && guide.update(fix));
     keep(realProgress?.instruction.kind === 'arrived' ? null : { goal: way.goal, byBike, atMs: Date.now() });
-    if (stops.length === 0) stops = [holdLocation(), latestFix.subscribe(follow), catalog.subscribe(noticeClosures)];
+    if (stops.length === 0)
+      stops = [holdLocation(), latestFix.subscribe(follow), catalog.subscribe(() => void attempt(noticeClosures))];
   }).finally(() => plansWaiting--);
 }
 
@@ -70,20 +71,30 @@ function follow(fix: Fix | null) {
   if (progress.alert) haptics.alert();
 
   const { kind } = progress.instruction;
-  if (kind === 'arrived') return progress.alert ? keep(null) : undefined;
+  if (kind === 'arrived') return progress.alert ? noteArrival(way.goal) : undefined;
   const unsettled = way.goal.kind === 'walk' ? !way.goal.facing : !way.walk || kind === 'join' || !plannedFrom;
   const moved = !plannedFrom || metresBetween(plannedFrom, fix) > Math.max(REPLAN_M, fix.acc, progress.leftM / 50);
   if (unsettled && moved && plansWaiting === 0 && !simulatedFix.get()) void attempt(planAgain);
 }
 
-function noticeClosures() {
+function noteArrival({ stopId }: WayGoal) {
+  keep(null);
+  if (stopId) reachedStopIds.set([...reachedStopIds.get(), stopId]);
+}
+
+async function noticeClosures() {
   const way = plannedWay.get();
-  if (!way || way.usesClosed || plansWaiting > 0 || realProgress?.instruction.kind === 'arrived') return;
-  if (!takesClosedTrail(way.walk)) return;
+  if (!way || way.usesClosed || realProgress?.instruction.kind === 'arrived' || !takesClosedTrail(way.walk)) return;
+  const closure = await closureAhead(way, realProgress);
+  if (!closure || way !== plannedWay.get() || plansWaiting > 0) return;
   haptics.alert();
   toast(t('guidance.newClosure'));
-  if (way.goal.kind === 'walk') plannedWay.set({ ...way, usesClosed: true });
-  else void attempt(planAgain);
+  stopPreview();
+  const { goal, byBike } = way;
+  if (goal.kind === 'place') await plan(goal, byBike, true);
+  else if (closure.detour) await plan({ ...goal, walk: closure.detour, facing: true }, byBike, true);
+  else plannedWay.set({ ...way, usesClosed: true });
+  frameWay();
 }
 
 /** From where the visitor is now. */
@@ -98,7 +109,7 @@ export async function planAgain(byBike = plannedWay.get()?.byBike ?? false) {
 export async function startGuidance(goal: WayGoal) {
   await requestLocation();
   endGuidance();
-  await plan(goal, liveRecording.get()?.activity === 'bike');
+  await plan(goal, (goal.party?.use ?? liveRecording.get()?.activity) === 'bike');
   frameWay();
 }
 
@@ -107,6 +118,7 @@ export async function turnWalkRound() {
   if (way?.goal.kind !== 'walk') return;
   stopPreview();
   await plan({ ...way.goal, walk: reversedWalk(way.goal.walk), facing: true, homeward: false }, way.byBike);
+  toast(t('guidance.reversed'));
 }
 
 export function endGuidance() {

@@ -1,7 +1,7 @@
 // Guidance, the car, and what the visitor is being warned of.
 import { parkedCar } from '../services/guidance/car';
 import { saverOffer, turnBackWarning } from '../services/guidance/outingWatch';
-import { plannedWay, simulatedFix, wayFrame, wayProgress } from '../services/guidance/state';
+import { plannedWay, reachedStopIds, simulatedFix, wayFrame, wayProgress } from '../services/guidance/state';
 import { observable } from '../services/observable';
 import { persisted } from '../services/persisted';
 import { locationSaver } from '../services/whereabouts';
@@ -11,6 +11,7 @@ export const selectPlannedWay = mirror('plannedWay', plannedWay);
 export const selectWayFrame = mirror('wayFrame', wayFrame);
 export const selectWayProgress = mirror('wayProgress', wayProgress);
 export const selectSimulatedFix = mirror('simulatedFix', simulatedFix);
+export const selectReachedStopIds = mirror('reachedStopIds', reachedStopIds);
 export const selectParkedCar = mirror('parkedCar', parkedCar);
 export const selectTurnBack = mirror('turnBack', turnBackWarning);
 export const selectSaverOffer = mirror('saverOffer', saverOffer);

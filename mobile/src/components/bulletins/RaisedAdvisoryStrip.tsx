@@ -17,7 +17,7 @@ export function RaisedAdvisoryStrip() {
   const { id, severity, title } = advisory;
   return (
     <Strip
-      tone={severity === 'critical' ? 'critical' : 'active'}
+      tone={severity === 'info' ? 'active' : severity}
       icon={SEVERITY_LOOKS[severity].icon}
       text={t('bulletins.advisories.raised', { severity: say.code('severity', severity), title: say.prose(title) })}
       onPress={() => navigation.navigate('Advisory', { advisoryId: id })}

@@ -1,4 +1,4 @@
-// One tap each: where am I, the car, the way back, and the nearest restroom, water or trailhead.
+// One tap each: where am I, the car, the way back, today's stops, and the nearest restroom, water or trailhead.
 import { metresBetween, nearestOf } from '@guide/core/geo';
 import { DAY_MS } from '@guide/core/time';
 import { StyleSheet } from 'react-native';
@@ -13,6 +13,7 @@ import {
   nearestGoal,
   NEEDS,
   retraceGoal,
+  startOfTrackGoal,
   type VisitorNeed,
 } from '../../services/guidance/goals';
 import type { WayGoal } from '../../services/guidance/state';
@@ -24,7 +25,8 @@ import { selectParkedCar, selectSaverOn } from '../../store/guidance';
 import { selectIsRecording } from '../../store/recording';
 import { selectTracks } from '../../store/recordSelectors';
 import { FACILITY_LOOKS, palette, space } from '../../theme';
-import { CheckRow, GlyphButton, ItemRow, Notice, Panel, Sheet } from '../common';
+import { CheckRow, GlyphButton, Group, ItemRow, Notice, Panel, Sheet } from '../common';
+import { useVisitStops } from '../trip/useVisitStops';
 import { useGuideTo } from './useGuideTo';
 import { WhereAmI } from './WhereAmI';
 
@@ -44,6 +46,7 @@ function FindWay({ onClose }: { onClose(): void }) {
   const facilities = useAppSelector(selectFacilities);
   const recording = useAppSelector(selectIsRecording);
   const track = useAppSelector(selectTodaysTrack);
+  const todaysStops = useVisitStops()?.stops;
   const saverOn = useAppSelector(selectSaverOn);
 
   const go = (goal: () => WayGoal | Promise<WayGoal>) => async () => {
@@ -54,14 +57,13 @@ function FindWay({ onClose }: { onClose(): void }) {
     onClose();
     return markCar();
   };
-  const retrace = recording
-    ? { details: t('guidance.retrace.hint'), onPress: go(() => retraceGoal(recordedPoints())) }
-    : track
-      ? {
-          details: t('guidance.retrace.saved', { name: track.name }),
-          onPress: go(() => readPoints(track.id).then(retraceGoal)),
-        }
-      : { details: t('guidance.retrace.needsTrack'), iconColor: palette.outline };
+  const walked = recording ? async () => recordedPoints() : track && (() => readPoints(track.id));
+  const retrace = walked
+    ? {
+        details: track && !recording ? t('guidance.retrace.saved', { name: track.name }) : t('guidance.retrace.hint'),
+        onPress: go(() => walked().then(retraceGoal)),
+      }
+    : { details: t('guidance.retrace.needsTrack'), iconColor: palette.outline };
 
   function nearestRow(need: VisitorNeed) {
     const places = fix ? facilitiesFor(need, fix, facilities) : [];
@@ -112,6 +114,14 @@ function FindWay({ onClose }: { onClose(): void }) {
             }
           />
         )}
+        {!car && walked && (
+          <ItemRow
+            icon="flag"
+            title={t('guidance.retrace.toStart')}
+            details={t('guidance.retrace.toStartHint')}
+            onPress={go(() => walked().then(startOfTrackGoal))}
+          />
+        )}
         <ItemRow
           icon="car-select"
           title={t('guidance.car.mark')}
@@ -120,6 +130,21 @@ function FindWay({ onClose }: { onClose(): void }) {
         />
         <ItemRow icon="shoe-print" title={t('guidance.retrace.title')} {...retrace} />
       </Panel>
+      {!!todaysStops?.length && (
+        <Group title={t('trips.visit.today')}>
+          <Panel style={styles.list}>
+            {todaysStops.map(({ id, icon, name, details, reached, goal }) => (
+              <ItemRow
+                key={id}
+                icon={reached ? 'check' : icon}
+                title={name}
+                details={details}
+                onPress={go(() => goal)}
+              />
+            ))}
+          </Panel>
+        </Group>
+      )}
       <Panel style={styles.list}>{(Object.keys(NEEDS) as VisitorNeed[]).map(nearestRow)}</Panel>
       <Panel style={styles.list}>
         <CheckRow

@@ -15,7 +15,7 @@ import { endsAtTarget, sentenceCase } from './stepWords';
 import { useWayLeft } from './useWayLeft';
 import { WayNotices } from './WayNotices';
 
-/** `compact` leaves the buttons to a recording's bar. */
+/** `compact` leaves the buttons to a recording's bar. On the way home there are none, to leave more of the map. */
 export function GuidanceBar({ way, compact }: { way: PlannedWay; compact: boolean }) {
   const { t, say } = useWords();
   const sheet = useSheet();
@@ -69,16 +69,14 @@ export function GuidanceBar({ way, compact }: { way: PlannedWay; compact: boolea
       ) : (
         <WayNotices way={way} left={left} />
       )}
-      {!compact && !previewing && (
+      {!compact && !previewing && (arrived || !way.goal.homeward) && (
         <ButtonRow>
-          {way.walk && !arrived && (
-            <ActionButton
-              kind={away ? 'primary' : 'outline'}
-              label={t('guidance.preview.start')}
-              onPress={startPreview}
-            />
+          {way.walk && away && <ActionButton label={t('guidance.preview.start')} onPress={startPreview} />}
+          {arrived ? (
+            <ActionButton label={t('common.done')} onPress={endGuidance} />
+          ) : (
+            <RecordButton kind={away ? 'outline' : 'primary'} />
           )}
-          {arrived ? <ActionButton label={t('common.done')} onPress={endGuidance} /> : <RecordButton inPanel />}
         </ButtonRow>
       )}
       {sheet.props.visible && <RouteSheet way={way} away={away} onClose={sheet.close} />}

@@ -9,6 +9,7 @@ import { dotted } from '../../i18n/wording';
 import type { PlannedWay } from '../../services/guidance/state';
 import { planAgain, startPreview, turnWalkRound } from '../../services/guide';
 import { ActionButton, ButtonRow, Choice, Group, HeightChart, ItemRow, Panel, Sheet, Txt } from '../common';
+import { RecordButton } from '../recording/RecordButton';
 import { blazeOf, cueTitle, sentenceCase, TURN_ICONS } from './stepWords';
 import { useOpenCompass } from './useOpenCompass';
 
@@ -45,7 +46,12 @@ export function RouteSheet({ way, away, onClose }: { way: PlannedWay; away: bool
           />
         )}
         {goal.kind === 'walk' && (
-          <ActionButton kind="outline" icon="swap-vertical" label={t('guidance.reverse')} onPress={turnWalkRound} />
+          <ActionButton
+            kind="outline"
+            icon="swap-vertical"
+            label={t('guidance.reverse')}
+            onPress={closeAnd(turnWalkRound)}
+          />
         )}
         <ActionButton
           kind="outline"
@@ -54,6 +60,7 @@ export function RouteSheet({ way, away, onClose }: { way: PlannedWay; away: bool
           onPress={closeAnd(() => openCompass(target))}
         />
         {away && <ActionButton kind="outline" icon="car" label={t('guidance.drive')} onPress={drive} />}
+        {goal.homeward && <RecordButton kind="outline" />}
       </ButtonRow>
       {walk && (
         <Txt variant="detail">

@@ -10,7 +10,7 @@ import type { WayLeft } from './useWayLeft';
 export function WayNotices({ way, left }: { way: PlannedWay; left: WayLeft }) {
   const { t } = useWords();
   const light = useLightLeft();
-  const { goal, reason, usesClosed, walk } = way;
+  const { goal, reason, usesClosed, detoured, walk } = way;
   const { step, minutes, away } = left;
   if (step === 'arrived') return null;
 
@@ -27,6 +27,7 @@ export function WayNotices({ way, left }: { way: PlannedWay; left: WayLeft }) {
         />
       )}
       {usesClosed && <Notice tone="error" text={t('guidance.usesClosed')} />}
+      {detoured && <Notice tone="warning" icon="routes" text={t('guidance.detoured')} />}
       {late && <Notice tone="warning" icon="weather-sunset-down" text={t('guidance.light.late')} />}
       {!!walk?.gaps?.length && <Notice text={t('guidance.hasGaps')} />}
       {astray && goal.kind === 'place' && (

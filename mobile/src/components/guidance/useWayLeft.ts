@@ -2,15 +2,16 @@
 import { lineLengthM } from '@guide/core/geo';
 import { climbOf, walkingMinutes } from '@guide/core/trails';
 import { useMemo } from 'react';
-import { AWAY_M } from '../../services/guidance/planning';
+import { AWAY_M, paceOn } from '../../services/guidance/planning';
 import type { PlannedWay } from '../../services/guidance/state';
 import { useAppSelector } from '../../store/appStore';
 import { selectWayProgress } from '../../store/guidance';
 import { selectLiveRecording } from '../../store/recording';
 
-export function useWayLeft({ walk, byBike }: PlannedWay) {
+export function useWayLeft(way: PlannedWay) {
+  const { walk } = way;
   const progress = useAppSelector(selectWayProgress);
-  const running = useAppSelector(state => selectLiveRecording(state)?.activity === 'run');
+  const pace = useAppSelector(state => paceOn(way, selectLiveRecording(state)?.activity));
   const whole = useMemo(
     () => walk && { leftM: lineLengthM(walk.line), climbLeftM: climbOf(walk.line)?.climbM ?? null },
     [walk],
@@ -25,7 +26,7 @@ export function useWayLeft({ walk, byBike }: PlannedWay) {
     distanceM: left?.leftM ?? null,
     climbM: left?.climbLeftM ?? null,
     /** A straight line says nothing of the time. */
-    minutes: walk && left && walkingMinutes(left.leftM, left.climbLeftM, byBike ? 'bike' : running ? 'run' : 'steady'),
+    minutes: walk && left && walkingMinutes(left.leftM, left.climbLeftM, pace),
   };
 }
 

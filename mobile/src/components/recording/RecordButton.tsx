@@ -5,18 +5,16 @@ import { useWords } from '../../hooks/useWords';
 import { lastActivity, startRecording } from '../../services/recorder';
 import { needLocation } from '../../services/whereabouts';
 import { useAppSelector } from '../../store/appStore';
-import { selectPlannedWay } from '../../store/guidance';
 import { selectIsRecording, selectLastActivity } from '../../store/recording';
 import { radius, TRACK_ICONS } from '../../theme';
-import { ActionButton, Choice, Sheet, useSheet } from '../common';
+import { ActionButton, Choice, Sheet, useSheet, type ActionButtonProps } from '../common';
 
-/** Nothing while a panel is up, unless it is that panel's own. */
-export function RecordButton({ inPanel }: { inPanel?: boolean }) {
+/** Nothing while recording. With no `kind` it is a pill that floats over the map. */
+export function RecordButton({ kind }: { kind?: ActionButtonProps['kind'] }) {
   const { t, say } = useWords();
   const sheet = useSheet();
   const activity = useAppSelector(selectLastActivity);
-  const hidden = useAppSelector(state => selectIsRecording(state) || (!inPanel && selectPlannedWay(state) !== null));
-  if (hidden) return null;
+  if (useAppSelector(selectIsRecording)) return null;
 
   const open = async () => (await needLocation(t('recording.needsLocation'))) && sheet.open();
   const start = () => {
@@ -29,7 +27,8 @@ export function RecordButton({ inPanel }: { inPanel?: boolean }) {
         icon="record-circle-outline"
         label={t('recording.record')}
         onPress={open}
-        style={!inPanel && styles.pill}
+        kind={kind}
+        style={!kind && styles.pill}
       />
       <Sheet
         {...sheet.props}

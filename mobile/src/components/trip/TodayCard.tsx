@@ -1,64 +1,56 @@
 // The bottom card of the map during a visit: today's stops, one at a time, each ready to be guided.
 import { lightLeft } from '@guide/core/daylight';
-import type { LatLng, Trip } from '@guide/core/model';
-import type { DayPlan } from '@guide/core/trip';
+import type { Trip } from '@guide/core/model';
+import { MINUTE_MS } from '@guide/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
-import { useCampsitePlace, useVisit } from '../../hooks/useTrip';
 import { useWords } from '../../hooks/useWords';
-import { dotted } from '../../i18n/wording';
-import { endVisit } from '../../services/trips/currentTrip';
-import { nameOfStop } from '../../services/trips/stops';
+import { toast } from '../../services/prompts';
+import { endVisit, startVisit } from '../../services/trips/currentTrip';
+import { useAppSelector } from '../../store/appStore';
+import { selectVisit } from '../../store/journal';
 import { space } from '../../theme';
-import { ButtonRow, GlyphButton, ItemRow, Panel, Pill, PillRow, Txt } from '../common';
-import { FollowButton } from '../guidance/FollowButton';
-import { GuideButton } from '../guidance/GuideButton';
-import { stopDetails } from './stopWords';
+import { ActionButton, GlyphButton, ItemRow, Panel, Pill, PillRow, Txt } from '../common';
+import { useGuideTo } from '../guidance/useGuideTo';
+import { useVisitStops, type VisitStop } from './useVisitStops';
 
 export function TodayCard() {
-  const visit = useVisit();
-  const campsite = useCampsitePlace(visit?.trip);
-  return visit && <VisitDay key={`${visit.trip.id} ${visit.plan.day}`} {...visit} campsite={campsite} />;
+  const visit = useVisitStops();
+  return visit && <VisitDay {...visit} />;
 }
 
-function VisitDay({ trip, plan, campsite }: { trip: Trip; plan: DayPlan; campsite: LatLng | null }) {
-  const { t, say } = useWords();
+function VisitDay({ trip, stops }: { trip: Trip; stops: VisitStop[] }) {
+  const { t } = useWords();
   const navigation = useNavigation();
+  const guideTo = useGuideTo();
   const nowMs = useNow();
+  const hasRecap = useAppSelector(state => !!selectVisit(state, trip.id));
   const [chosenId, choose] = useState<string>();
-  const targets = [
-    ...plan.stops.flatMap(planned => {
-      const { stop, walk } = planned;
-      return stop.points.slice(0, 1).map(place => ({ id: stop.id, name: nameOfStop(stop, say), place, walk, planned }));
-    }),
-    ...(campsite
-      ? [{ id: 'campsite', name: t('trips.booking.myCampsite'), place: campsite, walk: null, planned: null }]
-      : []),
-  ];
-  const chosen = targets.find(({ id }) => id === chosenId) ?? targets.find(({ walk }) => walk?.route) ?? targets.at(0);
+  const toCome = stops.slice(stops.map(({ reached }) => reached).lastIndexOf(true) + 1);
+  const chosen =
+    stops.find(({ id }) => id === chosenId) ?? toCome.find(({ walk }) => walk?.route) ?? toCome.at(0) ?? stops.at(-1);
   const route = chosen?.walk?.route;
-  const tooLate = route && chosen && lightLeft(nowMs, chosen.place).leftMs < route.minutes * 60_000;
+  const tooLate = route && lightLeft(nowMs, chosen.place).leftMs < route.minutes * MINUTE_MS;
+
+  async function end() {
+    await endVisit();
+    const recap = { label: t('trips.recap'), onPress: () => navigation.navigate('Visit', { visitId: trip.id }) };
+    toast(t('trips.visit.ended'), hasRecap ? recap : { label: t('common.undo'), onPress: () => startVisit(trip) });
+  }
+
   return (
     <Panel floating style={styles.card}>
       <ItemRow
         title={chosen?.name ?? trip.name}
-        details={
-          chosen
-            ? dotted(
-                route && say.distance(route.distanceM),
-                route && say.duration(route.minutes * 60),
-                chosen.planned && stopDetails(chosen.planned, plan, say),
-              )
-            : t('trips.visit.nothing')
-        }
+        details={chosen ? chosen.details : t('trips.visit.nothing')}
         onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
-        trailing={<GlyphButton icon="close" label={t('trips.visit.end')} onPress={endVisit} />}
+        trailing={<GlyphButton icon="close" label={t('trips.visit.end')} onPress={end} />}
       />
       {!!chosen?.walk?.closed.length && (
         <Txt variant="detail" tone="warning">
-          {t(route ? 'trips.visit.rerouted' : 'trips.closure.noWay')}
+          {t(route ? 'guidance.detoured' : 'trips.closure.noWay')}
         </Txt>
       )}
       {tooLate && (
@@ -66,23 +58,26 @@ function VisitDay({ trip, plan, campsite }: { trip: Trip; plan: DayPlan; campsit
           {t('trips.visit.afterDark')}
         </Txt>
       )}
-      {targets.length > 1 && (
+      {stops.length > 1 && (
         <PillRow scrolls>
-          {targets.map(({ id, name }) => (
-            <Pill key={id} label={name} on={id === chosen?.id} onPress={() => choose(id)} />
+          {stops.map(({ id, name, reached }) => (
+            <Pill
+              key={id}
+              label={name}
+              icon={reached ? 'check' : undefined}
+              on={id === chosen?.id}
+              onPress={() => choose(id)}
+            />
           ))}
         </PillRow>
       )}
       {chosen && (
-        <ButtonRow>
-          {route ? (
-            <FollowButton
-              walk={{ name: chosen.name, line: route.line, cues: route.cues, segmentIds: route.segmentIds }}
-            />
-          ) : (
-            <GuideButton target={{ name: chosen.name, ...chosen.place }} />
-          )}
-        </ButtonRow>
+        <ActionButton
+          icon={route ? 'map-marker-path' : 'sign-direction'}
+          label={t(route ? 'guidance.follow' : 'guidance.guideMe')}
+          spoken={t(route ? 'guidance.followNamed' : 'guidance.guideMeTo', { name: chosen.name })}
+          onPress={() => guideTo(chosen.goal)}
+        />
       )}
     </Panel>
   );

@@ -4,21 +4,24 @@ import { useMemo } from 'react';
 import { useCampsitePlace, useVisit } from '../../hooks/useTrip';
 import { useWords } from '../../hooks/useWords';
 import { useAppSelector } from '../../store/appStore';
+import { selectPlannedWay } from '../../store/guidance';
 import { selectStartedVisit } from '../../store/trips';
 import type { SceneLayer } from '../map/scene';
 import { frameOf, planLayer } from './planScene';
 
 /** Empty with no visit under way. */
-export function useVisitLayers(): SceneLayer[] {
+export function useVisitLayers() {
   const { say } = useWords();
   const { trip, plan } = useVisit() ?? {};
   const campsite = useCampsitePlace(trip);
-  return useMemo(() => (plan ? [planLayer(plan, campsite, say)] : []), [plan, campsite, say]);
-}
-
-/** A new box each time that a visit is started, which asks the map to show it. */
-export function useVisitFrame(layers: SceneLayer[]): Bbox | null {
+  const guided = useAppSelector(state => selectPlannedWay(state) !== null);
+  const layer = useMemo(() => plan && planLayer(plan, campsite, say), [plan, campsite, say]);
+  const box = JSON.stringify(useMemo(() => (layer ? frameOf(layer) : null), [layer]));
   const started = useAppSelector(selectStartedVisit);
-  const box = JSON.stringify(useMemo(() => (layers[0] ? frameOf(layers[0]) : null), [layers]));
-  return useMemo(() => started && (JSON.parse(box) as Bbox | null), [started, box]);
+  return {
+    // The way being followed must be the only route on the map.
+    layers: useMemo((): SceneLayer[] => (layer ? [guided ? { ...layer, lines: [] } : layer] : []), [layer, guided]),
+    /** A new box each time that a visit is started, which asks the map to show it. */
+    frame: useMemo(() => started && (JSON.parse(box) as Bbox | null), [started, box]),
+  };
 }

@@ -21,7 +21,7 @@ export const bulletins = {
       'The app checks for advisories while it is open. It cannot alert you when it is closed.',
       'La aplicación busca avisos mientras está abierta. No puede alertarte cuando está cerrada.',
     ],
-    raised: ['{{severity}}: {{title}}', '{{severity}}: {{title}}'],
+    raised: ['{{severity}} · {{title}}', '{{severity}} · {{title}}'],
     dismiss: ['Dismiss advisory', 'Descartar aviso'],
   },
   news: {

@@ -22,10 +22,10 @@ export const guidance = {
   turn: {
     straight: ['Straight on', 'Sigue recto'],
     slightLeft: ['Bear left', 'Ligeramente a la izquierda'],
-    left: ['Left', 'A la izquierda'],
+    left: ['Turn left', 'A la izquierda'],
     sharpLeft: ['Sharp left', 'Giro cerrado a la izquierda'],
     slightRight: ['Bear right', 'Ligeramente a la derecha'],
-    right: ['Right', 'A la derecha'],
+    right: ['Turn right', 'A la derecha'],
     sharpRight: ['Sharp right', 'Giro cerrado a la derecha'],
     back: ['Turn around', 'Da la vuelta'],
   },
@@ -63,6 +63,7 @@ export const guidance = {
   },
   usesClosed: ['Part of this way is closed.', 'Parte de este camino está cerrada.'],
   newClosure: ['A trail on your route has just closed.', 'Un sendero de tu ruta acaba de cerrar.'],
+  detoured: ['Goes around a closed trail.', 'Rodea un sendero cerrado.'],
   hasGaps: [
     'Dotted parts were not recorded, and are straight lines.',
     'Los tramos punteados no se grabaron y son líneas rectas.',
@@ -70,6 +71,8 @@ export const guidance = {
   routeAgain: ['New route from here', 'Nueva ruta desde aquí'],
   walkOnFoot: ['Go on foot', 'Ir a pie'],
   reverse: ['Reverse direction', 'Invertir el sentido'],
+  reversed: ['The route now runs the other way.', 'La ruta va ahora en el otro sentido.'],
+  campsite: ['your campsite', 'tu sitio de acampada'],
   drive: ['Driving directions', 'Cómo llegar en auto'],
   details: ['Route details', 'Detalles de la ruta'],
   steps: ['Steps', 'Pasos'],
@@ -125,6 +128,7 @@ export const guidance = {
     forget: ['Forget my car', 'Olvidar mi auto'],
     forgotten: ['The car’s mark was removed.', 'Se quitó la marca del auto.'],
     needsLocation: ['Marking your car needs your location.', 'Para marcar tu auto se necesita tu ubicación.'],
+    waiting: ['Stay by the car while GPS finds you.', 'Quédate junto al auto mientras el GPS te ubica.'],
     noFix: [
       'No accurate position yet, so the car was not marked. Step into the open and try again.',
       'Aún no hay una posición precisa, así que no se marcó el auto. Sal a cielo abierto e inténtalo de nuevo.',
@@ -139,6 +143,8 @@ export const guidance = {
       'Record a track as you go, and it can lead you back.',
       'Graba tu recorrido y podrá guiarte de vuelta.',
     ],
+    toStart: ['Back to the start', 'Volver al inicio'],
+    toStartHint: ['The shortest way to where your track began', 'Lo más corto hasta donde empezó tu recorrido'],
     atStart: ['You are at the start of your track.', 'Estás en el inicio de tu recorrido.'],
   },
   nearest: {

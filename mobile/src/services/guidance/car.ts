@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import { persisted } from '../persisted';
 import { toast, VisitorError } from '../prompts';
 import { wording } from '../settings';
-import { awaitFix, isFresh, needLocation, refreshWhereabouts } from '../whereabouts';
+import { awaitFix, isFresh, latestFix, needLocation, refreshWhereabouts } from '../whereabouts';
 
 const FIX_WAIT_MS = 20_000;
 
@@ -25,6 +25,8 @@ async function replaceCar(car: ParkedCar | null, message: string) {
 export async function markCar() {
   if (!(await needLocation(t('guidance.car.needsLocation')))) return;
   await refreshWhereabouts();
+  const known = latestFix.get();
+  if (!known || !isGood(known)) toast(t('guidance.car.waiting'));
   const fix = await awaitFix(isGood, FIX_WAIT_MS);
   if (!fix) throw new VisitorError(t('guidance.car.noFix'));
   const { lat, lng, acc } = fix;

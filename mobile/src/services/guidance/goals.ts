@@ -14,11 +14,21 @@ export const NEEDS = {
 } satisfies Record<string, FacilityType[]>;
 export type VisitorNeed = keyof typeof NEEDS;
 
-export const carGoal = ({ lat, lng }: LatLng): WayGoal => ({
+const homewardTo = ({ lat, lng }: LatLng, name: string): WayGoal => ({
   kind: 'place',
-  targets: [{ name: t('guidance.car.name'), lat, lng }],
+  targets: [{ name, lat, lng }],
   homeward: true,
 });
+
+export const carGoal = (car: LatLng) => homewardTo(car, t('guidance.car.name'));
+/** By the shortest way, where `retraceGoal` goes back as the visitor came. */
+export const startGoal = (start: LatLng) => homewardTo(start, t('guidance.retrace.name'));
+export const campsiteGoal = (campsite: LatLng) => homewardTo(campsite, t('guidance.campsite'));
+
+export function startOfTrackGoal([first]: readonly TracePoint[]): WayGoal {
+  if (!first) throw new VisitorError(t('guidance.retrace.atStart'));
+  return startGoal(first);
+}
 
 export function retraceGoal(points: readonly TracePoint[]): WayGoal {
   const walk = walkBackAlong(points);

@@ -8,14 +8,13 @@ import { walkingMinutes } from '@guide/core/trails';
 import { battery } from '../../device/battery';
 import { haptics } from '../../device/haptics';
 import { steadyClock } from '../../device/steadyClock';
-import { t } from '../../i18n';
 import { observable } from '../observable';
 import { recordedPoints } from '../recorder';
 import { liveRecording } from '../recording/state';
 import { latestFix, locationSaver, recentFix } from '../whereabouts';
-import { carGoal, retraceGoal } from './goals';
+import { carGoal, retraceGoal, startGoal } from './goals';
 import { parkedCar } from './car';
-import { AWAY_M, networkNear, optionsNow } from './planning';
+import { AWAY_M, networkNear, optionsNow, paceOn } from './planning';
 import { plannedWay, wayProgress, type WayGoal } from './state';
 
 const LOW_BATTERY = 0.15;
@@ -44,13 +43,16 @@ async function wayBack(fix: Fix, start: LatLng): Promise<TurnBackWarning> {
   const car = parked && Date.now() - parked.t < DAY_MS && metresBetween(parked, fix) < FURTHEST_CAR_M ? parked : null;
   const recording = liveRecording.get();
   const home = car ?? start;
-  const byBike = recording?.activity === 'bike';
-  const route = planWay(await networkNear(fix), fix, [home], { ...optionsNow(byBike), familiarEnd: true })?.route;
+  const pace = paceOn(plannedWay.get(), recording?.activity);
+  const route = planWay(await networkNear(fix), fix, [home], {
+    ...optionsNow(pace === 'bike'),
+    familiarEnd: true,
+  })?.route;
   const straightM = metresBetween(fix, home);
   const distanceM = route ? route.startOffM + route.distanceM + route.endOffM : straightM * WINDING;
-  const minutes = walkingMinutes(distanceM, route?.climbM ?? null, byBike ? 'bike' : 'steady');
-  const toStart: WayGoal = { kind: 'place', targets: [{ ...home, name: t('guidance.retrace.name') }], homeward: true };
-  const goal = () => (!route && liveRecording.get() ? retraceGoal(recordedPoints()) : car ? carGoal(car) : toStart);
+  const minutes = walkingMinutes(distanceM, route?.climbM ?? null, pace);
+  const goal = () =>
+    !route && liveRecording.get() ? retraceGoal(recordedPoints()) : car ? carGoal(car) : startGoal(home);
   return { minutes, toCar: car !== null, goal };
 }
 

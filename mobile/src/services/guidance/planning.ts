@@ -1,8 +1,15 @@
 // Works out the way to a goal from the park's lines and closures, on the phone.
-import { metresBetween, toLatLng } from '@guide/core/geo';
-import { LineRuler, planWay, walkSeenFrom, type Walk } from '@guide/core/guidance';
-import { advisoriesInForce, closedTrailIdsOf, type LatLng } from '@guide/core/model';
-import { nearestOnTrail, routeBetween, routeToNearest, type RouteOptions, type TrailRoute } from '@guide/core/trails';
+import { lineLengthM, metresBetween, toLatLng } from '@guide/core/geo';
+import { LineRuler, planWay, walkAhead, walkSeenFrom, type Walk, type WayProgress } from '@guide/core/guidance';
+import { advisoriesInForce, closedTrailIdsOf, type LatLng, type TrackActivity } from '@guide/core/model';
+import {
+  nearestOnTrail,
+  routeBetween,
+  routeToNearest,
+  type Pace,
+  type RouteOptions,
+  type TrailRoute,
+} from '@guide/core/trails';
 import { catalog } from '../catalog';
 import { loadParkNetwork } from '../parkLines';
 import { parkNear } from '../parkNear';
@@ -21,16 +28,37 @@ export const optionsNow = (byBike: boolean): RouteOptions => ({
   use: byBike ? 'bike' : 'hike',
 });
 
+/** The pace to time a way by: the recording's where it says more than the plan. */
+export function paceOn(way: PlannedWay | null, activity: TrackActivity | undefined): Pace {
+  if (way ? way.byBike : activity === 'bike') return 'bike';
+  return activity === 'run' ? 'run' : (way?.goal.party?.pace ?? 'steady');
+}
+
 export async function networkNear(place: LatLng) {
   const park = parkNear(place);
   return park ? loadParkNetwork(park.id) : null;
 }
 
-const walkOf = ({ line, cues, segmentIds }: TrailRoute): Walk => ({ line, cues, segmentIds });
+export const walkOf = ({ line, cues, segmentIds }: TrailRoute): Walk => ({ line, cues, segmentIds });
 
 export function takesClosedTrail(walk: Walk | null): boolean {
   const closed = closedNow();
   return walk?.segmentIds?.some(id => closed.has(id)) ?? false;
+}
+
+function metresWalked(walk: Walk, progress: WayProgress | null): number {
+  if (!progress || progress.instruction.kind === 'join') return 0;
+  const asideM = 'beeline' in progress.instruction ? progress.instruction.beeline.distanceM : 0;
+  return Math.max(0, lineLengthM(walk.line) - progress.leftM + asideM);
+}
+
+/** Null if nothing that is still to be walked is closed. Otherwise the rest by a way round, where there is one. */
+export async function closureAhead({ walk, goal, target }: PlannedWay, progress: WayProgress | null) {
+  const network = await networkNear(target);
+  if (!walk || !network) return null;
+  const options = { ...goal.party, closedIds: closedNow() };
+  const { planned, closed, route } = walkAhead(network, walk, metresWalked(walk, progress), options);
+  return planned && closed.length === 0 ? null : { detour: route && walkOf(route) };
 }
 
 /** The walk to a place from the nearest trailhead or car park. */

@@ -1,6 +1,7 @@
 // Where the visitor is being guided, and how far they have come.
 import type { NoRouteReason, Walk, WayProgress } from '@guide/core/guidance';
 import type { Bbox, Fix, LatLng } from '@guide/core/model';
+import type { RouteOptions } from '@guide/core/trails';
 import { observable } from '../observable';
 
 export interface WayTarget extends LatLng {
@@ -10,6 +11,10 @@ export interface WayTarget extends LatLng {
 export type WayGoal = {
   /** It leads back to the car or the start, so there is no need to say "turn back". */
   homeward?: boolean;
+  /** How a trip's party means to travel it. */
+  party?: Pick<RouteOptions, 'use' | 'pace'>;
+  /** The stop of today's plan that it stands for. */
+  stopId?: string;
 } & (
   | /** Whichever of these is least far to go. */
     { kind: 'place'; targets: WayTarget[] } /** `facing` once its direction is settled. */
@@ -28,6 +33,8 @@ export interface PlannedWay {
   byBike: boolean;
   /** The walk takes a closed trail: the visitor chose it, or is standing on it and is being led off. */
   usesClosed: boolean;
+  /** The way was changed under the visitor, to avoid a trail that closed. */
+  detoured?: boolean;
 }
 
 export const plannedWay = observable<PlannedWay | null>(null);
@@ -37,3 +44,5 @@ export const wayFrame = observable<Bbox | null>(null);
 export const wayProgress = observable<WayProgress | null>(null);
 /** The preview's dot. It is kept apart from the real position, so that nothing else can ever read it. */
 export const simulatedFix = observable<Fix | null>(null);
+/** The stops of today's plan that guidance has led to their end. */
+export const reachedStopIds = observable<readonly string[]>([]);

@@ -46,7 +46,7 @@ export function useStarts(
       place ? [{ id, icon, name, lat: place.lat, lng: place.lng }] : [];
     const sites = nearestFirst(
       park,
-      facilities.filter(({ type }) => WALK_START_TYPES.includes(type)),
+      facilities.filter(({ type }) => types.includes(type)),
     ).flatMap(site => own(site.id, FACILITY_LOOKS[site.type].icon, say.facilityName(site), site));
     return [
       ...own('same', 'flag', t('trips.suggest.sameStart'), replacing?.points[0]),

@@ -85,6 +85,10 @@ export const FACILITY_TYPES = [
   'other',
 ] as const;
 export type FacilityType = (typeof FACILITY_TYPES)[number];
+/** Where a visitor leaves the road. */
+export const TRAILHEAD_TYPES: readonly FacilityType[] = ['trailhead', 'parking'];
+/** Where a planned walk may set out from. */
+export const WALK_START_TYPES: readonly FacilityType[] = [...TRAILHEAD_TYPES, 'campground', 'visitor_center'];
 
 /** Least severe first. */
 export const SEVERITIES = ['info', 'warning', 'critical'] as const;

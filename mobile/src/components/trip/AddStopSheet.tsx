@@ -1,6 +1,6 @@
 // Finds a park's parking, trails and places, or one of the visitor's waypoints, to add to a day.
 import { nearestFirst } from '@guide/core/geo';
-import { isPlaced, type Facility, type Trip } from '@guide/core/model';
+import { isPlaced, TRAILHEAD_TYPES, type Facility, type Trip } from '@guide/core/model';
 import { foldedWords } from '@guide/core/search';
 import { useState } from 'react';
 import { useParkNetwork } from '../../hooks/usePark';
@@ -27,7 +27,7 @@ interface Candidate extends StopSource {
   details(): string;
 }
 
-const isStartingPlace = ({ type }: Facility) => type === 'parking' || type === 'trailhead';
+const isStartingPlace = ({ type }: Facility) => TRAILHEAD_TYPES.includes(type);
 
 const plain = (text: string) => foldedWords(text).join(' ');
 

@@ -1,6 +1,6 @@
 // The places that a walk can start from, the likeliest first.
 import { nearestFirst, toLatLng } from '@guide/core/geo';
-import type { FacilityType, LatLng } from '@guide/core/model';
+import { WALK_START_TYPES, type LatLng } from '@guide/core/model';
 import { nearestOnTrail, type TrailNetwork } from '@guide/core/trails';
 import { useMemo } from 'react';
 import { useRoughPlace } from '../../hooks/useFix';
@@ -22,14 +22,13 @@ export interface Start extends LatLng {
   where?(): string;
 }
 
-const STARTING_TYPES: FacilityType[] = ['trailhead', 'parking', 'campground', 'visitor_center'];
 const TRAIL_REACH_M = 250;
 
 export function useStarts(
   { trip, plan, replacing }: WalkToolProps,
   parkId: string | undefined,
   network: TrailNetwork | undefined,
-  types = STARTING_TYPES,
+  types = WALK_START_TYPES,
 ): Start[] {
   const { t, say } = useWords();
   const facilities = useAppSelector(state => selectParkFacilities(state, parkId));

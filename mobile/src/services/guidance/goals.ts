@@ -1,6 +1,6 @@
 // The one-tap goals: the car, the way that the visitor came, and the nearest facility.
 import { walkBackAlong } from '@guide/core/guidance';
-import type { Facility, FacilityType, LatLng, TracePoint } from '@guide/core/model';
+import { TRAILHEAD_TYPES, type Facility, type FacilityType, type LatLng, type TracePoint } from '@guide/core/model';
 import { t } from '../../i18n';
 import { parkNear } from '../parkNear';
 import { VisitorError } from '../prompts';
@@ -10,8 +10,8 @@ import type { WayGoal } from './state';
 export const NEEDS = {
   restroom: ['restroom'],
   water: ['water'],
-  trailhead: ['trailhead', 'parking'],
-} satisfies Record<string, FacilityType[]>;
+  trailhead: TRAILHEAD_TYPES,
+} satisfies Record<string, readonly FacilityType[]>;
 export type VisitorNeed = keyof typeof NEEDS;
 
 const homewardTo = ({ lat, lng }: LatLng, name: string): WayGoal => ({
@@ -39,7 +39,7 @@ export function retraceGoal(points: readonly TracePoint[]): WayGoal {
 /** In the park around a place. */
 export function facilitiesFor(need: VisitorNeed, place: LatLng, facilities: readonly Facility[]): Facility[] {
   const parkId = parkNear(place)?.id;
-  const types: FacilityType[] = NEEDS[need];
+  const types: readonly FacilityType[] = NEEDS[need];
   return facilities.filter(facility => facility.parkId === parkId && types.includes(facility.type));
 }
 

@@ -1,7 +1,13 @@
 // Works out the way to a goal from the park's lines and closures, on the phone.
 import { lineLengthM, metresBetween, toLatLng } from '@guide/core/geo';
 import { LineRuler, planWay, walkAhead, walkSeenFrom, type Walk, type WayProgress } from '@guide/core/guidance';
-import { advisoriesInForce, closedTrailIdsOf, type LatLng, type TrackActivity } from '@guide/core/model';
+import {
+  advisoriesInForce,
+  closedTrailIdsOf,
+  TRAILHEAD_TYPES,
+  type LatLng,
+  type TrackActivity,
+} from '@guide/core/model';
 import {
   nearestOnTrail,
   routeBetween,
@@ -69,9 +75,7 @@ async function fromTrailhead(target: LatLng, options: RouteOptions) {
     .get()
     .facilities.filter(
       place =>
-        place.parkId === parkId &&
-        ['trailhead', 'parking'].includes(place.type) &&
-        metresBetween(place, target) > BESIDE_M,
+        place.parkId === parkId && TRAILHEAD_TYPES.includes(place.type) && metresBetween(place, target) > BESIDE_M,
     );
   const start = network && routeToNearest(network, target, starts, options)?.place;
   const route = network && start && routeBetween(network, start, target, options);

@@ -1,7 +1,7 @@
 // A trip as something to leave with someone: plain text, and a calendar entry that holds it.
 import type { CalendarEntry } from '@guide/core/formats';
 import { coordinateText, mapLinkTo, metresBetween, nearestOf } from '@guide/core/geo';
-import { type Facility, type LatLng, type Trip } from '@guide/core/model';
+import { WALK_START_TYPES, type Facility, type LatLng, type Trip } from '@guide/core/model';
 import { readablePhone } from '@guide/core/phone';
 import { clockIn, instantIn, MINUTE_MS } from '@guide/core/time';
 import type { TrailRoute } from '@guide/core/trails';
@@ -12,7 +12,6 @@ import { catalog, findPark, guideInfo } from '../catalog';
 import { shareableStops } from './shareableStops';
 import { nameOfStop, parkNameOf } from './stops';
 
-const TRAILHEAD_TYPES = ['trailhead', 'parking', 'campground', 'visitor_center'];
 const AT_TRAILHEAD_M = 200;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
@@ -25,7 +24,7 @@ export function backByOf(trip: Trip, days: readonly DayPlan[]): string {
 
 function trailheadAt(place: LatLng, parkId: string | null, say: Wording): string {
   const near = (site: Facility) =>
-    site.parkId === parkId && TRAILHEAD_TYPES.includes(site.type) && metresBetween(site, place) <= AT_TRAILHEAD_M;
+    site.parkId === parkId && WALK_START_TYPES.includes(site.type) && metresBetween(site, place) <= AT_TRAILHEAD_M;
   const nearest = nearestOf(place, catalog.get().facilities.filter(near));
   return dotted(nearest && say.facilityName(nearest), coordinateText(place));
 }

@@ -1,50 +1,15 @@
 // Adds an emergency contact, from the phone's address book or by hand.
-import { phraseKey } from '@guide/core/search';
 import { useState } from 'react';
 import { contacts } from '../../device/contacts';
 import type { AddressBookEntry } from '../../device/contacts.types';
 import { links } from '../../device/links';
 import { useWords } from '../../hooks/useWords';
 import { toast } from '../../services/prompts';
-import { ActionButton, ButtonRow, ItemRow, QueryBox, Sheet, Txt } from '../common';
+import { ActionButton, ButtonRow } from '../common';
+import { AddressBookSheet } from './AddressBookSheet';
 import { ContactSheet, type TypedContact } from './ContactSheet';
 
 const BLANK = { name: '', phone: '', email: '' };
-const LISTED_MAX = 40;
-
-function AddressBookSheet({
-  entries,
-  onPick,
-  onClose,
-}: {
-  entries: AddressBookEntry[];
-  onPick(contact: TypedContact): void;
-  onClose(): void;
-}) {
-  const { t } = useWords();
-  const [query, setQuery] = useState('');
-  const found = entries
-    .filter(({ name }) => phraseKey(name).includes(phraseKey(query)))
-    .slice(0, LISTED_MAX)
-    .flatMap(({ id, name, phones, emails }) =>
-      [...new Set(phones)].map(phone => ({ key: id + phone, name, phone, email: emails[0] ?? '' })),
-    );
-  return (
-    <Sheet visible title={t('safety.contacts.fromPhone')} onClose={onClose}>
-      <QueryBox value={query} onChangeText={setQuery} placeholder={t('safety.contacts.find')} />
-      {found.length === 0 && <Txt tone="secondary">{t('safety.contacts.noneFound')}</Txt>}
-      {found.map(({ key, ...contact }) => (
-        <ItemRow
-          key={key}
-          icon="account"
-          title={contact.name}
-          details={contact.phone}
-          onPress={() => onPick(contact)}
-        />
-      ))}
-    </Sheet>
-  );
-}
 
 export function AddContactButtons() {
   const { t } = useWords();

@@ -74,6 +74,10 @@ test('a share put off survives an update of the app, and a cancelled sheet', asy
 test.each([
   ['hidden', id => app().waypointRecords.update(id, { privacy: 'hidden' })],
   ['deleted', id => app().waypointRecords.remove(id)],
+  [
+    'without the photo',
+    id => require('../waypoints/photoEdits').removePhoto(id, app().waypointRecords.find(id).photos[0].id),
+  ],
 ])('a waiting share is dropped once its waypoint is %s', async (_, change) => {
   const [waypoint] = (await saveOuting()).waypoints;
   await phone.goOffline();
@@ -81,6 +85,17 @@ test.each([
   await change(waypoint.id);
   await phone.settle();
   expect([app().waitingShares.get(), leftovers()]).toEqual([[], []]);
+});
+
+test('a waiting plan is dropped once a waypoint among its stops is hidden', async () => {
+  const [{ id }] = (await saveOuting()).waypoints;
+  const trip = { name: 'Weekend', booking: { campsite: '' }, parkIds: [], stops: [{ kind: 'waypoint', refId: id }] };
+  await phone.goOffline();
+  await answering('later', require('../trips/planOutlets').sharePlanGpx(trip, []));
+  expect(app().waitingShares.get()).toHaveLength(1);
+  await app().waypointRecords.update(id, { privacy: 'hidden' });
+  await phone.settle();
+  expect(app().waitingShares.get()).toEqual([]);
 });
 
 test.each([

@@ -24,7 +24,11 @@ export const withoutLeftOut = (waypoints: readonly Waypoint[], leftOutIds: reado
 
 export const sourcesOf = (tracks: readonly Track[], waypoints: readonly Waypoint[]): ShareSources => ({
   trackIds: tracks.map(track => track.id),
-  waypoints: waypoints.map(waypoint => ({ id: waypoint.id, privacy: privacyOf(waypoint) })),
+  waypoints: waypoints.map(waypoint => ({
+    id: waypoint.id,
+    privacy: privacyOf(waypoint),
+    photoIds: waypoint.photos.map(photo => photo.id),
+  })),
 });
 
 function oneDay(kind: Heading['kind'], instant: string | null, parkId: string | null): Heading {

@@ -10,7 +10,7 @@ import { trackRecords, waypointRecords } from '../records';
 /** The records that a share shows, and each waypoint's choice when it was made. */
 export interface ShareSources {
   trackIds: string[];
-  waypoints: { id: string; privacy: PlacePrivacy }[];
+  waypoints: { id: string; privacy: PlacePrivacy; photoIds?: string[] }[];
 }
 
 export interface WaitingShare {
@@ -32,9 +32,13 @@ export async function discardWaitingShare(id: string): Promise<void> {
 
 const isOutOfDate = ({ sources }: WaitingShare) =>
   sources?.trackIds.some(id => !trackRecords.find(id)) ||
-  sources?.waypoints.some(({ id, privacy }) => {
+  sources?.waypoints.some(({ id, privacy, photoIds = [] }) => {
     const waypoint = waypointRecords.find(id);
-    return !waypoint || privacyOf(waypoint) !== privacy;
+    return (
+      !waypoint ||
+      privacyOf(waypoint) !== privacy ||
+      photoIds.some(photoId => waypoint.removedPhotoIds?.includes(photoId))
+    );
   });
 
 async function discardOutOfDate() {

@@ -41,13 +41,17 @@ export async function createVisitor(page: Page, url: string) {
   let offline = false;
   await context.addInitScript(recordShares);
   page.on('pageerror', error => faults.push(error.stack ?? error.message));
-  context.on('request', request => {
-    if (/^https?:/.test(request.url()) && !request.url().startsWith(url))
-      faults.push(`Contacted another host: ${request.url()}`);
-  });
+  function noteContact(address: string) {
+    if (/^(http|ws)s?:/.test(address) && new URL(address).host !== new URL(url).host)
+      faults.push(`Contacted another host: ${address}`);
+  }
+  context.on('request', request => noteContact(request.url()));
+  // What the page's security policy stops never becomes a request, but the code did try.
+  await context.exposeFunction('noteContact', noteContact);
+  await context.addInitScript(`addEventListener('securitypolicyviolation', event => noteContact(event.blockedURI))`);
 
   async function started() {
-    await expect(page.getByRole('tablist').last()).toBeVisible();
+    await expect(page.getByRole('tablist', { includeHidden: true }).last()).toBeAttached();
     // A page loaded with no signal believes that it is online until the signal changes.
     if (offline) for (const state of [false, true]) await context.setOffline(state);
   }

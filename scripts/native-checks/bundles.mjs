@@ -1,4 +1,4 @@
-// The release bundles compile, hold no browser or test code, and use nothing that Hermes lacks. Node hides both faults.
+// The release bundles compile, hold no browser or test code, use nothing that Hermes lacks, and cannot call other hosts.
 import ts from 'typescript';
 import { PLATFORMS, bundleFor } from '../support/phoneBundle.mjs';
 
@@ -26,6 +26,22 @@ const REVIEWED = {
   // The first is only in the actions listed above, which the app may not use.
   valibot: ['Intl.Segmenter', 'URL.canParse'],
 };
+
+/** A library that opens connections of its own could call any host. */
+const CONNECTS =
+  /\bnew (XMLHttpRequest|WebSocket|EventSource)\b|(?<![\w.])fetch\((?![\w, ]*\) \{)|(global|globalThis|window|self)\.fetch\b|\.sendBeacon\(/;
+const MAY_CONNECT = [
+  // Given our server's address, in services/serverClient.ts.
+  'axios',
+  // Its check of the internet is switched off, in device/network.ts.
+  '@react-native-community/netinfo',
+  // Only for a <Form action> and an <SvgUri>, which the app does not use.
+  'react-hook-form',
+  'react-native-svg',
+  // React Native's own fetch.
+  'whatwg-fetch',
+];
+const withoutComments = text => text.replace(/\/\*[\s\S]*?\*\/|^\s*\/\/.*/gm, '');
 
 /** The listed names that a file uses without declaring them itself or testing them with typeof. */
 function lackingIn({ file, text }) {
@@ -60,6 +76,8 @@ function faultsOf(source) {
   const library = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1];
   // React Native is written for Hermes.
   if (library === 'react-native' || file.endsWith('.json')) return [];
+  if (!MAY_CONNECT.includes(library) && CONNECTS.test(withoutComments(source.text)))
+    return [`${file} opens connections of its own.`];
   return lackingIn(source)
     .filter(name => !REVIEWED[library]?.includes(name))
     .map(name => `${file} uses ${name}, which Hermes lacks.`);

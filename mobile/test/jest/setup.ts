@@ -29,8 +29,10 @@ const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: size, screen: size });
 
 const { cleanup, configure } = require('@testing-library/react-native');
+const { strayRequests } = require('../native/networking');
 const { phone } = require('../phone');
 
 configure({ asyncUtilTimeout: 10_000 });
 afterEach(() => cleanup());
+afterEach(() => expect(strayRequests.splice(0)).toEqual([]));
 afterAll(() => phone.destroy());

@@ -11,9 +11,15 @@ export const { fetch: hostFetch, FormData: HostFormData, Blob: HostBlob } = glob
 /** Where the app's server really listens, if a test has started one. */
 export const route = { origin: null as string | null };
 
+/** Requests for any host but our own. The app would take an error for a lost signal, so each test ends by checking here. */
+export const strayRequests: string[] = [];
+
 export async function send(url: string, init: RequestInit = {}): Promise<Response> {
   const unreachable = new TypeError('Network request failed');
-  if (!url.startsWith(`${SERVER_URL}/`)) throw new Error(`The app may only call its own server, not ${url}`);
+  if (!url.startsWith(`${SERVER_URL}/`)) {
+    strayRequests.push(url);
+    throw unreachable;
+  }
   if (!state.online) throw unreachable;
   const path = url.slice(SERVER_URL.length);
   const method = init.method ?? 'GET';

@@ -1,113 +1,79 @@
-// Opens every screen, empty and full, and checks its layout and accessibility. Each leaves a screenshot to look at.
+// Opens every screen, empty, full and failing, and checks its layout and accessibility. Each leaves a screenshot to look at.
 import { expect, test } from './support/app';
 import { layoutFaults } from './support/layout';
-import type { GuideServer } from './support/servers';
-import { TEST_DATA } from './support/settings';
+import { JOURNAL, ownScreens, PLAIN, publishedScreens, scaleText, showScreen } from './support/screens';
 import type { Visitor } from './support/visitor';
-import { importArchive, longestWalk, visitArchive } from './support/visits';
 
+const SMALL = { width: 320, height: 568 };
 const PROFILES = [
-  { name: 'en-390', locale: 'en-US', width: 390, height: 844, textScale: 1, offline: false },
-  { name: 'es-320-offline', locale: 'es-US', width: 320, height: 568, textScale: 1, offline: true },
-  { name: 'es-390-large', locale: 'es-US', width: 390, height: 844, textScale: 2, offline: false },
+  { name: 'en-390', locale: 'en-US', viewport: { width: 390, height: 844 }, textScale: 1, offline: false },
+  { name: 'es-320-offline', locale: 'es-US', viewport: SMALL, textScale: 1, offline: true },
+  { name: 'es-320-large', locale: 'es-US', viewport: SMALL, textScale: 2, offline: false },
 ];
 
-const PLAIN = [
-  'Search',
-  'Map',
-  'More',
-  'About',
-  'Sos',
-  'Contacts',
-  'Advisories',
-  'News',
-  'Events',
-  'Packs',
-  'Account',
-  'Friends',
-  'Compass',
-  'NewWaypoint',
-  'MapSearch',
-];
-const JOURNAL = ['journal', 'tracks', 'waypoints', 'maps'].map(section => `MyTrips?section=${section}`);
+const CRASHED = /Something went wrong|Algo salió mal/;
+const MISSING = /Not here any more|Ya no está aquí/;
 
-async function publishedScreens(server: GuideServer) {
-  const { parks, trails, advisories, news, events } = await server.published();
-  const trail = trails.find(({ parkId, kind }) => parkId === 'heron-lake' && kind === 'trail')!;
-  return [
-    'Home',
-    ...['Park', 'ParkTrails', 'Gallery', 'Reserve', 'PlanTrip'].map(screen => `${screen}?parkId=heron-lake`),
-    `Park?parkId=${parks.find(park => !park.sample)!.id}`,
-    'Search?query=cascada',
-    'Compare?parkIds=heron-lake,hemlock-gorge',
-    `Trail?trailId=${trail.id}`,
-    `Advisory?advisoryId=${advisories.find(advisory => advisory.closedTrailIds.length > 0)!.id}`,
-    `NewsItem?newsId=${news[0].id}`,
-    `Event?eventId=${events[0].id}`,
-  ];
-}
-
-/** Puts a trip, its track and three photos on the phone. */
-async function ownScreens(visitor: Visitor, server: GuideServer) {
-  const walk = longestWalk(await server.published());
-  const sights = [{ type: 'view', title: 'Mirador de las garzas al atardecer' }, { type: 'plant' }, { type: 'animal' }];
-  const visit = await visitArchive({
-    ...walk,
-    sights,
-    realPhotos: !!TEST_DATA,
-    tripName: 'Fin de semana con los abuelos',
-  });
-  await importArchive(visitor, visit.bytes);
-  await visitor.moveTo(walk.points[20]);
-  const [waypointId, tripId] = [visit.waypoints[0].id, visit.track.tripId];
-  return [
-    ...JOURNAL,
-    `Track?trackId=${visit.track.id}`,
-    ...['Waypoint', 'EditWaypoint', 'PlaceWaypoint', 'WaypointPhotos'].map(
-      screen => `${screen}?waypointId=${waypointId}`,
-    ),
-    ...['Trip', 'TripPacking', 'TripBooking', 'LeavePlan'].map(screen => `${screen}?tripId=${tripId}`),
-    ...['TripDay', 'MakeWalk', 'SuggestWalk'].map(screen => `${screen}?tripId=${tripId}&day=0`),
-    `Visit?visitId=${tripId}`,
-    `Share?kind=visit&id=${tripId}`,
-  ];
+/** Returns the function that checks the screen now showing. */
+function inspector(visitor: Visitor, folder: string, mustNotSay: RegExp[], faults: string[]) {
+  const { page } = visitor;
+  let count = 0;
+  return async (screen: string) => {
+    const [name] = screen.split('?');
+    await page.waitForTimeout(300);
+    await expect(visitor.text(/^(Loading|Cargando)…$/)).toBeHidden();
+    await visitor.shot(`${folder}/${String(++count).padStart(2, '0')}-${name}`);
+    const found = [...(await layoutFaults(page)), ...(await visitor.seriousAccessibilityFaults())];
+    for (const words of mustNotSay) if (await visitor.text(words).count()) found.push(`Says ${words}`);
+    // An unknown screen opens Home in its place.
+    if (name !== 'Home' && new URL(page.url()).pathname === '/') found.push('Is not registered');
+    faults.push(...new Set(found.map(fault => `${name}: ${fault}`)));
+  };
 }
 
 test.describe.configure({ mode: 'parallel' });
 
-for (const { name, locale, width, height, textScale, offline } of PROFILES) {
+for (const { name, locale, viewport, textScale, offline } of PROFILES) {
   test(`every screen is whole and accessible: ${name}`, async ({ anotherVisitor, server }) => {
     test.setTimeout(900_000);
-    const visitor = await anotherVisitor({ locale, viewport: { width, height } });
-    const { page } = visitor;
+    const visitor = await anotherVisitor({ locale, viewport });
     const faults: string[] = [];
-    let count = 0;
+    const inspect = inspector(visitor, name, [CRASHED, MISSING], faults);
 
-    async function inspect(screens: string[]) {
+    async function tour(screens: string[]) {
       await visitor.setOffline(offline);
+      await scaleText(visitor, textScale);
       for (const screen of screens) {
-        await visitor.open(`/app/${screen}`);
-        await page.evaluate(scale => (document.documentElement.style.fontSize = `${16 * scale}px`), textScale);
-        await expect(visitor.text(/^(Loading|Cargando)…$/)).toBeHidden();
-        await page.waitForTimeout(500);
-        await visitor.shot(`${name}/${String(++count).padStart(2, '0')}-${screen.split('?')[0]}`);
-        const broken = (await visitor
-          .text(/Something went wrong|Algo salió mal|Not here any more|Ya no está aquí/)
-          .count())
-          ? ['Did not open']
-          : [];
-        // An unknown screen opens Home in its place.
-        if (screen !== 'Home' && new URL(page.url()).pathname === '/') broken.push('Is not registered');
-        const found = [...broken, ...(await layoutFaults(page)), ...(await visitor.seriousAccessibilityFaults())];
-        faults.push(...new Set(found.map(fault => `${screen.split('?')[0]}: ${fault}`)));
+        // With no signal each is a launch of its own, from what the phone has stored.
+        await (offline ? visitor.open(`/app/${screen}`) : showScreen(visitor, screen));
+        await inspect(screen);
       }
       await visitor.setOffline(false);
     }
 
     await visitor.open('/app/Advisories');
     await expect(visitor.text(/In force now|Vigentes ahora/)).toBeVisible();
-    await inspect([...JOURNAL, ...PLAIN, ...(await publishedScreens(server))]);
-    await inspect(await ownScreens(visitor, server));
+    await tour([...JOURNAL, ...PLAIN, ...(await publishedScreens(server))]);
+    await tour(await ownScreens(visitor, server));
     expect(faults).toEqual([]);
   });
 }
+
+test('with only the list of parks, screens say so and claim nothing', async ({ anotherVisitor, server }) => {
+  const visitor = await anotherVisitor({ viewport: SMALL });
+  const faults: string[] = [];
+  const allClear = /^No (advisories|news|events)|None posted/;
+  const inspect = inspector(visitor, 'en-320-large-failing', [CRASHED, MISSING, allClear], faults);
+  const api = /^\/(sync|advisories|parks\/.*|packs|pictures)\b/;
+  await visitor.page.context().route(
+    url => api.test(url.pathname),
+    route => route.fulfill({ status: 500 }),
+  );
+  await visitor.open();
+  await scaleText(visitor, 2);
+  for (const screen of [...(await publishedScreens(server)), 'Advisories', 'News', 'Events', 'Packs', 'Map']) {
+    await showScreen(visitor, screen);
+    await inspect(screen);
+  }
+  expect(faults).toEqual([]);
+});

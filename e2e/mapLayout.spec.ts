@@ -61,6 +61,10 @@ test('on the way back to the car the visitor stays in view, at any text size and
   expect(await layoutFaults(page)).toEqual([]);
   expect(await visitor.seriousAccessibilityFaults()).toEqual([]);
   await visitor.button('SOS').click({ trial: true });
+  await visitor.tap('Letra grande');
+  await expect(page.getByRole('dialog').getByText(/hasta tu auto/)).toHaveCSS('font-size', '32px');
+  expect(await layoutFaults(page)).toEqual([]);
+  await inDialog(visitor, 'Cerrar');
   await page.evaluate(() => (document.documentElement.style.fontSize = ''));
   await visitor.tap('Ver toda la tarjeta');
   await expect(visitor.button('Detener')).toBeInViewport({ ratio: 1 });

@@ -109,6 +109,21 @@ test('a restored photo that arrives after its waypoint is loaded afresh', async 
   expect(images().map(image => failed.includes(image))).toEqual(failed.map(() => false));
 });
 
+test('renaming the account reaches the server, and a failure keeps what was typed', async () => {
+  await openAccount();
+  const ana = await newAccount(server);
+  await signInAs(ana);
+  await tap('Edit name');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Ana María');
+  phone.state.intercept = () => 500;
+  await tap('Save');
+  await screen.findAllByText(/Needs connection/);
+  phone.state.intercept = null;
+  await tap('Save');
+  expect(await screen.findByText('Ana María')).toBeTruthy();
+  expect((await ana.call('GET', '/account')).body.displayName).toBe('Ana María');
+});
+
 test('signing in says that it needs a connection', async () => {
   await phone.goOffline();
   await openAccount();

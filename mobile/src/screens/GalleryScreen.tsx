@@ -6,6 +6,7 @@ import { ContentPending } from '../components/park/ContentPending';
 import { PictureViewer } from '../components/park/PictureViewer';
 import { useOnline } from '../hooks/useOnline';
 import { usePark } from '../hooks/usePark';
+import { useTextScale } from '../hooks/useTextRoom';
 import { useWords } from '../hooks/useWords';
 import { dotted } from '../i18n/wording';
 import { isScenery, savedPicturePath } from '../services/pictureCache';
@@ -13,8 +14,12 @@ import { useAppSelector } from '../store/appStore';
 import { selectParkPhotos } from '../store/catalogSelectors';
 import { space } from '../theme';
 
+/** The same for every picture, so that none moves as the captions change. */
+const CAPTION_HEIGHT = 120;
+
 export function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
   const { t, say } = useWords();
+  const textScale = useTextScale();
   const online = useOnline();
   const park = usePark(route.params.parkId);
   const all = useAppSelector(state => selectParkPhotos(state, park?.id));
@@ -43,7 +48,7 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
         />
       )}
     >
-      <View style={styles.foot}>
+      <View style={[styles.foot, { height: CAPTION_HEIGHT * textScale }]}>
         {photos.length > 1 && (
           <GlyphButton
             icon="chevron-left"
@@ -82,7 +87,7 @@ export function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  foot: { height: 120, flexDirection: 'row', alignItems: 'center', padding: space.tight },
+  foot: { maxHeight: '45%', flexDirection: 'row', alignItems: 'center', padding: space.tight },
   caption: { maxHeight: '100%' },
   words: { gap: space.tight, padding: space.tight },
 });

@@ -8,6 +8,7 @@ import { LastUpdated } from '../components/home/LastUpdated';
 import { NoParksYet } from '../components/home/NoParksYet';
 import { ParkShelves } from '../components/home/ParkShelves';
 import { AfterFirstFrame } from '../components/common/AfterFirstFrame';
+import { ClosuresUnknown } from '../components/park/ContentPending';
 import { UpcomingEvents } from '../components/park/UpcomingEvents';
 import { NextTripCard } from '../components/trip/NextTripCard';
 import { useNearbyOrigin } from '../hooks/useNearbyOrigin';
@@ -15,7 +16,7 @@ import { useOnline } from '../hooks/useOnline';
 import { useSyncRefresh } from '../hooks/useSyncRefresh';
 import { useWords } from '../hooks/useWords';
 import { useAppSelector } from '../store/appStore';
-import { selectGuideInfo, selectParks } from '../store/catalogSelectors';
+import { selectGuideInfo, selectParks, selectSyncStatus } from '../store/catalogSelectors';
 
 /** How many parks stand in when the agency features none. */
 const STAND_INS = 6;
@@ -25,7 +26,8 @@ export function HomeScreen() {
   const guide = useAppSelector(selectGuideInfo);
   const parks = useAppSelector(selectParks);
   const origin = useNearbyOrigin();
-  const online = useOnline();
+  const failed = useAppSelector(selectSyncStatus) === 'failed';
+  const cutOff = !useOnline() || failed;
   const refresh = useSyncRefresh();
   const featured = useMemo(() => {
     const chosen = parks.filter(park => park.featured);
@@ -41,15 +43,16 @@ export function HomeScreen() {
   }
   return (
     <Page hero={<FeaturedCarousel parks={featured} origin={origin} />} refresh={refresh}>
+      <ClosuresUnknown />
       <AdvisoryBanner />
       <NextTripCard />
-      {!online && <LastUpdated />}
+      {cutOff && <LastUpdated />}
       <AfterFirstFrame>
         <ParkShelves origin={origin} />
         <UpcomingEvents />
         <Headlines />
         {guide.sample && <Notice text={t('parks.home.sample')} />}
-        {online && <LastUpdated />}
+        {!cutOff && <LastUpdated />}
       </AfterFirstFrame>
     </Page>
   );

@@ -8,7 +8,7 @@ import { ActionButton, ButtonRow, Notice, Page, Txt } from '../components/common
 import { PackButton } from '../components/packs/PackButton';
 import { AfterFirstFrame } from '../components/common/AfterFirstFrame';
 import { CodePills } from '../components/park/CodePills';
-import { ContentPending } from '../components/park/ContentPending';
+import { ClosuresUnknown, ContentPending } from '../components/park/ContentPending';
 import { FavouriteButton } from '../components/park/FavouriteButton';
 import { ParkFacts } from '../components/park/ParkFacts';
 import { ParkHero } from '../components/park/ParkHero';
@@ -40,6 +40,7 @@ export function ParkScreen({ route }: ScreenProps<'Park'>) {
   );
   return (
     <Page key={parkId} title={name} hero={<ParkHero park={park} />} actions={actions}>
+      <ClosuresUnknown />
       {advisories.map(advisory => (
         <AdvisoryCard key={advisory.id} advisory={advisory} />
       ))}

@@ -97,6 +97,18 @@ test('a drawn loop survives a restart, and leaves as text, GPX and a calendar en
   expect(trips()).toHaveLength(1);
 });
 
+test('a walk can be made from a list, without the map', async () => {
+  await startPlanning();
+  await press('Next');
+  await press('Make a walk');
+  for (const place of ['Corner Lot', 'North Trail']) {
+    await pressLabel('Add a point from a list');
+    await press(place);
+  }
+  await press('Save walk');
+  expect(trips()[0].stops).toMatchObject([{ kind: 'walk', points: [{ lat: 40, lng: -77 }, { lat: 40.01 }] }]);
+});
+
 test('editing keeps one trip, duplicating makes a second, and a failed save is shown', async () => {
   await startPlanning();
   await pressLabel('Skip');

@@ -1,6 +1,6 @@
 // Weather, reservations, events, news and settings.
 import { addDays, dateIn } from '@guide/core/time';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp } from '../../test/launchApp';
 import { phone } from '../../test/phone';
@@ -10,6 +10,7 @@ import { saveOuting } from '../services/sharing/test/outing';
 import { storedFiles } from '../services/waypoints/test/steps';
 
 const server = useSmallGuide();
+const RETRY = /Retry|Try again/;
 const TODAY = dateIn(jest.getRealSystemTime(), 'America/New_York');
 
 async function open(path: string) {
@@ -61,6 +62,41 @@ test("Reserve is disabled offline, and online opens the agency's site under its 
   await tap('Reserve');
   expect(screen.getByRole('heading', { name: 'reserve.example.org' })).toBeTruthy();
   expect(screen.getByTestId('web-view').props.source).toEqual({ uri: 'https://reserve.example.org/alder' });
+});
+
+test('the reservation site names the host it moves to, hands a phone number on, and can be retried', async () => {
+  await open('app/Reserve?parkId=alder');
+  const site = () => screen.getByTestId('web-view');
+  await screen.findByRole('heading', { name: 'reserve.example.org' });
+  fireEvent(site(), 'navigationStateChange', { url: 'https://pay.example.org/1', loading: false, canGoBack: true });
+  await screen.findByRole('heading', { name: 'pay.example.org' });
+  expect(screen.getByRole('button', { name: /Previous/ })).toBeTruthy();
+  expect(site().props.onShouldStartLoadWithRequest({ url: 'tel:+12025550123' })).toBe(false);
+  await phone.goOffline();
+  expect(phone.state.openedUrls).toEqual(['tel:+12025550123']);
+
+  fireEvent(site(), 'error');
+  await screen.findByText('Needs connection');
+  await phone.goOnline();
+  await tap(RETRY);
+  fireEvent(site(), 'load');
+  await waitFor(() => expect(screen.queryByRole('button', { name: RETRY })).toBeNull());
+});
+
+test('a phone that has never reached the server does not claim that there is nothing to know', async () => {
+  phone.state.intercept = () => 500;
+  await launchApp();
+  await screen.findByText(/^Closures and trails have not reached/);
+  for (const path of ['app/Advisories', 'app/Events', 'event/fourth', 'app/News']) {
+    await phone.openLink(`parkguide://${path}`);
+    await screen.findByText(/has not reached the phone/);
+    expect(screen.queryByText(/^No |Not here/)).toBeNull();
+  }
+  phone.state.intercept = null;
+  await tap(RETRY);
+  await screen.findByText('A new deck');
+  await phone.openLink('parkguide://app/Advisories');
+  expect(await screen.findByText('No advisories')).toBeTruthy();
 });
 
 test('events show by list, month and park, and an all-day one goes to the calendar on its own day', async () => {

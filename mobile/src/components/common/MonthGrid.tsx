@@ -54,6 +54,7 @@ function Day({ date }: { date?: DateData }) {
       ]}
     >
       <Txt
+        maxFontSizeMultiplier={1.5}
         variant={day === grid.today ? 'strong' : 'body'}
         tone={chosen ? 'onFill' : day === grid.today ? 'warning' : 'text'}
       >

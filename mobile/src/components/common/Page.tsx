@@ -5,6 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../hooks/useWords';
 import { palette, space, TOUCH_SIZE } from '../../theme';
+import { ClearOfToasts } from './ClearOfToasts';
 import { GlyphButton } from './GlyphButton';
 import { NothingHere } from './States';
 import { Txt } from './Txt';
@@ -49,7 +50,7 @@ export function Page({ title, actions, hero, footer, fixed, refresh, children }:
       {!hero && title !== undefined && (
         <View style={[styles.header, isFirst && styles.headerAlone]}>
           <BackButton />
-          <Txt variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.grow}>
+          <Txt variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5} style={styles.grow}>
             {title}
           </Txt>
           {actions}
@@ -85,7 +86,7 @@ export function Page({ title, actions, hero, footer, fixed, refresh, children }:
           <View style={styles.heroActions}>{actions}</View>
         </View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <ClearOfToasts style={styles.footer}>{footer}</ClearOfToasts>}
     </View>
   );
 }

@@ -61,7 +61,7 @@ export function Sheet({ visible, title, onClose, holdsTyping, footer, children }
             <NavigationContext value={navigation}>
               <NavigationRouteContext value={route}>
                 <View style={styles.header}>
-                  <Txt variant="title" style={styles.title}>
+                  <Txt variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
                     {title}
                   </Txt>
                   <GlyphButton icon="close" label={t('common.close')} onPress={onClose} />

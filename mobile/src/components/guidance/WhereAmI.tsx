@@ -1,5 +1,5 @@
 // The visitor's trail, nearest landmark, height and coordinates.
-import { coordinateText } from '@guide/core/geo';
+import { coordinateText, spacedCoordinates } from '@guide/core/geo';
 import type { Beeline } from '@guide/core/guidance';
 import type { Fix } from '@guide/core/model';
 import { useEffect, useState } from 'react';
@@ -68,7 +68,7 @@ export function WhereAmI({ fix }: { fix: Fix }) {
       )}
       <View style={styles.coordinates}>
         <Txt variant="detail" selectable style={styles.figures}>
-          {dotted(coordinateText(fix), say.accuracy(fix.acc))}
+          {dotted(spacedCoordinates(fix), say.accuracy(fix.acc))}
         </Txt>
         <GlyphButton icon="content-copy" label={t('guidance.where.copy')} color={palette.accent} onPress={copy} />
       </View>

@@ -2,6 +2,7 @@
 import type { Waypoint } from '@guide/core/model';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { palette, space } from '../../theme';
 import { ParkCover, Shade } from '../common';
 import { WaypointImage } from '../waypoint/WaypointImage';
@@ -17,6 +18,8 @@ interface VisitCoverProps {
 }
 
 export function VisitCover({ waypoints, parkId, large, children }: VisitCoverProps) {
+  // Large words climb to where the shade is thin.
+  const cramped = useIsCramped();
   const pictured = waypoints.filter(waypoint => waypoint.photos.length > 0).slice(0, large ? 1 : STRIP_PHOTOS);
   return (
     <View style={[styles.cover, large && styles.large]}>
@@ -26,6 +29,7 @@ export function VisitCover({ waypoints, parkId, large, children }: VisitCoverPro
         ))}
         {pictured.length === 0 && <ParkCover parkId={parkId} width={800} style={styles.photo} />}
       </View>
+      {cramped && <View style={styles.dimmed} />}
       <Shade from={0.1} strength={large ? 1 : 0.95} />
       {children}
     </View>
@@ -43,5 +47,6 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 270, paddingHorizontal: space.gutter, paddingBottom: space.small, paddingTop: 150 },
   photos: { position: 'absolute', inset: 0, flexDirection: 'row', gap: 2 },
+  dimmed: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   photo: { flex: 1 },
 });

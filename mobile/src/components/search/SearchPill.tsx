@@ -5,14 +5,21 @@ import { useWords } from '../../hooks/useWords';
 import { palette, radius, space, TOUCH_SIZE } from '../../theme';
 import { Glyph, Tap, Txt } from '../common';
 
-export function SearchPill({ onPress, style }: { onPress(): void; style?: StyleProp<ViewStyle> }) {
+interface SearchPillProps {
+  onPress(): void;
+  /** Shorter words, where the usual ones would not fit. */
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchPill({ onPress, hint, style }: SearchPillProps) {
   const { t } = useWords();
   const cramped = useIsCramped();
   return (
     <Tap onPress={onPress} aria-label={t('search.placeholder')} style={[styles.pill, style]}>
       <Glyph name="magnify" />
       <Txt tone="secondary" numberOfLines={1} style={styles.text}>
-        {t(cramped ? 'common.tabs.search' : 'search.placeholder')}
+        {hint ?? t(cramped ? 'common.tabs.search' : 'search.placeholder')}
       </Txt>
     </Tap>
   );

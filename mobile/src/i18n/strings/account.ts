@@ -3,7 +3,7 @@ import type { Strings } from '../pairs';
 export const account = {
   title: ['Account', 'Cuenta'],
   why: [
-    'A free account backs up your tracks, waypoints, trips and favourites, and lets you find friends. Everything else works without one.',
+    'A free account backs up your tracks, waypoints, trips and favorites, and lets you find friends. Everything else works without one.',
     'Una cuenta gratuita guarda una copia de tus recorridos, puntos, viajes y favoritos, y te permite encontrar a tus amigos. Todo lo demás funciona sin ella.',
   ],
   lapsed: [
@@ -43,7 +43,7 @@ export const account = {
     title_one: ['Add {{count}} item to your account?', '¿Añadir {{count}} elemento a tu cuenta?'],
     title_other: ['Add {{count}} items to your account?', '¿Añadir {{count}} elementos a tu cuenta?'],
     body: [
-      'This phone has tracks, waypoints, trips or favourites from before you signed in. If they are yours, they can be backed up to {{email}}.',
+      'This phone has tracks, waypoints, trips or favorites from before you signed in. If they are yours, they can be backed up to {{email}}.',
       'Este teléfono tiene recorridos, puntos, viajes o favoritos de antes de iniciar sesión. Si son tuyos, se pueden respaldar en {{email}}.',
     ],
     yes: ['Add to my account', 'Añadir a mi cuenta'],
@@ -66,7 +66,7 @@ export const account = {
     running: ['Backing up…', 'Respaldando…'],
     last: ['Checked {{ago}}', 'Comprobado {{ago}}'],
     what: [
-      'Tracks, waypoints with their photos, trips, recaps and favourites go up by themselves. Sign in on another phone to get them there.',
+      'Tracks, waypoints with their photos, trips, recaps and favorites go up by themselves. Sign in on another phone to get them there.',
       'Los recorridos, los puntos con sus fotos, los viajes, los resúmenes y los favoritos se suben solos. Inicia sesión en otro teléfono para tenerlos allí.',
     ],
     later: ['{{cause}}. The backup will carry on by itself.', '{{cause}}. La copia continuará sola.'],
@@ -102,7 +102,7 @@ export const account = {
     button: ['Delete account', 'Eliminar cuenta'],
     title: ['Delete your account?', '¿Eliminar tu cuenta?'],
     body: [
-      'This erases {{email}} with its tracks, waypoints, photos, trips and favourites, and takes you out of your groups. It cannot be undone.',
+      'This erases {{email}} with its tracks, waypoints, photos, trips and favorites, and takes you out of your groups. It cannot be undone.',
       'Se borrará {{email}} con sus recorridos, puntos, fotos, viajes y favoritos, y saldrás de tus grupos. No se puede deshacer.',
     ],
     keep: ['Keep a copy on this phone', 'Conservar una copia en este teléfono'],

@@ -18,7 +18,7 @@ export const packingItems = {
   headlamp: ['Headlamp or flashlight', 'Linterna'],
   changeOfClothes: ['Change of clothes', 'Muda de ropa'],
   toiletries: ['Toiletries', 'Artículos de aseo'],
-  medicines: ['Your medicines', 'Tus medicamentos'],
+  medicines: ['Your medicines', 'Tus medicinas'],
   powerBank: ['Power bank', 'Batería portátil'],
   cooler: ['Cooler', 'Hielera'],
   walkingShoes: ['Sturdy shoes', 'Calzado resistente'],

@@ -1,7 +1,8 @@
 import type { Strings } from '../pairs';
 
 export const search = {
-  placeholder: ['Find a park, trail or campsite', 'Busca un parque, sendero o sitio'],
+  placeholder: ['Find a park, trail or campsite', 'Busca parque, sendero o sitio'],
+  onMap: ['Search the map', 'Buscar en el mapa'],
   nearMe: ['Near me', 'Cerca de mí'],
   nearPoint: ['Near chosen point', 'Cerca del punto elegido'],
   view: ['Show results as', 'Mostrar resultados como'],

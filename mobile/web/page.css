@@ -44,7 +44,11 @@ body {
   font-size: 1.25rem;
 }
 
-/* A phone holds the pressed look for a moment after a quick tap. So does :active, where the library's own look does not. */
-:is(button, [role='tab'], [role='radio'], [role='checkbox'], [role='switch']):not([aria-disabled='true']):active {
-  opacity: 0.65;
+:is(button, [role='tab'], [role='radio'], [role='checkbox'], [role='switch']) {
+  user-select: none;
+
+  /* A phone holds the pressed look for a moment after a quick tap. So does :active, where the library's own look does not. */
+  &:active:not([aria-disabled='true']) {
+    opacity: 0.65;
+  }
 }

@@ -1,10 +1,7 @@
 // The Map tab: where the visitor is, what is around them, and the tools for finding the way.
 import type { LatLng } from '@guide/core/model';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSheet } from '../components/common';
-import { FindWaySheet } from '../components/guidance/FindWaySheet';
 import { TurnCard } from '../components/guidance/TurnCard';
 import { WayPanel } from '../components/guidance/WayPanel';
 import type { SceneView } from '../components/map/scene';
@@ -12,15 +9,13 @@ import { SceneMap } from '../components/map/SceneMap';
 import { useParksInView } from '../components/map/useParkLayers';
 import { dotOf, useSceneDot } from '../components/map/useSceneDot';
 import { FixStatus } from '../components/mapTab/FixStatus';
-import { LayersSheet } from '../components/mapTab/LayersSheet';
 import { LocationBanner } from '../components/mapTab/LocationBanner';
 import { MapFoot } from '../components/mapTab/MapFoot';
 import { FIRST_INSETS, MapOverlay } from '../components/mapTab/MapOverlay';
+import { MapTools } from '../components/mapTab/MapTools';
 import { pickPin, pickTrail, type Picked } from '../components/mapTab/picked';
 import { PickedCard } from '../components/mapTab/PickedCard';
-import { PlacesInViewSheet } from '../components/mapTab/PlacesInViewSheet';
 import { SaveMapButton } from '../components/mapTab/SaveMapButton';
-import type { MapTool } from '../components/mapTab/ToolRail';
 import { useGround } from '../components/mapTab/useGround';
 import { useMapCamera } from '../components/mapTab/useMapCamera';
 import { useMapTabLayers } from '../components/mapTab/useMapTabLayers';
@@ -34,8 +29,6 @@ import { useWayScene } from '../components/guidance/useWayScene';
 import { useWords } from '../hooks/useWords';
 import { parkNear } from '../services/parkNear';
 import { attempt } from '../services/prompts';
-import { sharePosition } from '../services/sharing/sharePosition';
-import { captureWaypoint } from '../services/waypoints/capture';
 import { needLocation } from '../services/whereabouts';
 import { useAppSelector } from '../store/appStore';
 import { selectMapChoices } from '../store/mapSelectors';
@@ -45,13 +38,11 @@ const FIRST_CARD_INSETS = { ...FIRST_INSETS, bottom: 200 };
 
 export function MapScreen({ route }: ScreenProps<'Map'>) {
   const { t } = useWords();
-  const { navigate } = useNavigation();
   const [view, setView] = useState<SceneView>();
   const [covered, setCovered] = useState(FIRST_INSETS);
   // Kept apart from the above, since a card that opens must not move the map without need.
   const [coveredByCard, setCoveredByCard] = useState(FIRST_CARD_INSETS);
   const [tapped, setTapped] = useState<{ place?: LatLng; params: typeof route.params }>();
-  const [layersSheet, listSheet, waySheet] = [useSheet(), useSheet(), useSheet()];
   const choices = useAppSelector(selectMapChoices);
   const parks = useParksInView(view);
   const ground = useGround(view, parks);
@@ -104,19 +95,6 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
     if (layerId !== 'picked') pickAt(found?.kind === 'facility' ? found.facility : pin, found);
   }
 
-  const tools: MapTool[] = [
-    { icon: 'layers', label: t('map.tools.layers'), active: layersSheet.props.visible, onPress: layersSheet.open },
-    {
-      icon: 'camera',
-      label: t('map.tools.photo'),
-      spoken: t('map.tools.photoSpoken'),
-      onPress: () => captureWaypoint(() => navigate('NewWaypoint')),
-    },
-    { icon: 'sign-direction', label: t('map.tools.guide'), active: waySheet.props.visible, onPress: waySheet.open },
-    { icon: 'compass', label: t('map.tools.compass'), onPress: () => navigate('Compass') },
-    { icon: 'share-variant', label: t('map.tools.share'), spoken: t('map.tools.shareSpoken'), onPress: sharePosition },
-  ];
-
   return (
     <View style={styles.screen}>
       <SceneMap
@@ -136,7 +114,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
         onPinPress={pressPin}
       />
       <MapOverlay
-        tools={tools}
+        tools={height => <MapTools height={height} view={view} from={realDot} />}
         hasCard={way.active || !!picked}
         foldable={way.active && !picked}
         onInsetsChange={picked ? setCoveredByCard : setCovered}
@@ -169,16 +147,6 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
           <TodayCard />
         )}
       </MapOverlay>
-      <LayersSheet {...layersSheet.props} onList={() => [layersSheet.close(), listSheet.open()]} />
-      {listSheet.props.visible && view && (
-        <PlacesInViewSheet
-          view={view}
-          from={realDot}
-          onClose={listSheet.close}
-          onPick={target => [listSheet.close(), navigate('Map', target)]}
-        />
-      )}
-      <FindWaySheet {...waySheet.props} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 // Lays out what floats over the Map tab, so that nothing overlaps and some map always shows.
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { useWords } from '../../hooks/useWords';
 import { palette, radius, space } from '../../theme';
 import { ClearOfToasts, ActionButton, GlyphButton, Shade, Sheet } from '../common';
 import type { SceneInsets } from '../map/scene';
-import { RAIL_WIDTH, ToolRail, type MapTool } from './ToolRail';
+import { RAIL_WIDTH } from './ToolRail';
 
 /** Larger text would leave no map, so past this a button shows the same cards in a sheet, where they grow in full. */
 const TEXT_SCALE_LIMIT = 1.3;
@@ -29,7 +29,8 @@ export const FIRST_INSETS: SceneInsets = { top: 120, right: RAIL_WIDTH + 16, bot
 
 interface MapOverlayProps {
   messages: ReactNode;
-  tools: MapTool[];
+  /** The rail at the right. It is given the height that it may take. */
+  tools(height: number): ReactNode;
   /** The row above the card. It is given the button that folds the card, when there is one. */
   foot(foldButton: ReactNode): ReactNode;
   /** The card stays up for long, so it must leave room for the map. */
@@ -63,8 +64,9 @@ export function MapOverlay({ messages, tools, foot, foldable, hasCard, onInsetsC
   const foldedHeight = Math.max(FOLDED_LEAST, height * (1 - OPEN_SHARE) - messagesHeight);
   const offersLargePrint = useTextScale() > TEXT_SCALE_LIMIT && hasCard;
   const [largePrint, setLargePrint] = useState(false);
-  const focused = useIsFocused();
-  if (largePrint && !(offersLargePrint && focused)) setLargePrint(false);
+  if (largePrint && !offersLargePrint) setLargePrint(false);
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', () => setLargePrint(false)), [navigation]);
   const folds = foldable && cardHeight > foldedHeight + FOLD_SLACK;
   if (unfolded && !folds) setUnfolded(false);
 
@@ -110,7 +112,7 @@ export function MapOverlay({ messages, tools, foot, foldable, hasCard, onInsetsC
           ) : (
             <View style={[styles.column, styles.passing]}>{messageList}</View>
           )}
-          <ToolRail tools={tools} height={upperHeight} />
+          {tools(upperHeight)}
         </View>
         <ClearOfToasts style={styles.lower} onLayout={measureLower}>
           {foot(foldButton)}

@@ -51,6 +51,42 @@ class HeightGauge {
   }
 }
 
+/** Nobody gains or loses height faster than this, in metres a second and for each metre travelled. */
+const FASTEST = { mps: 0.5, grade: 0.15, overS: 40 };
+/** One leap may be a receiver settling. After leaps both ways it stays in doubt. */
+const DOUBT_S = { oneWay: 120, bothWays: 1200 };
+
+/** Catches heights that swing smoothly, which the gauges take for ground, by their being too quick for a person. */
+class SwingGauge {
+  private window: Height[] = [];
+  private upM = 0;
+  private downM = 0;
+  private latelyM = 0;
+
+  restart() {
+    this.window = [];
+  }
+
+  add(height: Height, errorM: number) {
+    const { window } = this;
+    const seconds = height.atS - (window[window.length - 1] ?? height).atS;
+    window.push(height);
+    while (window.length > 2 && height.atS - window[1].atS >= FASTEST.overS) window.shift();
+    const [from] = window;
+    const possibleM = FASTEST.mps * (height.atS - from.atS) + FASTEST.grade * (height.atM - from.atM) + errorM;
+    const riseM = height.altM - from.altM;
+    const kept = 1 - gainOver(seconds, DOUBT_S.bothWays);
+    this.upM = Math.max(riseM - possibleM, this.upM * kept);
+    this.downM = Math.max(-riseM - possibleM, this.downM * kept);
+    this.latelyM = Math.max(Math.abs(riseM) - possibleM, this.latelyM * (1 - gainOver(seconds, DOUBT_S.oneWay)));
+  }
+
+  /** How far recent swings went beyond the possible. */
+  get excessM(): number {
+    return Math.max(this.latelyM, Math.min(this.upM, this.downM));
+  }
+}
+
 const middleOf = (a: number, b: number, c: number) => clampTo(a, Math.min(b, c), Math.max(b, c));
 
 export class ClimbTally {
@@ -60,6 +96,7 @@ export class ClimbTally {
   heightM: number | null = null;
   // Some receivers' heights jump from fix to fix; others' glide, just as wrongly, over a minute.
   private readonly gauges = [new HeightGauge(0, 20, 100), new HeightGauge(30, 45, 40)];
+  private readonly swings = new SwingGauge();
   private last: Height | null = null;
   private lastThree: number[] = [];
   /** The highest point of the rise in progress, or the lowest of the fall. */
@@ -70,7 +107,7 @@ export class ClimbTally {
   restart() {
     this.lastThree = [];
     this.direction = 0;
-    for (const gauge of this.gauges) gauge.restart();
+    for (const gauge of [...this.gauges, this.swings]) gauge.restart();
   }
 
   /** Each height must be later than the one before. */
@@ -92,7 +129,8 @@ export class ClimbTally {
       gainOver(height.atM - last.atM, LONGEST_MEMORY.metres),
     );
     this.heightM += gain * (despikedM - this.heightM);
-    this.follow(this.heightM, Math.max(LEAST_RISE_M, 1.8 * errorM));
+    this.swings.add({ ...height, altM: despikedM }, errorM);
+    this.follow(this.heightM, Math.max(LEAST_RISE_M, 1.8 * errorM + 2.5 * this.swings.excessM));
   }
 
   /** A rise or fall counts, whole, once it outgrows the error. */

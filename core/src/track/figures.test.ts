@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { placeAtTime, replayFixes, trackFigures, trackLines, trackProfile, trackSplits } from '.';
 import { asPoints, STEP_M, stepFix, stepsFrom, WALK_START_MS } from './test/steps';
 
@@ -14,6 +15,24 @@ test('a steady rise is counted, the same live as saved', () => {
   expect(climbM).toBeLessThanOrEqual(100);
   expect(descentM).toBe(0);
   expect(trackFigures(points).climbM).toBe(climbM);
+});
+
+/** A point every 10 s at a walk, from a function of the seconds gone. */
+const climbOf = (heightAt, count = 240) =>
+  trackFigures(asPoints(stepsFrom(0, count).map((fix, step) => ({ ...fix, alt: heightAt(step * 10) })))).climbM;
+
+test('heights that swing smoothly, faster than anyone climbs, add no climb after the first', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 50, max: 90 }), fc.integer({ min: 100, max: 160 }), (swingM, periodS) => {
+      expect(climbOf(second => 100 + swingM * Math.sin((2 * Math.PI * second) / periodS))).toBeLessThan(swingM);
+    }),
+    { seed: 7 },
+  );
+});
+
+test('a receiver that settles with one leap still counts the hills that follow', () => {
+  const hills = second => 100 - 15 * Math.cos((2 * Math.PI * second) / 800);
+  expect(climbOf(second => hills(second) + (second < 60 ? 80 : 0))).toBeGreaterThan(0.85 * climbOf(hills));
 });
 
 test('height gained during a pause is left out', () => {

@@ -48,10 +48,10 @@ export class StretchFilter {
       return [fix];
     }
     this.unspentM += metres;
-    // A measured speed is trusted further, even a little past the estimate, which makes up for the hairpins that steps cut.
-    const slackM = (measured ? 3.5 : 1.5) * this.motion.wander.spreadM;
+    // The pen may run a little past the estimate, to make up for the hairpins that steps cut. A measured speed is trusted further.
+    const slackM = (measured ? 3.5 : 1.3) * this.motion.wander.spreadM;
     const awayM = metresBetween(this.pen, place);
-    const leadM = measured ? Math.min(0.4 * awayM, fix.acc) : 0;
+    const leadM = Math.min((measured ? 0.4 : 0.25) * awayM, fix.acc);
     const stepM = clampTo(this.unspentM, awayM - slackM, awayM + leadM);
     if (stepM < STEP_M || awayM < STEP_M) return [];
     this.unspentM = Math.min(Math.max(0, this.unspentM - stepM), 2 * (POINT_SPACING_M + slackM));

@@ -1,6 +1,7 @@
 // Turns each fix into a steadier position and a distance covered, from whatever the receiver supplies.
 import { metresBetween, offsetByMetres, partWay, RADIANS_PER_DEGREE } from '../geo';
 import type { Fix, LatLng } from '../model';
+import { Hairpins } from './hairpins';
 import { gainOver } from './smoothing';
 import { WANDER_MEMORY_S, WanderGauge } from './wander';
 
@@ -42,6 +43,7 @@ const moved = (from: LatLng, metres: number, heading: number) =>
 
 export class MotionEstimate {
   readonly wander = new WanderGauge();
+  readonly hairpins = new Hairpins();
   /** How much the receiver's speed varies from fix to fix. */
   speedJitter = 0;
   private jitterCount = 0;
@@ -82,7 +84,8 @@ export class MotionEstimate {
     const place = partWay(start, fix, gain);
     const metres = measured
       ? this.withoutJitter((speedThen + speed.value) / 2) * seconds
-      : this.withoutWander(metresBetween(last.place, place), seconds, gain);
+      : this.withoutWander(metresBetween(last.place, place), seconds, gain) +
+        this.hairpins.add(place, fix.t, seconds, memoryS);
 
     const speedMps = last.speedMps + gainOver(seconds, 4) * (metres / seconds - last.speedMps);
     this.travelMps += gainOver(seconds, 20) * (Math.max(1, speedMps) - this.travelMps);
@@ -91,7 +94,7 @@ export class MotionEstimate {
 
   /** Sideways error only ever lengthens a step, so its expected share is taken off. */
   private withoutWander(metres: number, seconds: number, gain: number): number {
-    const variance = 2 * this.wander.spreadM ** 2 * Math.min(1, seconds / WANDER_MEMORY_S);
+    const variance = 2.7 * this.wander.spreadM ** 2 * Math.min(1, seconds / WANDER_MEMORY_S);
     return Math.sqrt(Math.max(0, metres ** 2 - (variance * gain) / (2 - gain)));
   }
 

@@ -147,6 +147,23 @@ test.each([
   expect(Math.abs(movingS / truth.movingS - 1)).toBeLessThan(0.06);
 });
 
+test.each([
+  ['open', 0.1],
+  ['forest', 0.22],
+])('measures switchbacks in the %s with no speed from the receiver', (sky, tolerance) => {
+  fc.assert(
+    fc.property(fc.nat(), fc.constantFrom(1, 10), (seed, intervalS) => {
+      const { fixes, truth } = simulateOuting(
+        OUTINGS.switchbacks,
+        { ...RECEIVERS[sky], withSpeed: 0, intervalS },
+        seed,
+      );
+      expect(Math.abs(replayFixes([fixes]).distanceM / truth.distanceM - 1)).toBeLessThan(tolerance);
+    }),
+    { seed: 7, numRuns: 8 },
+  );
+});
+
 test.each([1, 0])('adds under 20 m in half an hour of standing under trees, with speed on %i of fixes', withSpeed => {
   const { fixes } = simulateOuting(OUTINGS['standing still'], { ...RECEIVERS.forest, withSpeed }, 2);
   expect(replayFixes([fixes]).distanceM).toBeLessThan(20);

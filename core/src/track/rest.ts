@@ -8,10 +8,11 @@ const STILL_MPS = 0.3;
 const WALKING_MPS = 0.9;
 /** A measured speed below this while the visitor leaves is no measurement at all. */
 const STUCK_MPS = 0.05;
-/** By positions alone, a rest is progress slower than this for this long. */
-const IDLE = { mps: 0.22, seconds: 15 };
+/** A rest is progress slower than this for this long. */
+const IDLE = { mps: { measured: 0.22, bare: 0.3, onSwitchbacks: 0.06 }, seconds: 15 };
 /** A rest no longer than this may have been a hairpin. */
-const BRIEF_S = 50;
+const BRIEF_S = 45;
+const BRIEF_ON_SWITCHBACKS_S = 240;
 const HELD_MS = 240_000;
 
 export class RestDetector {
@@ -35,7 +36,9 @@ export class RestDetector {
       return [stride];
     }
     const gain = gainOver(seconds, IDLE.seconds);
-    this.idleS = (gain * metresBetween(this.trailing, place)) / seconds < IDLE.mps ? this.idleS + seconds : 0;
+    const onSwitchbacks = this.motion.hairpins.underWayAt(stride.fix.t);
+    const idleMps = IDLE.mps[measured ? 'measured' : onSwitchbacks ? 'onSwitchbacks' : 'bare'];
+    this.idleS = (gain * metresBetween(this.trailing, place)) / seconds < idleMps ? this.idleS + seconds : 0;
     this.trailing = partWay(this.trailing, place, gain);
 
     const { speedJitter } = this.motion;
@@ -93,10 +96,11 @@ export class RestDetector {
     const last = held[held.length - 1];
     const stuck = last.measured && last.speedMps < STUCK_MPS;
     if (stuck) this.motion.doubtSpeed();
+    const briefS = this.motion.hairpins.underWayAt(last.fix.t) ? BRIEF_ON_SWITCHBACKS_S : BRIEF_S;
     const underWay = (stride: Stride) =>
       last.measured && !stuck
         ? stride.speedMps > last.speedMps / 2
-        : this.restS <= BRIEF_S || metresBetween(centre, stride.place) > radiusM / 3;
+        : this.restS <= briefS || metresBetween(centre, stride.place) > radiusM / 3;
     let first = held.length - 1;
     while (first > 0 && underWay(held[first - 1])) first--;
 

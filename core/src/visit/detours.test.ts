@@ -84,6 +84,12 @@ test('in a park with no mapped trails a detour is drawn straight past', () => {
   );
 });
 
+test('in such a park a plant at a corner of the route costs it nothing', () => {
+  // prettier-ignore
+  const points = walk([START, [0, 1000], [900, 1000]]);
+  expect(disclose(points, { others: [plantAt([0, 1000])] }).detoursWithheld).toBe(false);
+});
+
 // prettier-ignore
 describe('on trails that bend', () => {
   const bend = [START, [0, 1000], [-120, 1100], [0, 1200], END];

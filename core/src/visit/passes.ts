@@ -19,8 +19,8 @@ const STOP_M = 20;
 const TIP_M = 60;
 /** With no trail to go by, a bend is looked for this far out. */
 const BEND_M = 150;
-/** A track bends where going straight would be shorter than this share of going by the place: at about 115°. */
-const BENT = 0.85;
+/** The straight line past a place, over the way by it. The first three are angles of about 105°, 120° and 55°. */
+const OPENNESS = { bent: 0.8, straight: 0.86, spike: 0.45, reopened: 0.3 };
 
 /** The first point outside a ring round the place, going one way along the track, or else the track's end. */
 function leaving(points: readonly TracePoint[], from: number, step: 1 | -1, place: LatLng, radiusM: number): number {
@@ -85,19 +85,20 @@ function offTheTrails(points: readonly TracePoint[], stop: Pass, networks: reado
   return pass;
 }
 
-/** Out to where the track no longer turns aside to the place. */
+/** Out to where the track runs straight past again. One that never does has only turned a corner, unless it is a spike. */
 function roundTheBend(points: readonly TracePoint[], stop: Pass, centre: LatLng, longestM: number): Pass {
   let ring = stop;
-  let bentM = 0;
+  let [sharpest, openness] = [1, 1];
   for (let radiusM = STOP_M; radiusM <= longestM; radiusM += RING_M) {
     ring = widened(points, ring, centre, radiusM);
     const [there, back] = [points[ring.first], points[ring.last]];
-    if (metresBetween(there, back) < BENT * (metresBetween(there, centre) + metresBetween(centre, back)))
-      bentM = radiusM;
-    else if (radiusM >= BEND_M) break;
+    openness = metresBetween(there, back) / (metresBetween(there, centre) + metresBetween(centre, back));
+    sharpest = Math.min(sharpest, openness);
+    // A little further, to take in the feet of the detour.
+    if (sharpest < OPENNESS.bent && openness >= OPENNESS.straight) return widened(points, ring, centre, 1.2 * radiusM);
+    if (sharpest >= OPENNESS.bent && radiusM >= BEND_M) return stop;
   }
-  // A little further, to take in the feet of the detour.
-  return widened(points, stop, centre, Math.min(1.4 * bentM, longestM));
+  return openness < OPENNESS.spike || openness > sharpest + OPENNESS.reopened ? ring : stop;
 }
 
 /** `at` is the point nearest to the place. Nothing is taken from much further than `longestM` away. */

@@ -1,4 +1,5 @@
 // The real backend as a child process, which the fake phone reaches at its configured address.
+import { HOUR_MS } from '@guide/core/time';
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
@@ -29,11 +30,23 @@ function fingerprint(folders: string[]): string {
   return hash.digest('hex');
 }
 
+/** Advisories and weather are dated from the moment of loading, so a loaded copy ages. */
+const FRESH_MS = 2 * HOUR_MS;
+
+/** The last period's copies stay, since a run that began in it may still be reading them. */
+function clearCopiesBefore(period: number) {
+  for (const name of fs.readdirSync(LOADED)) {
+    if (Number(name.split('_')[0]) < period - 1) fs.rmSync(path.join(LOADED, name), { recursive: true, force: true });
+  }
+}
+
 /** Loading draws map packs, so it is done once and each test file copies the result. */
 async function loadedOnce(content: string): Promise<string> {
-  const loaded = path.join(LOADED, fingerprint([content, ...LOADER]));
+  const period = Math.floor(jest.getRealSystemTime() / FRESH_MS);
+  const loaded = path.join(LOADED, `${period}_${fingerprint([content, ...LOADER])}`);
   if (fs.existsSync(loaded)) return loaded;
   fs.mkdirSync(LOADED, { recursive: true });
+  clearCopiesBefore(period);
   const scratch = fs.mkdtempSync(`${loaded}-`);
   try {
     await runCommand(['load', content, '--data', scratch]);

@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { callerFor, choose, emailOf, fill, PASSWORD, signUp } from './support/accounts';
 import { expect, test } from './support/app';
 import { layoutFaults } from './support/layout';
+import { scaleText } from './support/screens';
 import type { Visitor } from './support/visitor';
 import { importArchive, longestWalk, visitArchive } from './support/visits';
 
@@ -110,7 +111,7 @@ const PROFILES = [
   { locale: 'en-US', width: 390, height: 844, textScale: 1 },
   { locale: 'en-US', width: 320, height: 568, textScale: 1 },
   { locale: 'es-US', width: 320, height: 568, textScale: 1 },
-  { locale: 'es-US', width: 390, height: 844, textScale: 2 },
+  { locale: 'es-US', width: 320, height: 568, textScale: 2 },
 ];
 
 for (const { locale, width, height, textScale } of PROFILES) {
@@ -123,8 +124,8 @@ for (const { locale, width, height, textScale } of PROFILES) {
     const { page } = visitor;
     const faults: string[] = [];
     async function inspect(name: string) {
-      await page.evaluate(scale => (document.documentElement.style.fontSize = `${16 * scale}px`), textScale);
-      await visitor.shot(`account/${locale}-${width}-${name}`);
+      await scaleText(visitor, textScale);
+      await visitor.shot(`account/${locale}-${width}-${textScale}-${name}`);
       faults.push(
         ...[...(await layoutFaults(page)), ...(await visitor.seriousAccessibilityFaults())].map(
           fault => `${name}: ${fault}`,

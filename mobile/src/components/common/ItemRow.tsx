@@ -1,6 +1,7 @@
 // One item: an icon or picture, a title, details, and a chevron when it opens something.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { palette, space, TOUCH_SIZE, type IconName } from '../../theme';
 import { Flanked } from './Flanked';
 import { Glyph } from './Glyph';
@@ -36,11 +37,10 @@ export function ItemRow({
   trailing,
   onPress,
 }: ItemRowProps) {
+  const mark = leading ?? (icon && <Glyph name={icon} size={24} color={iconColor} />);
+  const cramped = useIsCramped();
   const content = (
-    <Flanked
-      mark={leading ?? (icon && <Glyph name={icon} size={24} color={iconColor} />)}
-      chevron={onPress && trailing === undefined ? palette.secondary : undefined}
-    >
+    <Flanked mark={mark} chevron={onPress && trailing === undefined ? palette.secondary : undefined}>
       <Txt variant="strong">{title}</Txt>
       {details ? <Txt variant="detail">{details}</Txt> : null}
       {highlight ? (
@@ -60,7 +60,7 @@ export function ItemRow({
       ) : (
         <View style={styles.main}>{content}</View>
       )}
-      {trailing}
+      {cramped && mark && trailing ? <View style={styles.corner}>{trailing}</View> : trailing}
     </View>
   );
 }
@@ -76,6 +76,16 @@ export function ItemCard({ edge, ...row }: ItemRowProps & { edge?: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
+  /** On the line that the mark has to itself. */
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 44,
+    pointerEvents: 'box-none',
+  },
   main: {
     flex: 1,
     flexDirection: 'row',

@@ -29,7 +29,12 @@ export function Notice({ text, tone = 'info', icon, action, floating }: NoticePr
     <Panel edge={look.ink} floating={floating} style={styles.panel}>
       {!cramped && <Glyph name={icon ?? look.icon} size={20} color={look.ink} />}
       <View style={styles.content}>
-        <Txt variant="detail" tone="text" role={tone === 'error' ? 'alert' : undefined} style={styles.text}>
+        <Txt
+          variant="detail"
+          tone="text"
+          role={tone === 'error' ? 'alert' : undefined}
+          style={[styles.text, cramped && styles.wholeLine]}
+        >
           {text}
         </Txt>
         {action && (
@@ -48,6 +53,7 @@ const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 0, paddingHorizontal: space.gap },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.gap },
   text: { flexGrow: 1, flexBasis: 150, paddingVertical: 10 },
+  wholeLine: { flexBasis: '100%' },
   action: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   actionLabel: { fontWeight: '700' },
 });

@@ -28,7 +28,7 @@ export function Strip({ icon, text, tone, onPress, end }: StripProps) {
       <Glyph name={icon} size={16} color={ink} />
       <Txt
         variant={onPress ? 'detail' : 'small'}
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={1.4}
         style={[styles.text, { color: ink }]}
       >

@@ -29,7 +29,7 @@ export function VisitCover({ waypoints, parkId, large, children }: VisitCoverPro
         ))}
         {pictured.length === 0 && <ParkCover parkId={parkId} width={800} style={styles.photo} />}
       </View>
-      {cramped && <View style={styles.dimmed} />}
+      {cramped && !large && <View style={styles.dimmed} />}
       <Shade from={0.1} strength={large ? 1 : 0.95} />
       {children}
     </View>

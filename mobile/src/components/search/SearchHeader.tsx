@@ -1,6 +1,7 @@
 // Everything between the search box and the results.
 import { StyleSheet, View } from 'react-native';
 import type { DestinationSearch } from '../../hooks/useDestinationSearch';
+import { useTextScale } from '../../hooks/useTextRoom';
 import { useWords } from '../../hooks/useWords';
 import { space } from '../../theme';
 import { Choice, Notice, Txt } from '../common';
@@ -18,7 +19,10 @@ interface SearchHeaderProps {
   onViewChange?(view: ResultsView): void;
 }
 
+const COUNT_WIDTH = 120;
+
 export function SearchHeader({ search, view, onViewChange }: SearchHeaderProps) {
+  const textScale = useTextScale();
   const { t } = useWords();
   const { index, form, request, outcome } = search;
   if (!index || !outcome) return null;
@@ -33,7 +37,12 @@ export function SearchHeader({ search, view, onViewChange }: SearchHeaderProps) 
       {outcome.nearMe && !request.origin && !form.picking && <OriginPrompt search={search} />}
       {outcome.ignored.length > 0 && <Notice text={t('search.ignored', { words: outcome.ignored.join(' ') })} />}
       <View style={styles.tally}>
-        <Txt variant="detail" role="status" aria-live="polite" style={styles.count}>
+        <Txt
+          variant="detail"
+          role="status"
+          aria-live="polite"
+          style={[styles.count, { flexBasis: COUNT_WIDTH * textScale }]}
+        >
           {countLabel(outcome.destinations, index.parkCount)}
         </Txt>
         {onViewChange && <Choice label={t('search.view')} options={views} value={view} onChange={onViewChange} />}
@@ -45,5 +54,5 @@ export function SearchHeader({ search, view, onViewChange }: SearchHeaderProps) 
 const styles = StyleSheet.create({
   header: { gap: space.tight, paddingBottom: 10 },
   tally: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.small },
-  count: { flexGrow: 1, flexBasis: 120 },
+  count: { flexGrow: 1 },
 });

@@ -8,6 +8,7 @@ import { shallowEqual } from 'react-redux';
 import { useLocationStatus } from '../../hooks/useFix';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useWords } from '../../hooks/useWords';
 import { unsavedPictures } from '../../services/packs/packPictures';
 import { totalBytesOf } from '../../services/packs/packStatus';
@@ -22,6 +23,7 @@ import { ActionButton, Glyph, Meter, Panel, Tap, Txt } from '../common';
 
 function Check({ ok, text, onFix }: { ok: boolean; text: string; onFix?: () => unknown }) {
   const { t } = useWords();
+  const cramped = useIsCramped();
   const spoken = `${t(ok ? 'trips.ready.done' : 'trips.ready.toDo')}: ${text}`;
   const face = (
     <>
@@ -36,7 +38,7 @@ function Check({ ok, text, onFix }: { ok: boolean; text: string; onFix?: () => u
       </View>
     );
   return (
-    <Tap aria-label={spoken} onPress={onFix} style={[styles.check, styles.target]}>
+    <Tap aria-label={spoken} onPress={onFix} style={[styles.check, styles.target, !cramped && styles.snug]}>
       {face}
       <Glyph name="chevron-right" color={palette.secondary} />
     </Tap>
@@ -122,7 +124,8 @@ export function ReadyCard({ trip, days }: { trip: Trip; days: readonly DayPlan[]
 const styles = StyleSheet.create({
   card: { gap: 0 },
   check: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: space.small },
-  target: { minHeight: TOUCH_SIZE, marginTop: 0, marginBottom: -space.small },
+  target: { minHeight: TOUCH_SIZE },
+  snug: { marginTop: 0, marginBottom: -space.small },
   grow: { flex: 1 },
   fix: { marginTop: space.gap },
 });

@@ -2,6 +2,7 @@
 import type { DayPlan, Leg, PlannedStop } from '@guide/core/trip';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useTextRoom';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
 import { datesOfStop, eventOf, nameOfStop, suitsDate } from '../../services/trips/stops';
@@ -53,6 +54,7 @@ export function StopCard({ tripId, planned, plan, onPress, controls }: StopCardP
   const { t, say } = useWords();
   const { stop, leg, walk, startsLate } = planned;
   const { icon, edge } = lookOfStop(stop);
+  const cramped = useIsCramped();
   const eventDays = datesOfStop(stop);
   const warnings = [
     startsLate && t('trips.light.late'),
@@ -64,7 +66,7 @@ export function StopCard({ tripId, planned, plan, onPress, controls }: StopCardP
       {leg && <LegLine leg={leg} />}
       <Panel edge={edge} style={[styles.card, !!walk?.route && styles.walkCard]}>
         <ItemRow
-          icon={walk?.route ? undefined : icon}
+          icon={walk?.route && !cramped ? undefined : icon}
           iconColor={edge}
           title={nameOfStop(stop, say)}
           details={stopDetails(planned, plan, say)}

@@ -44,5 +44,5 @@ export const packingItems = {
   skis: ['Skis, boots and poles', 'Esquís, botas y bastones'],
   redLight: ['Red flashlight', 'Linterna de luz roja'],
   vehiclePermit: ['Vehicle permit', 'Permiso del vehículo'],
-  iceGrips: ['Ice grips for shoes', 'Antideslizantes para el hielo'],
+  iceGrips: ['Ice grips for shoes', 'Crampones para el hielo'],
 } satisfies Record<PackingCode, [string, string]>;

@@ -14,6 +14,8 @@ async function isInTheOpen({ page }: Visitor, mark: Locator) {
   return page.evaluate(([x, y]) => document.elementFromPoint(x, y)?.tagName === 'IFRAME', middle);
 }
 
+const bottomOf = (element: Locator) => element.boundingBox().then(box => box!.y + box!.height);
+
 const inDialog = ({ page }: Visitor, name: string) => page.getByRole('dialog').getByRole('button', { name }).click();
 
 async function openAtTrailhead(visitor: Visitor, server) {
@@ -39,8 +41,8 @@ test('on the way back to the car the visitor stays in view, at any text size and
   await visitor.setOffline(true);
   await visitor.tap('Guía');
   await inDialog(visitor, 'Marcar mi auto');
-  const toast = await visitor.text(/Auto marcado/).boundingBox();
-  expect(toast!.y + toast!.height).toBeLessThan((await visitor.text(/Sin conexión/).boundingBox())!.y - 4);
+  const sosTop = (await visitor.button('SOS').boundingBox())!.y;
+  await expect.poll(() => bottomOf(visitor.text(/Auto marcado/))).toBeLessThan(sosTop);
 
   await visitor.tap('Grabar');
   await inDialog(visitor, 'Empezar a grabar');
@@ -50,8 +52,10 @@ test('on the way back to the car the visitor stays in view, at any text size and
   await page.clock.fastForward(600_000);
   await visitor.moveTo(offsetByMetres(start, 400, 300), { accuracy: 6 });
   await expect(visitor.text(/±6 m/)).toBeVisible();
-  await visitor.tap('Más herramientas del mapa');
-  await inDialog(visitor, 'Guía');
+  await expect(visitor.button('Más herramientas del mapa')).toBeVisible();
+  await visitor.tap('Guía');
+  await inDialog(visitor, 'Copiar coordenadas');
+  expect(await bottomOf(visitor.text('Copiado'))).toBeLessThan((await page.getByRole('dialog').boundingBox())!.y + 8);
   await inDialog(visitor, 'Volver al auto');
   await expect(visitor.text(/hasta tu auto/)).toBeVisible();
   await dotShows();

@@ -56,7 +56,7 @@ for (const [language, locale, timezoneId] of [
 
       await test.step('take a suggested loop on Saturday', async () => {
         await visitor.tap(pick('Suggest a walk', 'Sugerir una caminata'));
-        await shown('radio', pick(/^Loop by/, /^Circuito por/)).click();
+        await shown('radio', pick(/^(Loop|Circuit) by/, /^Circuito por/)).click();
         await look('suggestions');
         await visitor.tap(pick('Add to Saturday', 'Añadir al sábado'));
         await expect(visitor.text(pick(/^Start by .* to be back in daylight/, /^Para volver con luz/))).toBeVisible();
@@ -173,7 +173,7 @@ test('suggestions show without scrolling, and a bike shortens the time to one th
     .getByRole('radio')
     .filter({ visible: true })
     .first()
-    .getByText(/^Loop by/);
+    .getByText(/^(Loop|Circuit) by/);
   await expect(firstName).toBeInViewport({ ratio: 1 });
   await page.getByRole('checkbox', { name: 'By bike' }).click();
   await expect(page.getByRole('checkbox', { name: '2 h' })).not.toBeChecked();

@@ -90,7 +90,8 @@ function understoodIn(
   ignored: QueryWord[],
   best?: Scored,
 ): Understood[] {
-  const describes = onlyWishes(reading.words) && (reading.spans.length < 2 || (best?.nameShare ?? 0) < 0.9);
+  const answered = reading.words.filter(word => !ignored.includes(word));
+  const describes = onlyWishes(answered) && (reading.spans.length < 2 || (best?.nameShare ?? 0) < 0.9);
   return reading.spans.flatMap(({ from, to, wishes }) => {
     const words = reading.words.slice(from, to);
     const named = best !== undefined && words.some(word => word.required && word.evidence.nameBits[best.place] !== 0);

@@ -6,6 +6,7 @@ import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../hooks/useWords';
+import { keepToastsAbove } from '../../services/prompts';
 import { palette, radius, space } from '../../theme';
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { GlyphButton } from './GlyphButton';
@@ -29,6 +30,7 @@ export function Sheet({ visible, title, onClose, holdsTyping, footer, children }
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   useLayoutEffect(() => (visible ? raiseTapShield : undefined), [visible]);
+  useLayoutEffect(() => (visible ? keepToastsAbove(Infinity) : undefined), [visible]);
   if (!visible) return null;
   // Drawn in a portal and not as a system modal, of which iOS shows one at a time and none beside the share sheet.
   return (

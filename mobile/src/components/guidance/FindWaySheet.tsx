@@ -130,6 +130,7 @@ function FindWay({ onClose }: { onClose(): void }) {
         />
         <ItemRow icon="shoe-print" title={t('guidance.retrace.title')} {...retrace} />
       </Panel>
+      <Panel style={styles.list}>{(Object.keys(NEEDS) as VisitorNeed[]).map(nearestRow)}</Panel>
       {!!todaysStops?.length && (
         <Group title={t('trips.visit.today')}>
           <Panel style={styles.list}>
@@ -145,7 +146,6 @@ function FindWay({ onClose }: { onClose(): void }) {
           </Panel>
         </Group>
       )}
-      <Panel style={styles.list}>{(Object.keys(NEEDS) as VisitorNeed[]).map(nearestRow)}</Panel>
       <Panel style={styles.list}>
         <CheckRow
           asSwitch

@@ -1,5 +1,4 @@
 // The full-width pictures at the top of Home, with the search box over them.
-import { metresBetween } from '@guide/core/geo';
 import type { LatLng, Park } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -13,7 +12,7 @@ import { space } from '../../theme';
 import { ParkCover, Tap, Txt } from '../common';
 import { PageDots } from '../park/PageDots';
 import { Pager } from '../park/Pager';
-import { mainActivities } from '../park/parkLabels';
+import { mainActivities, parkDistance } from '../park/parkLabels';
 import { PictureCaption } from '../park/PictureCaption';
 import { SearchPill } from '../search/SearchPill';
 
@@ -24,7 +23,7 @@ function FeaturedPark({ park, origin }: { park: Park; origin: LatLng | null }) {
   const details = dotted(
     mainActivities(park, 2, say),
     trailCount > 0 && t('search.trailCount', { count: trailCount }),
-    origin && t('parks.away', { distance: say.distance(metresBetween(origin, park)) }),
+    origin && parkDistance(park, origin, say, true),
   );
   return (
     <Tap onPress={() => navigation.navigate('Park', { parkId: park.id })} style={styles.slide}>

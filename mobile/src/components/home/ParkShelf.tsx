@@ -1,5 +1,4 @@
 // A row of parks as pictures, which scrolls sideways.
-import { metresBetween } from '@guide/core/geo';
 import type { LatLng, Park } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
 import { palette, radius, scalable, space } from '../../theme';
 import { Glyph, ParkCover, Shade, Tap, Txt } from '../common';
+import { parkDistance } from '../park/parkLabels';
 
 export function ParkShelf({ parks, origin }: { parks: Park[]; origin: LatLng | null }) {
   const { t, say } = useWords();
@@ -22,10 +22,7 @@ export function ParkShelf({ parks, origin }: { parks: Park[]; origin: LatLng | n
     >
       {parks.map(park => {
         const name = say.prose(park.name);
-        const details = dotted(
-          park.sample && t('common.samplePark'),
-          origin && say.distance(metresBetween(origin, park)),
-        );
+        const details = dotted(park.sample && t('common.samplePark'), origin && parkDistance(park, origin, say));
         const alert = alerts.get(park.id);
         return (
           <Tap

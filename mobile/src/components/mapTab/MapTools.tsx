@@ -27,9 +27,16 @@ export function MapTools({ height, view, from }: MapToolsProps) {
       icon: 'camera',
       label: t('map.tools.photo'),
       spoken: t('map.tools.photoSpoken'),
+      vital: true,
       onPress: () => captureWaypoint(() => navigate('NewWaypoint')),
     },
-    { icon: 'sign-direction', label: t('map.tools.guide'), active: waySheet.props.visible, onPress: waySheet.open },
+    {
+      icon: 'sign-direction',
+      label: t('map.tools.guide'),
+      vital: true,
+      active: waySheet.props.visible,
+      onPress: waySheet.open,
+    },
     { icon: 'compass', label: t('map.tools.compass'), onPress: () => navigate('Compass') },
     { icon: 'share-variant', label: t('map.tools.share'), spoken: t('map.tools.shareSpoken'), onPress: sharePosition },
   ];

@@ -13,6 +13,8 @@ export interface MapTool {
   label: string;
   spoken?: string;
   active?: boolean;
+  /** Keeps its place on a short rail, ahead of the others. */
+  vital?: boolean;
   onPress: () => unknown;
 }
 
@@ -26,7 +28,8 @@ export function ToolRail({ tools, height }: { tools: MapTool[]; height: number }
     spoken: t('map.tools.moreSpoken'),
     onPress: sheet.open,
   };
-  const shown = tools.length <= room ? tools : [...tools.slice(0, room - 1), more];
+  const kept = [...tools.filter(tool => tool.vital), ...tools.filter(tool => !tool.vital)].slice(0, room - 1);
+  const shown = tools.length <= room ? tools : [...tools.filter(tool => kept.includes(tool)), more];
   const choose = (tool: MapTool) => {
     sheet.close();
     return tool.onPress();

@@ -1,6 +1,5 @@
 // A park's pictures and name, at the top of its page. A tap opens the gallery.
 import type { Park } from '@guide/core/model';
-import { metresBetween } from '@guide/core/geo';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +13,7 @@ import { selectParkPhotos } from '../../store/catalogSelectors';
 import { palette, radius, space } from '../../theme';
 import { Glyph, Picture, Tap, Txt } from '../common';
 import { Pager } from './Pager';
-import { parkKind } from './parkLabels';
+import { parkKind, parkDistance } from './parkLabels';
 import { PictureCaption } from './PictureCaption';
 
 export function ParkHero({ park }: { park: Park }) {
@@ -25,7 +24,7 @@ export function ParkHero({ park }: { park: Park }) {
   const photos = useAppSelector(state => selectParkPhotos(state, park.id)).filter(isScenery);
   const [turnedTo, setPage] = useState(0);
   const page = Math.min(turnedTo, photos.length - 1);
-  const away = origin && t('parks.away', { distance: say.distance(metresBetween(origin, park)) });
+  const away = origin && parkDistance(park, origin, say, true);
   const position = t('parks.pageOf', { number: page + 1, total: photos.length });
   return (
     <View style={[styles.hero, photos.length > 0 && { minHeight: top + 320 }]}>

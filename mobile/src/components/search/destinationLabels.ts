@@ -4,7 +4,7 @@ import type { LatLng } from '@guide/core/model';
 import type { Destination } from '@guide/core/search';
 import { t } from '../../i18n';
 import { dotted, type Wording } from '../../i18n/wording';
-import { parkKind } from '../park/parkLabels';
+import { parkDistance, parkKind } from '../park/parkLabels';
 import { trailFacts } from '../trail/trailLabels';
 
 export const destinationName = (destination: Destination, say: Wording): string =>
@@ -14,9 +14,9 @@ export const destinationName = (destination: Destination, say: Wording): string 
 
 export function destinationDetails(destination: Destination, origin: LatLng | null | undefined, say: Wording): string {
   const { park } = destination;
-  const distance = origin && say.distance(metresBetween(origin, destination));
-  if (destination.kind === 'park') return dotted(parkKind(park, say), say.code('region', park.region), distance);
-  const away = distance && t('parks.away', { distance });
+  if (destination.kind === 'park')
+    return dotted(parkKind(park, say), say.code('region', park.region), origin && parkDistance(park, origin, say));
+  const away = origin && t('parks.away', { distance: say.distance(metresBetween(origin, destination)) });
   const where = dotted(say.parkName(park), away);
   return `${destination.kind === 'trail' ? trailFacts(destination.trail, say) : say.code('facility', destination.type)}\n${where}`;
 }

@@ -55,7 +55,10 @@ export function AddStopSheet({ trip, day, onClose }: { trip: Trip; day: number; 
       title: say.facilityName(facility),
     },
     details: () =>
-      dotted(facility.name && say.code('facility', facility.type), from && whereSiteLies(facility, network, from, say)),
+      dotted(
+        facility.name && say.code('facility', facility.type),
+        from && whereSiteLies(facility, facility.name ? undefined : network, from, say),
+      ),
   });
   const shelves: Record<(typeof SHELVES)[number], Candidate[]> = {
     parking: facilities.filter(isStartingPlace).map(site),

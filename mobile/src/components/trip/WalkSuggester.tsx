@@ -92,6 +92,7 @@ export function WalkSuggester(props: WalkToolProps) {
 
   const nameOf = ({ shape, route }: SuggestedWalk) => {
     const name = network && mainNameOf(network, route);
+    if (name && shape === 'loop' && /\bloop\b/i.test(name)) return t('trips.suggest.roundNamed', { name });
     return name ? t(`trips.suggest.${shape}Named`, { name }) : t(`trips.shape.${shape}`);
   };
   async function add(walk: SuggestedWalk) {

@@ -1,6 +1,7 @@
 import type { Strings } from '../pairs';
 
 export const parks = {
+  here: ['You are here', 'Estás aquí'],
   away: ['{{distance}} away', 'a {{distance}}'],
   pageOf: ['{{number}} of {{total}}', '{{number}} de {{total}}'],
   none: {

@@ -54,6 +54,7 @@ export const tripWalks = {
     here: ['My position', 'Mi posición'],
     sameStart: ['The same start', 'El mismo inicio'],
     bike: ['By bike', 'En bici'],
+    roundNamed: ['Circuit by {{name}}', 'Circuito por {{name}}'],
     loopNamed: ['Loop by {{name}}', 'Circuito por {{name}}'],
     thereAndBackNamed: ['{{name}} and back', '{{name}}, ida y vuelta'],
     passes: ['Passes: {{name}}', 'Pasa por: {{name}}'],

@@ -113,6 +113,8 @@ test('retraces a recording to its start', async () => {
   expect(progress().leftM).toBeCloseTo(400, -1.5);
   for (let atM = 375; atM >= 0; atM -= 25) await stepTo(walk.placeAt(atM));
   expect(screen.getByText('You have arrived')).toBeTruthy();
+  await tap('Stop');
+  expect(progress()).toBeNull();
 });
 
 test('offers a saver at 15% battery, which slows both receivers', async () => {

@@ -175,8 +175,13 @@ test('with no licence for the background it records on screen, and says so', asy
   expect(screen.getByText(/No points are added/)).toBeTruthy();
 
   const heldOn = [phone.state.screenHeldOn];
-  for (const name of ['Pause', 'Resume', 'Stop']) await tap(name).then(() => heldOn.push(phone.state.screenHeldOn));
-  expect(heldOn).toEqual([true, false, true, false]);
+  for (const name of ['Pause', 'Resume']) await tap(name).then(() => heldOn.push(phone.state.screenHeldOn));
+  for (const saving of [true, false]) {
+    await require('./whereabouts').locationSaver.set(saving);
+    heldOn.push(phone.state.screenHeldOn);
+  }
+  await tap('Stop');
+  expect([...heldOn, phone.state.screenHeldOn]).toEqual([true, false, true, false, true, false]);
 });
 
 test('with location refused, Record explains what it needs', async () => {

@@ -143,16 +143,21 @@ export async function catchUpRecording() {
   await hear(null);
 }
 
+let screenHeld = false;
+
+/** A screen that locked itself would end the fixes unannounced. On a low battery, a live phone matters more. */
+function tendScreen() {
+  const live = liveRecording.get();
+  const needed = live !== null && !live.paused && !live.inBackground && !locationSaver.get();
+  if (needed !== screenHeld) screenLock.holdOff(needed);
+  screenHeld = needed;
+}
+
 /** Follows what the rest of the app does to a running recording. */
 export function tendRecording() {
   const ifRunning = (step: (recording: ActiveRecording, now: ClockReading) => Promise<void>) => () =>
     void withRecording(async (recording, now) => (recording.state === 'recording' ? step(recording, now) : undefined));
-  let needsScreen = false;
-  liveRecording.subscribe(live => {
-    // A screen that locked itself would end the fixes, with nothing to tell the visitor.
-    const needed = live !== null && !live.paused && !live.inBackground;
-    if (needed !== needsScreen) screenLock.holdOff((needsScreen = needed));
-  });
+  for (const source of [liveRecording, locationSaver]) source.subscribe(tendScreen);
   locationSaver.subscribe(ifRunning(runInBackground));
   appState.subscribe(ifRunning((recording, now) => recording.write(now)));
 }

@@ -5,6 +5,7 @@ import { describeError } from '../../services/prompts';
 import { pauseRecording, resumeRecording } from '../../services/recorder';
 import type { LiveRecording } from '../../services/recording/state';
 import { useAppSelector } from '../../store/appStore';
+import { selectSaverOn } from '../../store/guidance';
 import { selectLatestFix } from '../../store/phoneSelectors';
 import { ActionButton, ButtonRow, Figures, Notice, Txt } from '../common';
 import { useStopRecording } from './useStopRecording';
@@ -13,6 +14,7 @@ export function RecordingBar({ recording }: { recording: LiveRecording }) {
   const { t, say } = useWords();
   const stop = useStopRecording();
   const weak = useAppSelector(state => (selectLatestFix(state)?.acc ?? 0) > POINT_ACCURACY_M);
+  const saverOn = useAppSelector(selectSaverOn);
   const { elapsedS, distanceM, speedMps, climbM, paused, interrupted, inBackground, writeError } = recording;
   return (
     <>
@@ -41,7 +43,7 @@ export function RecordingBar({ recording }: { recording: LiveRecording }) {
       )}
       {!paused && (weak || !inBackground) && (
         <Txt variant="small" tone={weak ? 'warning' : 'secondary'} centred>
-          {t(weak ? 'recording.weak' : 'recording.onScreenOnly')}
+          {t(weak ? 'recording.weak' : saverOn ? 'recording.onScreenOnly' : 'recording.screenHeld')}
         </Txt>
       )}
     </>

@@ -15,7 +15,8 @@ export const recording = {
     'Recording needs your location to draw your track.',
     'Para grabar se necesita tu ubicación y así trazar tu recorrido.',
   ],
-  onScreenOnly: ['Records only on screen, so the screen stays on.', 'Solo graba en pantalla, que seguirá encendida.'],
+  onScreenOnly: ['Records only while the app is on screen.', 'Solo graba con la app en pantalla.'],
+  screenHeld: ['Records only on screen, so the screen stays on.', 'Solo graba en pantalla, que seguirá encendida.'],
   weak: ['Weak GPS. No points are added until it improves.', 'GPS débil. No se añaden puntos hasta que mejore.'],
   notSaving: ['Track not being saved', 'El recorrido no se está guardando'],
   notWritten: [

@@ -47,7 +47,12 @@ for (const { content, id, name } of PARKS) {
       await expect(visitor.text(/GPS · ±8 m/)).toBeVisible();
       await visitor.shot(`${id}-capture`);
       await visitor.tap(/^Save$/);
-      await expect(visitor.map().getByRole('button', { name: /^Plant, / })).toBeVisible();
+      await expect(
+        visitor
+          .map()
+          .getByRole('button', { name: /^Plant, / })
+          .locator('img'),
+      ).toHaveCSS('width', /^4[28]px$/);
 
       await visitor.reload();
       await visitor.tab('My Trips');

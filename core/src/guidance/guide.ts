@@ -25,6 +25,8 @@ export interface WayProgress {
   /** All that is left, straight lines included. */
   leftM: number;
   climbLeftM: number | null;
+  /** How much of the walk is behind the visitor. None until they have joined it. */
+  walkedM?: number;
   /** Worth a buzz now. */
   alert: boolean;
 }
@@ -94,7 +96,11 @@ export class WayGuide {
       ? { ...ruler.bestSpot(fix, () => 0), state: 'joining' }
       : follower.update(fix);
     const aheadM = ruler.lengthM - atM;
-    const left = { leftM: aheadM + this.lastLegM, climbLeftM: this.climbAfter(ruler, atM) };
+    const left = {
+      leftM: aheadM + this.lastLegM,
+      climbLeftM: this.climbAfter(ruler, atM),
+      walkedM: state === 'joining' ? undefined : atM,
+    };
     // A loop passes its own end at the start, so being there counts only late in the walk.
     if (there && aheadM <= Math.min(150, ruler.lengthM / 2)) return ARRIVED;
     if (state === 'joining' || state === 'off') {

@@ -4,6 +4,7 @@ import L from 'leaflet';
 import { CASING_WIDTH, dashPattern } from '../../src/components/map/sceneLooks';
 import type { SceneLine } from '../../src/components/map/scene';
 import type { LayerChange } from '../../src/components/map/terrainMessages';
+import { arrowheadsAlong } from './arrows';
 
 const TAP_REACH_PX = 14;
 
@@ -11,6 +12,7 @@ export interface DrawnLine {
   line: SceneLine;
   stroke: L.Polyline;
   casing?: L.Polyline;
+  arrows?: L.Polyline;
 }
 
 export const screenPoints = (map: L.Map, { stroke }: DrawnLine) =>
@@ -37,12 +39,21 @@ export function createLines(map: L.Map) {
         dashArray: dashPattern(line),
         lineCap,
       }).addTo(map),
+      arrows: line.arrows ? L.polyline([], { ...shared, color: line.casing, weight: 1.75 }).addTo(map) : undefined,
     };
   }
+
+  function placeArrows() {
+    for (const lines of layers.values())
+      for (const { stroke, arrows } of lines.values())
+        arrows?.setLatLngs(arrowheadsAlong(map, stroke.getLatLngs() as L.LatLng[]));
+  }
+  map.on('zoomend', placeArrows);
 
   function erase(lines: Map<string, DrawnLine>, id: string) {
     lines.get(id)?.stroke.remove();
     lines.get(id)?.casing?.remove();
+    lines.get(id)?.arrows?.remove();
     lines.delete(id);
   }
 
@@ -52,6 +63,7 @@ export function createLines(map: L.Map) {
       const lines = [...(layers.get(id)?.values() ?? [])];
       for (const { casing } of lines) casing?.bringToFront();
       for (const { stroke } of lines) stroke.bringToFront();
+      for (const { arrows } of lines) arrows?.bringToFront();
     }
   }
 
@@ -72,6 +84,7 @@ export function createLines(map: L.Map) {
         for (const id of [...dropLineIds, ...putLines.map(line => line.id)]) erase(lines, id);
         for (const line of putLines) if (line.path.length > 1) lines.set(line.id, draw(line));
       }
+      if (changes.some(({ putLines }) => putLines.some(line => line.arrows))) map.whenReady(placeArrows);
       const lowest = order.findIndex(id => changes.some(change => change.id === id && change.putLines.length > 0));
       if (lowest >= 0) restack(order.slice(lowest));
     },

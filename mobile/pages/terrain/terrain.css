@@ -51,7 +51,7 @@ body,
   height: 66%;
   fill: currentColor;
 }
-.disc img {
+#map .disc img {
   width: var(--size);
   height: var(--size);
   margin: -2.5px;

@@ -91,7 +91,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   function pressPin(id: string, layerId: string) {
     if (layerId === 'trails') return pressLine(id);
     const pin = layers.find(layer => layer.id === layerId)?.pins?.find(candidate => candidate.id === id);
-    const found = pickPin(layerId, id) ?? (pin && { kind: 'point', place: pin, name: pin.spoken });
+    const found = pickPin(layerId, id) ?? (pin && { kind: 'point', place: pin, name: pin.label ?? pin.spoken });
     if (layerId !== 'picked') pickAt(found?.kind === 'facility' ? found.facility : pin, found);
   }
 

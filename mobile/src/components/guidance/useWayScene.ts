@@ -1,6 +1,6 @@
 // What recording and guidance draw on the map, and ask of its camera.
 import { toLatLng } from '@guide/core/geo';
-import { knownRuns } from '@guide/core/guidance';
+import { knownRuns, nextStretch } from '@guide/core/guidance';
 import { useMemo } from 'react';
 import type { SceneLayer } from '../map/scene';
 import { routeLine, straightLine, trackLine } from '../map/sceneParts';
@@ -33,6 +33,15 @@ function routeLayer(way: PlannedWay | null): SceneLayer {
   return { id: 'way', lines, pins };
 }
 
+/** The arrows move on in steps, so that most fixes send the map nothing but the dot. */
+const ARROW_STEP_M = 50;
+
+function selectArrowsFromM(state: StoreState): number | null {
+  const { walkedM = 0, instruction } = selectWayProgress(state) ?? {};
+  const pastEnd = instruction?.kind === 'arrived' || instruction?.kind === 'direct';
+  return pastEnd ? null : Math.floor(walkedM / ARROW_STEP_M) * ARROW_STEP_M;
+}
+
 function selectBeeline(state: StoreState) {
   const instruction = selectWayProgress(state)?.instruction;
   if (!instruction || !('beeline' in instruction)) return null;
@@ -61,6 +70,12 @@ export function useWayScene() {
     () => ({ id: 'recording', lines: recorded.map((path, index) => trackLine(`part${index}`, path)) }),
     [recorded],
   );
+  const arrowsFromM = useAppSelector(selectArrowsFromM);
+  const ahead = useMemo((): SceneLayer => {
+    // A gap must stay a dotted line.
+    const path = way?.walk && !way.walk.gaps?.length && arrowsFromM !== null && nextStretch(way.walk, arrowsFromM);
+    return { id: 'ahead', lines: path ? [{ ...routeLine('ahead', path), width: 10, arrows: true }] : [] };
+  }, [way, arrowsFromM]);
   const pointer = useMemo(
     () => ({ id: 'beeline', lines: beeline ? [straightLine('beeline', beeline.from, beeline.to)] : [] }),
     [beeline],
@@ -76,8 +91,8 @@ export function useWayScene() {
   );
   return {
     layers: useMemo(
-      (): SceneLayer[] => [...(retracing ? [track, route] : [route, track]), pointer, carLayer],
-      [retracing, track, route, pointer, carLayer],
+      (): SceneLayer[] => [...(retracing ? [track, route] : [route, track]), ahead, pointer, carLayer],
+      [retracing, track, route, ahead, pointer, carLayer],
     ),
     active: useAppSelector(selectIsRecording) || way !== null,
     following: useAppSelector(selectFollowing),

@@ -14,6 +14,8 @@ export interface SceneLine {
   /** Written along the line where there is room. */
   label?: string;
   tappable?: boolean;
+  /** Shows which way it runs, in the outline's colour. On the terrain map only. */
+  arrows?: boolean;
 }
 
 export interface ScenePin extends LatLng {

@@ -31,7 +31,7 @@ export type FromTerrain =
   | { kind: 'view'; view: SceneView }
   | { kind: 'drag' };
 
-const LINE_KEYS = ['path', 'color', 'width', 'dash', 'casing', 'label', 'tappable'] as const;
+const LINE_KEYS = ['path', 'color', 'width', 'dash', 'casing', 'label', 'tappable', 'arrows'] as const;
 
 const samePins = (a: readonly ScenePin[] = [], b: readonly ScenePin[] = []) =>
   a === b || (a.length === b.length && a.every((pin, index) => pin === b[index]));

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../store/appStore';
 import { selectPlannedWay } from '../../store/guidance';
 import { selectStartedVisit } from '../../store/trips';
 import type { SceneLayer } from '../map/scene';
-import { frameOf, planLayer } from './planScene';
+import { CAMPSITE_PIN, frameOf, planLayer } from './planScene';
 
 /** Empty with no visit under way. */
 export function useVisitLayers() {
@@ -20,7 +20,11 @@ export function useVisitLayers() {
   const started = useAppSelector(selectStartedVisit);
   return {
     // The way being followed must be the only route on the map.
-    layers: useMemo((): SceneLayer[] => (layer ? [guided ? { ...layer, lines: [] } : layer] : []), [layer, guided]),
+    layers: useMemo(
+      (): SceneLayer[] =>
+        layer ? [guided ? { id: layer.id, pins: layer.pins?.filter(({ id }) => id === CAMPSITE_PIN) } : layer] : [],
+      [layer, guided],
+    ),
     /** A new box each time that a visit is started, which asks the map to show it. */
     frame: useMemo(() => started && (JSON.parse(box) as Bbox | null), [started, box]),
   };

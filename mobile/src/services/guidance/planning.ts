@@ -1,5 +1,5 @@
 // Works out the way to a goal from the park's lines and closures, on the phone.
-import { lineLengthM, metresBetween, toLatLng } from '@guide/core/geo';
+import { metresBetween, toLatLng } from '@guide/core/geo';
 import { LineRuler, planWay, walkAhead, walkSeenFrom, type Walk, type WayProgress } from '@guide/core/guidance';
 import {
   advisoriesInForce,
@@ -52,18 +52,12 @@ export function takesClosedTrail(walk: Walk | null): boolean {
   return walk?.segmentIds?.some(id => closed.has(id)) ?? false;
 }
 
-function metresWalked(walk: Walk, progress: WayProgress | null): number {
-  if (!progress || progress.instruction.kind === 'join') return 0;
-  const asideM = 'beeline' in progress.instruction ? progress.instruction.beeline.distanceM : 0;
-  return Math.max(0, lineLengthM(walk.line) - progress.leftM + asideM);
-}
-
 /** Null if nothing that is still to be walked is closed. Otherwise the rest by a way round, where there is one. */
 export async function closureAhead({ walk, goal, target }: PlannedWay, progress: WayProgress | null) {
   const network = await networkNear(target);
   if (!walk || !network) return null;
   const options = { ...goal.party, closedIds: closedNow() };
-  const { planned, closed, route } = walkAhead(network, walk, metresWalked(walk, progress), options);
+  const { planned, closed, route } = walkAhead(network, walk, progress?.walkedM ?? 0, options);
   return planned && closed.length === 0 ? null : { detour: route && walkOf(route) };
 }
 

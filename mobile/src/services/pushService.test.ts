@@ -35,7 +35,7 @@ test('a closure reaches an open app within five minutes, once, again if it chang
   await launchApp();
   await server.publish({ advisories: [FLOOD] });
   await fiveMinutesPass();
-  expect(await screen.findByText(/: Park closed by flooding$/)).toBeTruthy();
+  expect(await screen.findByText('Critical · Park closed by flooding')).toBeTruthy();
   await tap('Dismiss advisory');
 
   await phone.kill();
@@ -72,7 +72,7 @@ test('a lesser one is raised for a favourite park and not another, with notifica
   phone.state.intercept = null;
   await fiveMinutesPass();
   expect(raised()).toEqual(['ice']);
-  await tap(/: Ice$/);
+  await tap(/^Warning · Ice$/);
   expect(await screen.findByText('Keep out.')).toBeTruthy();
 
   await phone.goOffline();

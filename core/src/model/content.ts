@@ -98,6 +98,9 @@ export const PhotoSchema = v.object({
 });
 export type Photo = v.InferOutput<typeof PhotoSchema>;
 
+/** Anything but a printed map, which makes no cover. */
+export const isScenery = ({ kind }: Pick<Photo, 'kind'>): boolean => kind === 'photo' || kind === 'illustration';
+
 /** One line of the agency's data. Touching segments of one name make one trail for the visitor. */
 export const TrailSchema = v.object({
   ...published,

@@ -1,4 +1,5 @@
 // A park's pictures, or its printed maps, at full size.
+import { isScenery } from '@guide/core/model';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GlyphButton, Picture, Txt } from '../components/common';
@@ -9,7 +10,7 @@ import { usePark } from '../hooks/usePark';
 import { useTextScale } from '../hooks/useTextRoom';
 import { useWords } from '../hooks/useWords';
 import { dotted } from '../i18n/wording';
-import { isScenery, savedPicturePath } from '../services/pictureCache';
+import { savedPicturePath } from '../services/pictureCache';
 import { useAppSelector } from '../store/appStore';
 import { selectParkPhotos } from '../store/catalogSelectors';
 import { space } from '../theme';

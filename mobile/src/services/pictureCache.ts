@@ -1,5 +1,5 @@
 // The agency's pictures, kept on the phone once seen so that they show offline.
-import { PICTURE_WIDTHS, type Photo, type PictureWidth } from '@guide/core/model';
+import { isScenery, PICTURE_WIDTHS, type Photo, type PictureWidth } from '@guide/core/model';
 import { files } from '../device/files';
 import { snapshot } from '../device/snapshot';
 import { catalog } from './catalog';
@@ -43,8 +43,6 @@ export function savePicture(url: string, width: PictureWidth): Promise<void> {
   downloads.set(name, download);
   return download;
 }
-
-export const isScenery = (photo: Photo) => photo.kind === 'photo' || photo.kind === 'illustration';
 
 /** Each park's first picture that is not a printed map, by park id. */
 export function coversOf(photos: readonly Photo[]): Map<string, Photo> {

@@ -1,5 +1,5 @@
 // The parks and their covers alone, for a phone to show while the rest is on its way.
-import type { ParkList } from '@guide/core/model';
+import { isScenery, type ParkList } from '@guide/core/model';
 import type { Db } from '../../db';
 import { listContent, readGuide } from './queries';
 
@@ -9,7 +9,7 @@ export async function readParkList(db: Db): Promise<ParkList> {
   for (const park of await listContent(db, 'parks')) {
     const cover = park.photoIds
       .map(id => photoById.get(id))
-      .find(photo => photo?.kind === 'photo' || photo?.kind === 'illustration');
+      .find(photo => photo && isScenery(photo));
     list.parks.push({ ...park, boundary: null, trailIds: [], mapPackId: null, photoIds: cover ? [cover.id] : [] });
     if (cover) list.photos.push(cover);
   }

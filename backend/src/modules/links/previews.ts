@@ -1,6 +1,6 @@
 // The title, description and picture that a messaging app shows for a shared link.
 import { markupText } from '@guide/core/formats';
-import { inLanguage, type Language, type Park } from '@guide/core/model';
+import { inLanguage, isScenery, type Language, type Park } from '@guide/core/model';
 import type { Db } from '../../db';
 import { findContent, readGuide } from '../content';
 
@@ -36,7 +36,7 @@ async function subjectOf(db: Db, kind: LinkKind, id: string, language: Language)
 async function coverOf(db: Db, park: Park) {
   for (const id of park.photoIds) {
     const photo = await findContent(db, 'photos', id);
-    if (photo?.kind === 'photo' || photo?.kind === 'illustration') return `${photo.url}?w=800`;
+    if (photo && isScenery(photo)) return `${photo.url}?w=800`;
   }
   return null;
 }

@@ -1,6 +1,6 @@
 // Loads a content folder: everything slow or fallible first, and then one write.
 import { toPosition } from '@guide/core/geo';
-import type { ContentKind, Facility, Park, Trail } from '@guide/core/model';
+import { isScenery, type ContentKind, type Facility, type Park, type Trail } from '@guide/core/model';
 import { readFile } from 'node:fs/promises';
 import type { OnProgress } from '../../commands/support';
 import type { Context } from '../../context';
@@ -10,7 +10,7 @@ import { preparePack, publishPack, storedElevation } from '../packs';
 import { storePicture } from '../pictures';
 import { recordWeather } from '../weather';
 import { replaceTrails } from './applying/closures';
-import { canBeCover, coverIdOf, drawnCover } from './applying/covers';
+import { coverIdOf, drawnCover } from './applying/covers';
 import { allSettled, mapFewAtOnce } from './applying/fewAtOnce';
 import { afterLoad, compareWithLastLoad } from './applying/loadedRecords';
 import { allRecords } from './applying/records';
@@ -105,7 +105,7 @@ export async function loadFolder(context: Context, dir: string, onProgress: OnPr
     const photos = await compare('photos', stored.photos);
     const after = afterLoad<(typeof stored.photos)[number]>(present.photos, photos);
     const pictured = new Set(
-      after.filter(photo => canBeCover(photo) && photo.id !== coverIdOf(photo.parkId)).map(photo => photo.parkId),
+      after.filter(photo => isScenery(photo) && photo.id !== coverIdOf(photo.parkId)).map(photo => photo.parkId),
     );
     const bare = content.parks.filter(
       ({ id }) => !pictured.has(id) && !after.some(photo => photo.id === coverIdOf(id)),

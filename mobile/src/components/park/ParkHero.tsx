@@ -1,5 +1,5 @@
 // A park's pictures and name, at the top of its page. A tap opens the gallery.
-import type { Park } from '@guide/core/model';
+import { isScenery, type Park } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRoughPlace } from '../../hooks/useFix';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
-import { isScenery } from '../../services/pictureCache';
 import { useAppSelector } from '../../store/appStore';
 import { selectParkPhotos } from '../../store/catalogSelectors';
 import { palette, radius, space } from '../../theme';

@@ -1,11 +1,10 @@
 // Where things are in a park: its map, its printed maps, its campgrounds and a count of its facilities.
 import { bboxAround, bboxOf, padBbox, parkBbox, toPosition } from '@guide/core/geo';
-import { FACILITY_TYPES, type Park } from '@guide/core/model';
+import { FACILITY_TYPES, isScenery, type Park } from '@guide/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { isScenery } from '../../services/pictureCache';
 import { useAppSelector } from '../../store/appStore';
 import { selectParkFacilities, selectParkPhotos, selectParkTrails } from '../../store/catalogSelectors';
 import { FACILITY_LOOKS, radius } from '../../theme';

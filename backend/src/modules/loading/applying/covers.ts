@@ -1,15 +1,11 @@
 // The drawn cover that stands in until a park has a picture of its own.
-import type { Park, Photo } from '@guide/core/model';
+import { isScenery, type Park } from '@guide/core/model';
 import type { Context } from '../../../context';
 import { editContent, findEntry, listEntries, type Draft } from '../../content';
 import { storePicture } from '../../pictures';
 import { idFrom } from '../layers/featureIds';
 
 export const coverIdOf = (parkId: string): string => idFrom('cover', parkId);
-
-/** A printed map makes no cover. */
-export const canBeCover = ({ kind = 'photo' }: Partial<Pick<Photo, 'kind'>>): boolean =>
-  kind === 'photo' || kind === 'illustration';
 
 export async function drawnCover(context: Context, park: Pick<Park, 'id' | 'categories'>): Promise<Draft<'photos'>> {
   const { COVER_CAPTION, drawCover } = await import('../../illustrations/drawCover');
@@ -22,7 +18,7 @@ export async function settleCover(context: Context, parkId: string): Promise<voi
   const park = await findEntry(context.db, 'parks', parkId);
   const photos = await listEntries(context.db, 'photos', { parkId });
   const isDrawn = ({ record }: (typeof photos)[number]) => record.id === coverIdOf(parkId);
-  const hasOwn = photos.some(photo => photo.published && canBeCover(photo.record) && !isDrawn(photo));
+  const hasOwn = photos.some(photo => photo.published && isScenery(photo.record) && !isDrawn(photo));
   if (!park || hasOwn !== photos.some(isDrawn)) return;
   const covers = hasOwn ? [] : [await drawnCover(context, park.record)];
   await editContent(context, async edit => {

@@ -58,14 +58,18 @@ async function loadedOnce(content: string): Promise<string> {
   return loaded;
 }
 
-/** Call at the top of a test file. The file gets a server of its own, by default on the starter content. */
-export function useServer(content = path.join(ROOT, 'content')) {
+/**
+ * Call at the top of a test file. The file gets a server of its own, by default on the starter content. `afresh` is for
+ * tests that need sample dates to count from now.
+ */
+export function useServer(content = path.join(ROOT, 'content'), { afresh = false } = {}) {
   let child: ChildProcess | undefined;
   let data: string;
 
   beforeAll(async () => {
     data = fs.mkdtempSync(path.join(os.tmpdir(), 'guide-server-'));
-    fs.cpSync(await loadedOnce(content), data, { recursive: true });
+    if (afresh) await runCommand(['load', content, '--data', data]);
+    else fs.cpSync(await loadedOnce(content), data, { recursive: true });
     const args = [...COMMAND, 'serve', '--port', '0', '--data', data];
     child = spawn(process.execPath, args, { ...OPTIONS, stdio: ['ignore', 'pipe', 'inherit'] });
     route.origin = await new Promise((resolve, reject) => {

@@ -24,7 +24,7 @@ export function useSmallGuide() {
     '{"name":"Small guide","state":"PA","timeZone":"America/New_York","sample":true}',
   );
   write({});
-  const server = useServer(folder);
+  const server = useServer(folder, { afresh: true });
   afterAll(() => fs.rmSync(folder, { recursive: true }));
   return {
     ...server,

@@ -20,6 +20,7 @@ const records = {
   tracks: trackBody(),
   waypoints: waypointBody({ photos: [{ id: photoId, width: 400, height: 300 }] }),
   trips: tripBody(),
+  recaps: { id: randomUUID(), visitId: '2027-01-09_heron', title: 'First snow', note: 'Cold.', leftOutIds: [] },
 };
 let server, owner, stranger, formerMember, group, jpeg;
 
@@ -80,6 +81,7 @@ const OWNER_VIEWS = [
   '/tracks',
   '/waypoints',
   '/trips',
+  '/recaps',
   '/groups',
   '/groups/{id}/shares',
   '/waypoints/{id}/photo',

@@ -20,6 +20,8 @@ const SUSPECT = new RegExp(`\\b(${[...GLOBALS, ...METHODS, ...MEMBERS].join('|')
 
 /** Libraries that were read and found to test for these first, or to use them only on paths that phones never take. */
 const REVIEWED = {
+  // It has its own decoders, and takes the engine's only where it finds them.
+  '@exodus/bytes': ['TextDecoder', 'isWellFormed', 'toWellFormed'],
   // Plurals fall back to one and other, which suits both languages. The rest are formatters that no string uses.
   i18next: ['Intl.PluralRules', 'Intl.RelativeTimeFormat', 'Intl.ListFormat', 'Intl.Locale'],
   'react-native-paper': ['document'],

@@ -1,8 +1,7 @@
 // The way that a passer-by would have taken between two points of a track: along the trails, or else straight.
-import { metresBetween, toLatLng } from '../geo';
+import { distancesAlong, metresBetween, toLatLng, toPosition } from '../geo';
 import type { LatLng, TracePoint } from '../model';
 import { nearestOnTrail, routeBetween, type TrailNetwork } from '../trails';
-import { metresAlong } from './shape';
 
 /** A receiver on a trail reads this far off it. */
 const ON_TRAIL_M = 15;
@@ -24,7 +23,7 @@ export function trailBetween(networks: readonly TrailNetwork[], from: LatLng, to
 export function bypass(networks: readonly TrailNetwork[], from: TracePoint, to: TracePoint): TracePoint[] {
   const trail = trailBetween(networks, from, to)?.line.map(toLatLng);
   const line = trail && trail.length > 1 ? trail : [from, to];
-  const atM = metresAlong(line);
+  const atM = distancesAlong(line.map(toPosition));
   const lengthM = atM[atM.length - 1];
   const steps = Math.ceil(lengthM / SPACING_M);
   let next = 1;

@@ -1,12 +1,12 @@
 // Puts a passer-by's way in place of each stretch where a track turns aside to a private place, or stops at one.
 import type { Work } from '../formats';
-import { metresBetween } from '../geo';
+import { lineLengthM, metresBetween, toPosition } from '../geo';
 import type { LatLng, TracePoint } from '../model';
 import type { TrailNetwork } from '../trails';
 import { bypass } from './bypass';
 import { passAt, type Pass } from './passes';
 import { reaches } from './privatePlaces';
-import { metresAlong, unbrokenRuns } from './shape';
+import { unbrokenRuns } from './shape';
 import { secretShare } from './trimming';
 
 /** A longer detour loses between one and two times this each way, by an amount that only the track knows. */
@@ -38,7 +38,7 @@ function joined(passes: Pass[]): Pass[] {
   return apart;
 }
 
-const lengthOf = (line: readonly LatLng[]) => metresAlong(line).pop() ?? 0;
+const lengthOf = (line: readonly LatLng[]) => lineLengthM(line.map(toPosition));
 
 export function* closingDetours(
   trackId: string,

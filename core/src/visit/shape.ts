@@ -1,7 +1,7 @@
 // A track cut down to its shape. A stop shows as a gap in time, a pause, close points or a jump in height, and marks a place.
 import simplify from 'simplify-js';
 import { POINTS_A_STEP, type Work } from '../formats';
-import { cornersOf, metresBetween, partWay } from '../geo';
+import { cornersOf, distancesAlong, toPosition, metresBetween, partWay } from '../geo';
 import type { TracePoint } from '../model';
 import { clampTo } from '../track';
 
@@ -21,11 +21,6 @@ export function unbrokenRuns(points: readonly TracePoint[]): TracePoint[][] {
   return runs;
 }
 
-export const metresAlong = (line: readonly Pick<TracePoint, 'lat' | 'lng'>[]): number[] => {
-  let metres = 0;
-  return line.map((point, index) => (metres += index && metresBetween(line[index - 1], point)));
-};
-
 /** Gives the height at each distance asked for, in rising order. */
 function heightReader(points: readonly TracePoint[], atM: readonly number[]) {
   const measured = points.flatMap(({ alt }, index) => (alt === null ? [] : { x: atM[index], y: alt }));
@@ -40,7 +35,7 @@ function heightReader(points: readonly TracePoint[], atM: readonly number[]) {
 }
 
 function evenlyAlong(points: readonly TracePoint[], seg: number): TracePoint[] {
-  const atM = metresAlong(points);
+  const atM = distancesAlong(points.map(toPosition));
   const heightAt = heightReader(points, atM);
   const corners = cornersOf(
     points.map(({ lat, lng }, index) => ({ lat, lng, atM: atM[index] })),

@@ -218,7 +218,9 @@ test('each build raises the version, and a failed one says why and keeps the las
 });
 
 test("the guide's settings are checked and saved", async () => {
+  const towns = [{ name: 'Alder', lat: 40, lng: -77 }];
+  await editContent(server.context, edit => edit.setGuide({ ...JSON.parse(GUIDE_JSON), towns }));
   expect((await browser.fill('/settings', { emergencyNumber: 'call us' })).status).toBe(400);
   await browser.fill('/settings', { name: 'Our Parks', sample: '' });
-  expect(await readGuide(db)).toMatchObject({ name: 'Our Parks', sample: false, emergencyNumber: '911' });
+  expect(await readGuide(db)).toMatchObject({ name: 'Our Parks', sample: false, emergencyNumber: '911', towns });
 });

@@ -120,6 +120,7 @@ test.each([
     { 'guide.json': GUIDE_JSON.replace('New_York', 'Gotham') },
     'guide.json: timeZone: “America/Gotham” is not a time zone',
   ],
+  [{ 'towns.csv': 'name,lat,lng\nAlder,40,-77\nBirch,,-77' }, 'towns.csv: row 3'],
   [{ 'gap/layers.json': '{"trail": []}' }, 'gap/layers.json: trail is not a known key'],
   [{ 'gap/photos.csv': 'file\nlost.jpg' }, 'gap/photos.csv: row 2: gap/lost.jpg: is missing'],
   [{ 'gap/photos.csv': 'file\n../../outside.jpg' }, 'is outside the content folder'],

@@ -111,6 +111,10 @@ test('a walk can be turned round, and once it is done the card offers the campsi
   await tap('New route from here');
   expect(await screen.findByText('0.6 mi to your campsite')).toBeTruthy();
   expect(screen.queryByText('Off route')).toBeNull();
+
+  await stepThrough(...along(10, 13).reverse(), [10, 1], [10, 2], [10, 3], [10, 4], [10, 5]);
+  await tap('Done');
+  expect(await screen.findByText('Today’s stops are done.')).toBeTruthy();
 });
 
 test('while recording, the Guide sheet has the day’s stops, and a way back for a car that was not marked', async () => {
@@ -175,6 +179,10 @@ describe('a new closure', () => {
     await close('Ford Trail', 'First Trail', 'Last Trail');
     expect(await screen.findByText('Part of this way is closed.')).toBeTruthy();
     expect(buzzes()).toBe(2);
+    await close('Last Trail');
+    await stepThrough([10, 2]);
+    await tap('Lead me out');
+    expect(await screen.findByText('0.7 mi to Parking')).toBeTruthy();
   });
 
   test('changes the way to a place', async () => {

@@ -84,6 +84,7 @@ function noteArrival({ stopId }: WayGoal) {
 
 async function noticeClosures() {
   const way = plannedWay.get();
+  if (way?.usesClosed && !takesClosedTrail(way.walk)) return plannedWay.set({ ...way, usesClosed: false });
   if (!way || way.usesClosed || realProgress?.instruction.kind === 'arrived' || !takesClosedTrail(way.walk)) return;
   const closure = await closureAhead(way, realProgress);
   if (!closure || way !== plannedWay.get() || plansWaiting > 0) return;

@@ -1,8 +1,10 @@
 // Whatever the visitor must know about the way: why it is a straight line, a closure, a late arrival, a way to mend it.
+import { toLatLng } from '@guide/core/geo';
 import { MINUTE_MS } from '@guide/core/time';
 import { useWords } from '../../hooks/useWords';
+import { wayOutGoal } from '../../services/guidance/goals';
 import type { PlannedWay } from '../../services/guidance/state';
-import { planAgain, turnWalkRound } from '../../services/guide';
+import { planAgain, startGuidance, turnWalkRound } from '../../services/guide';
 import { ActionButton, Notice } from '../common';
 import { useLightLeft } from './useLightLeft';
 import type { WayLeft } from './useWayLeft';
@@ -27,6 +29,13 @@ export function WayNotices({ way, left }: { way: PlannedWay; left: WayLeft }) {
         />
       )}
       {usesClosed && <Notice tone="error" text={t('guidance.usesClosed')} />}
+      {usesClosed && goal.kind === 'walk' && !away && (
+        <ActionButton
+          icon="exit-run"
+          label={t('guidance.wayOut')}
+          onPress={() => startGuidance(wayOutGoal(toLatLng(goal.walk.line[0])))}
+        />
+      )}
       {detoured && <Notice tone="warning" icon="routes" text={t('guidance.detoured')} />}
       {late && <Notice tone="warning" icon="weather-sunset-down" text={t('guidance.light.late')} />}
       {!!walk?.gaps?.length && <Notice text={t('guidance.hasGaps')} />}

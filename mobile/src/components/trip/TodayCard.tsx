@@ -28,9 +28,11 @@ function VisitDay({ trip, stops }: { trip: Trip; stops: VisitStop[] }) {
   const nowMs = useNow();
   const hasRecap = useAppSelector(state => !!selectVisit(state, trip.id));
   const [chosenId, choose] = useState<string>();
-  const toCome = stops.slice(stops.map(({ reached }) => reached).lastIndexOf(true) + 1);
-  const chosen =
-    stops.find(({ id }) => id === chosenId) ?? toCome.find(({ walk }) => walk?.route) ?? toCome.at(0) ?? stops.at(-1);
+  // The day goes on from the last stop reached. Being at the tent says nothing of the plan.
+  const doneCount = stops.map(({ reached, goal }) => reached && !goal.homeward).lastIndexOf(true) + 1;
+  const toCome = stops.slice(doneCount).filter(({ reached }) => !reached);
+  const nextWalk = doneCount === 0 ? toCome.find(({ walk }) => walk?.route) : undefined;
+  const chosen = stops.find(({ id }) => id === chosenId) ?? nextWalk ?? toCome.at(0);
   const route = chosen?.walk?.route;
   const tooLate = route && lightLeft(nowMs, chosen.place).leftMs < route.minutes * MINUTE_MS;
 
@@ -44,7 +46,7 @@ function VisitDay({ trip, stops }: { trip: Trip; stops: VisitStop[] }) {
     <Panel floating style={styles.card}>
       <ItemRow
         title={chosen?.name ?? trip.name}
-        details={chosen ? chosen.details : t('trips.visit.nothing')}
+        details={chosen ? chosen.details : t(stops.length > 0 ? 'trips.visit.allDone' : 'trips.visit.nothing')}
         onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
         trailing={<GlyphButton icon="close" label={t('trips.visit.end')} onPress={end} />}
       />
@@ -58,7 +60,7 @@ function VisitDay({ trip, stops }: { trip: Trip; stops: VisitStop[] }) {
           {t('trips.visit.afterDark')}
         </Txt>
       )}
-      {stops.length > 1 && (
+      {stops.length > (chosen ? 1 : 0) && (
         <PillRow scrolls>
           {stops.map(({ id, name, reached }) => (
             <Pill

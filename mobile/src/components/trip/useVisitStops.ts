@@ -52,11 +52,13 @@ export function useVisitStops() {
     return [{ id, name, icon: lookOfStop(stop).icon, details, place, walk, goal, reached: reachedIds.includes(id) }];
   });
   if (campsite) {
+    const id = `campsite ${trip.id} ${plan.day}`;
     const site = trip.booking.campsite.trim();
     stops.push({
-      ...{ id: 'campsite', name: t('trips.booking.myCampsite'), icon: 'tent', place: campsite },
+      ...{ id, name: t('trips.booking.myCampsite'), icon: 'tent', place: campsite },
       details: site && say.facilityName({ type: 'campsite', name: site }),
-      goal: { ...campsiteGoal(campsite), party: { pace: trip.pace } },
+      goal: { ...campsiteGoal(campsite), party: { pace: trip.pace }, stopId: id },
+      reached: reachedIds.includes(id),
     });
   }
   return { trip, stops };

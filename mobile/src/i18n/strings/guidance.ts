@@ -64,6 +64,7 @@ export const guidance = {
   usesClosed: ['Part of this way is closed.', 'Parte de este camino está cerrada.'],
   newClosure: ['A trail on your route has just closed.', 'Un sendero de tu ruta acaba de cerrar.'],
   detoured: ['Goes around a closed trail.', 'Rodea un sendero cerrado.'],
+  wayOut: ['Lead me out', 'Guíame a la salida'],
   hasGaps: [
     'Dotted parts were not recorded, and are straight lines.',
     'Los tramos punteados no se grabaron y son líneas rectas.',
@@ -92,7 +93,7 @@ export const guidance = {
   },
   light: {
     left: ['{{time}} of light', '{{time}} de luz'],
-    dark: ['After sunset', 'Ya se puso el sol'],
+    dark: ['The sun is down', 'Es de noche'],
     late: ['At this pace you arrive after sunset.', 'A este ritmo llegarás después del atardecer.'],
     turnBackCar: ['Turn back now: your car is about {{time}} away.', 'Regresa ya: tu auto está a unos {{time}}.'],
     turnBackStart: [

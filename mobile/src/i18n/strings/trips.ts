@@ -216,6 +216,7 @@ export const trips = {
     start: ['Start visit', 'Iniciar visita'],
     resume: ['Continue visit', 'Seguir la visita'],
     end: ['End visit', 'Terminar la visita'],
+    allDone: ['Today’s stops are done.', 'Ya hiciste las paradas de hoy.'],
     ended: ['Visit ended.', 'Visita terminada.'],
     today: ['Today’s plan', 'El plan de hoy'],
     nothing: [

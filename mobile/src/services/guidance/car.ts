@@ -1,5 +1,7 @@
 // Where the car is parked.
-import type { Fix } from '@guide/core/model';
+import { metresBetween } from '@guide/core/geo';
+import type { Fix, LatLng } from '@guide/core/model';
+import { DAY_MS } from '@guide/core/time';
 import { USABLE_ACCURACY_M } from '@guide/core/track';
 import { haptics } from '../../device/haptics';
 import { t } from '../../i18n';
@@ -9,9 +11,16 @@ import { wording } from '../settings';
 import { awaitFix, isFresh, latestFix, needLocation, refreshWhereabouts } from '../whereabouts';
 
 const FIX_WAIT_MS = 20_000;
+const FURTHEST_CAR_M = 25_000;
 
 export type ParkedCar = Pick<Fix, 'lat' | 'lng' | 'acc' | 't'>;
 export const parkedCar = persisted<ParkedCar | null>('car', null);
+
+/** Null if the mark is left over from another day or another park. */
+export function carOfOuting(place: LatLng): ParkedCar | null {
+  const car = parkedCar.get();
+  return car && Date.now() - car.t < DAY_MS && metresBetween(car, place) < FURTHEST_CAR_M ? car : null;
+}
 
 /** A car marked from an old or rough fix would lead the visitor to the wrong place. */
 const isGood = (fix: Fix) => isFresh(fix) && fix.acc <= USABLE_ACCURACY_M;

@@ -2,9 +2,11 @@
 import { walkBackAlong } from '@guide/core/guidance';
 import { TRAILHEAD_TYPES, type Facility, type FacilityType, type LatLng, type TracePoint } from '@guide/core/model';
 import { t } from '../../i18n';
+import { catalog } from '../catalog';
 import { parkNear } from '../parkNear';
 import { VisitorError } from '../prompts';
 import { wording } from '../settings';
+import { carOfOuting } from './car';
 import type { WayGoal } from './state';
 
 export const NEEDS = {
@@ -51,3 +53,11 @@ export const nearestGoal = (facilities: readonly Facility[]): WayGoal => ({
     lng: facility.lng,
   })),
 });
+
+/** Off a walk that cannot be finished: to the car, the nearest trailhead, or failing those where it began. */
+export function wayOutGoal(start: LatLng): WayGoal {
+  const car = carOfOuting(start);
+  if (car) return carGoal(car);
+  const trailheads = facilitiesFor('trailhead', start, catalog.get().facilities);
+  return trailheads.length > 0 ? { ...nearestGoal(trailheads), homeward: true } : startGoal(start);
+}

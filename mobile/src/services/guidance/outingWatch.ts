@@ -3,7 +3,7 @@ import { lightLeft } from '@guide/core/daylight';
 import { metresBetween } from '@guide/core/geo';
 import { isTimeToTurnBack, planWay } from '@guide/core/guidance';
 import type { Fix, LatLng } from '@guide/core/model';
-import { DAY_MS, MINUTE_MS } from '@guide/core/time';
+import { MINUTE_MS } from '@guide/core/time';
 import { walkingMinutes } from '@guide/core/trails';
 import { battery } from '../../device/battery';
 import { haptics } from '../../device/haptics';
@@ -13,14 +13,13 @@ import { recordedPoints } from '../recorder';
 import { liveRecording } from '../recording/state';
 import { latestFix, locationSaver, recentFix } from '../whereabouts';
 import { carGoal, retraceGoal, startGoal } from './goals';
-import { parkedCar } from './car';
+import { carOfOuting } from './car';
 import { AWAY_M, networkNear, optionsNow, paceOn } from './planning';
 import { plannedWay, wayProgress, type WayGoal } from './state';
 
 const LOW_BATTERY = 0.15;
 /** With more light than this, no walk within a park calls for turning back. */
 const AMPLE_LIGHT_MS = 8 * 60 * MINUTE_MS;
-const FURTHEST_CAR_M = 25_000;
 /** How much longer than the straight line an unknown way back is taken to be. */
 const WINDING = 1.4;
 
@@ -39,8 +38,7 @@ let outing: { start: LatLng | null; warned: boolean; dismissed: boolean; offered
   null;
 
 async function wayBack(fix: Fix, start: LatLng): Promise<TurnBackWarning> {
-  const parked = parkedCar.get();
-  const car = parked && Date.now() - parked.t < DAY_MS && metresBetween(parked, fix) < FURTHEST_CAR_M ? parked : null;
+  const car = carOfOuting(fix);
   const recording = liveRecording.get();
   const home = car ?? start;
   const pace = paceOn(plannedWay.get(), recording?.activity);

@@ -6,7 +6,7 @@ import { readPoints } from '../../db/pointsTable';
 import { selectAllowedFix, useLocationStatus } from '../../hooks/useFix';
 import { useWords } from '../../hooks/useWords';
 import { dotted } from '../../i18n/wording';
-import { forgetCar, markCar } from '../../services/guidance/car';
+import { carOfOuting, forgetCar, markCar } from '../../services/guidance/car';
 import {
   carGoal,
   facilitiesFor,
@@ -114,7 +114,7 @@ function FindWay({ onClose }: { onClose(): void }) {
             }
           />
         )}
-        {!car && walked && (
+        {walked && !(fix && carOfOuting(fix)) && (
           <ItemRow
             icon="flag"
             title={t('guidance.retrace.toStart')}

@@ -23,7 +23,8 @@ export function TerrainRenderer({
   const page = useRef<EmbeddedPageHandle<ToTerrain>>(null);
   /** Counts loads: after the system kills the page, a blank one needs everything again. */
   const [loads, setLoads] = useState(0);
-  const sentLayers = useRef<readonly SceneLayer[]>([]);
+  /** With the load that got them, since an effect of an earlier render can run after the page has become ready. */
+  const sent = useRef<{ loads: number; layers: readonly SceneLayer[] }>(null);
   const shown = useRef<{ asked: SceneCamera; view?: SceneCamera }>(null);
 
   useEffect(() => page.current?.post({ kind: 'ground', tiles, interactive }), [loads, tiles, interactive]);
@@ -37,8 +38,8 @@ export function TerrainRenderer({
   }, [loads, camera]);
 
   useEffect(() => {
-    const message = layersMessage(sentLayers.current, layers);
-    sentLayers.current = layers;
+    const message = layersMessage(sent.current?.loads === loads ? sent.current.layers : [], layers);
+    sent.current = { loads, layers };
     if (message && loads > 0) page.current?.post(message);
   }, [loads, layers]);
 
@@ -73,10 +74,7 @@ export function TerrainRenderer({
       style={StyleSheet.absoluteFill}
       onMessage={receive}
       onError={error => toast(describeError(error))}
-      onReady={() => {
-        sentLayers.current = [];
-        setLoads(count => count + 1);
-      }}
+      onReady={() => setLoads(count => count + 1)}
     />
   );
 }

@@ -2,7 +2,6 @@
 import { dateIn } from '@guide/core/time';
 import { eventDates } from '@guide/core/trip';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventCard } from '../components/bulletins/EventCard';
@@ -18,6 +17,7 @@ import {
   Txt,
   useSheet,
 } from '../components/common';
+import { RowList } from '../components/common/RowList';
 import { MonthGrid } from '../components/common/MonthGrid';
 import { OnceArrived } from '../components/park/ContentPending';
 import { usePark } from '../hooks/usePark';
@@ -102,7 +102,7 @@ export function EventsScreen({ route }: ScreenProps<'Events'>) {
     );
   return (
     <Page fixed title={t('bulletins.events.title')}>
-      <FlashList
+      <RowList
         {...CARD_LIST}
         {...useSyncRefresh()}
         data={view === 'month' ? eventsOn(day) : events}

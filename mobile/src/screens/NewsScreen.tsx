@@ -1,7 +1,7 @@
 // The agency's news, newest first.
-import { FlashList } from '@shopify/flash-list';
 import { NewsCard } from '../components/bulletins/NewsCard';
 import { CARD_LIST, NothingHere, Page } from '../components/common';
+import { RowList } from '../components/common/RowList';
 import { OnceArrived } from '../components/park/ContentPending';
 import { usePublishedNews } from '../hooks/usePublishedNews';
 import { useSyncRefresh } from '../hooks/useSyncRefresh';
@@ -11,7 +11,7 @@ export function NewsScreen() {
   const { t } = useWords();
   return (
     <Page fixed title={t('bulletins.news.title')}>
-      <FlashList
+      <RowList
         {...CARD_LIST}
         {...useSyncRefresh()}
         data={usePublishedNews()}

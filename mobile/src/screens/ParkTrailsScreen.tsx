@@ -1,10 +1,10 @@
 // All of a park's trails.
 import { DIFFICULTIES } from '@guide/core/model';
 import type { TrailSummary } from '@guide/core/trails';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Choice, Page } from '../components/common';
+import { RowList } from '../components/common/RowList';
 import { ContentPending } from '../components/park/ContentPending';
 import { TrailCard } from '../components/trail/TrailCard';
 import { useClosedTrailIds, usePark } from '../hooks/usePark';
@@ -37,7 +37,7 @@ export function ParkTrailsScreen({ route }: ScreenProps<'ParkTrails'>) {
   ];
   return (
     <Page fixed title={dotted(t('parks.park.trails'), say.prose(park.name))}>
-      <FlashList
+      <RowList
         data={sorted}
         keyExtractor={trail => trail.id}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -3,7 +3,6 @@ import type { Trip } from '@guide/core/model';
 import { dateIn } from '@guide/core/time';
 import type { Visit } from '@guide/core/visit';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
@@ -14,6 +13,7 @@ import { selectVisits } from '../../store/journal';
 import { selectTrips } from '../../store/recordSelectors';
 import { space } from '../../theme';
 import { ActionButton, Group, NothingHere } from '../common';
+import { RowList } from '../common/RowList';
 import { TripCard } from '../trip/TripCard';
 import { JournalTotals } from './JournalTotals';
 import { VisitCard } from './VisitCard';
@@ -56,7 +56,7 @@ export function JournalList({ onOpenFiles }: { onOpenFiles(): void }) {
   const plan = { label: t('journal.plan'), onPress: () => navigation.navigate('PlanTrip') };
 
   return (
-    <FlashList
+    <RowList
       data={rows}
       keyExtractor={row => row.id}
       getItemType={row => row.kind}

@@ -1,6 +1,5 @@
 // Every saved track, newest first.
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
@@ -9,6 +8,7 @@ import { useAppSelector } from '../../store/appStore';
 import { selectTracks } from '../../store/recordSelectors';
 import { space } from '../../theme';
 import { ActionButton, NothingHere } from '../common';
+import { RowList } from '../common/RowList';
 import { TrackCard } from '../recording/TrackCard';
 
 export function TrackList() {
@@ -18,7 +18,7 @@ export function TrackList() {
   const saved = useMemo(() => tracks.filter(track => track.state === 'saved'), [tracks]);
   const openMap = { label: t('journal.noTracks.action'), onPress: () => navigation.navigate('Map') };
   return (
-    <FlashList
+    <RowList
       data={saved}
       keyExtractor={track => track.id}
       maintainVisibleContentPosition={{ disabled: true }}

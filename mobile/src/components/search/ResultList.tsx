@@ -1,12 +1,13 @@
 // Results as cards: parks in one section and trails and sites in another, the best match's section first.
 import { destinationKey, type Destination, type SearchOutcome, type SearchRequest } from '@guide/core/search';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { space } from '../../theme';
 import { ActionButton, Txt } from '../common';
+import { RowList } from '../common/RowList';
 import { mainActivities } from '../park/parkLabels';
 import { destinationDetails, destinationName } from './destinationLabels';
 import { ResultCard } from './ResultCard';
@@ -90,7 +91,7 @@ export function ResultList({ request, outcome, header, empty, onOpen }: ResultLi
   };
 
   return (
-    <FlashList
+    <RowList
       ref={list}
       data={rows}
       renderItem={renderRow}

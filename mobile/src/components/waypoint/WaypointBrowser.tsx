@@ -2,7 +2,6 @@
 import { isPlaced, type Waypoint } from '@guide/core/model';
 import { siftWaypoints } from '@guide/core/waypoint';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
@@ -15,6 +14,7 @@ import { selectWaypoints } from '../../store/recordSelectors';
 import { selectSieve, selectWaypointLayout, sieveChanged, sieveCleared, waypointLayout } from '../../store/waypoints';
 import { space } from '../../theme';
 import { GlyphButton, NothingHere, Notice, QueryBox, Txt } from '../common';
+import { RowList } from '../common/RowList';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { WaypointCard, WaypointTile } from './WaypointCard';
 import { WaypointFilters } from './WaypointFilters';
@@ -94,7 +94,7 @@ export function WaypointBrowser() {
     </View>
   );
   return (
-    <FlashList
+    <RowList
       key={grid ? 'grid' : 'list'}
       data={shown}
       numColumns={grid ? 3 : 1}

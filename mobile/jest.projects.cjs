@@ -37,7 +37,14 @@ module.exports = ['ios', 'android'].map(platform => ({
   globalSetup: '<rootDir>/test/jest/buildPages.cjs',
   setupFilesAfterEnv: ['<rootDir>/test/jest/setup.ts'],
   transform: {
-    '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js`, babelrc: false }],
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {
+        configFile: `${__dirname}/babel.config.js`,
+        babelrc: false,
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
     '\\.(png|jpg|webp|ttf)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
   transformIgnorePatterns: [`/node_modules/(?!(.*/node_modules/)?(${COMPILED.join('|')})/)`],

@@ -2,7 +2,6 @@
 import { createHash } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import babel from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { build as bundle } from 'esbuild';
 import { defineConfig, transformWithOxc } from 'vite';
@@ -16,29 +15,6 @@ const jsxInLibraries = {
   transform: {
     filter: { id: /node_modules\/react-native-(calendars|modal|animatable|swipe-gestures)\/.*\.js$/ },
     handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx' }),
-  },
-};
-
-/** As Metro does on phones, loads what a feature imports where it is first used. */
-const inlineRequires = {
-  name: 'inline-requires',
-  enforce: 'post',
-  transform: {
-    filter: { id: /navigation\/features\/(?!index)/ },
-    handler(code) {
-      const plugin = ({ template }) => ({
-        visitor: {
-          ImportSpecifier({ node, parent, scope }) {
-            const use = template.expression(`require('${parent.source.value}').${node.imported.name}`, {
-              placeholderPattern: false,
-            });
-            for (const path of scope.getBinding(node.local.name).referencePaths) path.replaceWith(use());
-          },
-          ImportDeclaration: { exit: path => path.remove() },
-        },
-      });
-      return babel.transformAsync(code, { configFile: false, babelrc: false, sourceMaps: true, plugins: [plugin] });
-    },
   },
 };
 
@@ -65,12 +41,23 @@ const serviceWorker = {
 export default defineConfig({
   root: here('web'),
   logLevel: 'warn',
-  plugins: [jsxInLibraries, react(), inlineRequires, serviceWorker],
+  plugins: [jsxInLibraries, react(), serviceWorker],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],
   },
   worker: { format: 'es' },
-  build: { emptyOutDir: true, reportCompressedSize: false, chunkSizeWarningLimit: 4000 },
+  build: {
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 4000,
+    // An import from a folder's index then loads only the file that it names.
+    rolldownOptions: {
+      treeshake: {
+        moduleSideEffects: [{ test: /\/(core\/src|mobile\/src\/components)\/(.*\/)?index\.ts$/, sideEffects: false }],
+      },
+      checks: { pluginTimings: false },
+    },
+  },
 });

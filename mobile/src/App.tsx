@@ -18,6 +18,9 @@ const paperSettings: ProviderProps['settings'] = {
   icon: ({ name, size, color }) => <MaterialDesignIcons name={name as IconName} size={size} color={color} />,
 };
 
+// Begun before React starts, so that the two overlap. A failure is met again below.
+openStorage().catch(() => undefined);
+
 function OnceStorageOpens() {
   const { loading, error, retry } = useLoaded(openStorage, []);
   if (loading) return null;

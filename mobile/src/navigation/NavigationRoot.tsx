@@ -8,7 +8,7 @@ import {
   type LinkingOptions,
   type NavigationState,
 } from '@react-navigation/native';
-import { createElement, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { AfterFirstFrame } from '../components/common/AfterFirstFrame';
@@ -22,10 +22,13 @@ import { attempt } from '../services/prompts';
 import { palette } from '../theme';
 import { pathOf, screenAt, stateFor } from './addresses';
 import { FEATURES } from './features';
+import { loadTheRest } from './onDemand';
 import { SCREENS, TabStacks } from './TabStacks';
 
 /** After longer away than this, the app opens on Home. */
 const RESUME_WITHIN_MS = HOUR_MS;
+
+const SETTLED_MS = 500;
 
 const navigator = createNavigationContainerRef();
 const lastScreen = persisted<{ path: string; tab: string; at: number } | null>('lastScreen', null);
@@ -73,12 +76,14 @@ function startOnce() {
   for (const start of [keepCurrent, ...FEATURES.map(feature => feature.start), () => links.initial().then(openLink)]) {
     if (start) void attempt(start);
   }
+  // A browser drops an older build's files when a new one arrives, even under an open page.
+  if (Platform.OS === 'web') setTimeout(loadTheRest, SETTLED_MS);
 }
 
 /** The features' long-lived work, which the first screen does not wait for. */
 function Hosts() {
   useEffect(startOnce, []);
-  return FEATURES.map(({ Host }, key) => Host && createElement(Host(), { key }));
+  return FEATURES.map(({ Host }, key) => Host && <Host key={key} />);
 }
 
 export function NavigationRoot() {

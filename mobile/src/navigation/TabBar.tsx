@@ -1,7 +1,7 @@
 // The tab bar, under the strips that last across screens.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute } from '@react-navigation/native';
-import { createElement, memo, useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import { AfterFirstFrame } from '../components/common/AfterFirstFrame';
 import { Glyph } from '../components/common/Glyph';
@@ -30,7 +30,7 @@ function useKeyboardOpen() {
 }
 
 // The bar is drawn again on every move between screens, and these parts need not be.
-const Banners = memo(() => FEATURES.map(({ Banner }, key) => Banner && createElement(Banner(), { key })));
+const Banners = memo(() => FEATURES.map(({ Banner }, key) => Banner && <Banner key={key} />));
 
 type TabProps = Pick<BottomTabBarProps, 'navigation'> & { index: number; selected: boolean };
 

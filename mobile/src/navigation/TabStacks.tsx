@@ -1,7 +1,7 @@
 // The navigators: five tabs, each with a stack of every screen.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createElement, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import { FEATURES } from './features';
 import { ScreenFrame } from './ScreenFrame';
@@ -12,22 +12,16 @@ import { startsATab, tabName, TABS } from './tabs';
 const Tabs = createBottomTabNavigator();
 const Screens = createNativeStackNavigator();
 
-export const SCREENS: Record<string, () => ComponentType> = Object.assign(
-  {},
-  ...FEATURES.map(({ screens }) => screens),
-);
+export const SCREENS: Record<string, ComponentType> = Object.assign({}, ...FEATURES.map(({ screens }) => screens));
 
 const IN_BROWSER = Platform.OS === 'web';
 
 /** In a browser, a screen out of view is neither drawn nor reached by the keyboard, but keeps its layout for a quick return. */
 const RESTING = { contentVisibility: 'hidden' } as ViewStyle;
 
-/** Loaded when the frame round it is filled, and so not within the tap that opens it. */
-const onFirstUse = (load: () => ComponentType) => (props: object) => createElement(load(), props);
-
 function stackFrom(first: string) {
   const screens = [first, ...Object.keys(SCREENS).filter(name => !startsATab(name))].map(name => (
-    <Screens.Screen key={name} name={name} component={onFirstUse(SCREENS[name])} />
+    <Screens.Screen key={name} name={name} component={SCREENS[name]} />
   ));
   return function TabStack() {
     return (

@@ -19,13 +19,13 @@ declare global {
   }
 }
 
-/** Everything is behind a function: an import is loaded where it is first used, and a launch should load little. */
+/** A launch waits for whatever a feature imports outright, so its parts come through `onDemand` and `import()`. */
 export interface AppFeature {
-  screens: { [Name in keyof AppRoutes]?: () => ComponentType<ScreenProps<Name>> };
+  screens: { [Name in keyof AppRoutes]?: ComponentType<ScreenProps<Name>> };
   /** Runs once, after stored data has loaded and the first screen is up. */
   start?(): void | Promise<void>;
   /** Shown above the tab bar on every screen, such as a Strip. */
-  Banner?(): ComponentType;
+  Banner?: ComponentType;
   /** Mounted once for as long as the app is open. It can call useNavigation(). */
-  Host?(): ComponentType;
+  Host?: ComponentType;
 }

@@ -1,10 +1,10 @@
 // Accounts and backup.
-import { AccountScreen } from '../../screens/AccountScreen';
 import { onOwnerChange } from '../../services/account/signedInUser';
 import { loadRecoveryCode } from '../../services/account/signIn';
 import { keepBackedUp } from '../../services/backup/backUp';
 import { attempt } from '../../services/prompts';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -13,7 +13,7 @@ declare global {
 }
 
 export const accountFeature: AppFeature = {
-  screens: { Account: () => AccountScreen },
+  screens: { Account: onDemand(async () => (await import('../../screens/AccountScreen')).AccountScreen) },
   start() {
     keepBackedUp();
     onOwnerChange(() => void attempt(loadRecoveryCode));

@@ -1,14 +1,6 @@
 // Advisories, news, events and reservations.
-import { AdvisoriesScreen } from '../../screens/AdvisoriesScreen';
-import { AdvisoryScreen } from '../../screens/AdvisoryScreen';
-import { EventScreen } from '../../screens/EventScreen';
-import { EventsScreen } from '../../screens/EventsScreen';
-import { NewsScreen } from '../../screens/NewsScreen';
-import { NewsItemScreen } from '../../screens/NewsItemScreen';
-import { ReserveScreen } from '../../screens/ReserveScreen';
-import { RaisedAdvisoryStrip } from '../../components/bulletins/RaisedAdvisoryStrip';
-import { startRaisingAdvisories } from '../../services/raisedAdvisories';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -24,14 +16,14 @@ declare global {
 
 export const bulletinsFeature: AppFeature = {
   screens: {
-    Advisories: () => AdvisoriesScreen,
-    Advisory: () => AdvisoryScreen,
-    News: () => NewsScreen,
-    NewsItem: () => NewsItemScreen,
-    Events: () => EventsScreen,
-    Event: () => EventScreen,
-    Reserve: () => ReserveScreen,
+    Advisories: onDemand(async () => (await import('../../screens/AdvisoriesScreen')).AdvisoriesScreen),
+    Advisory: onDemand(async () => (await import('../../screens/AdvisoryScreen')).AdvisoryScreen),
+    News: onDemand(async () => (await import('../../screens/NewsScreen')).NewsScreen),
+    NewsItem: onDemand(async () => (await import('../../screens/NewsItemScreen')).NewsItemScreen),
+    Events: onDemand(async () => (await import('../../screens/EventsScreen')).EventsScreen),
+    Event: onDemand(async () => (await import('../../screens/EventScreen')).EventScreen),
+    Reserve: onDemand(async () => (await import('../../screens/ReserveScreen')).ReserveScreen),
   },
-  start: () => startRaisingAdvisories(),
-  Banner: () => RaisedAdvisoryStrip,
+  start: async () => (await import('../../services/raisedAdvisories')).startRaisingAdvisories(),
+  Banner: onDemand(async () => (await import('../../components/bulletins/RaisedAdvisoryStrip')).RaisedAdvisoryStrip),
 };

@@ -1,9 +1,6 @@
 // The friend finder.
-import { SharingBanner } from '../../components/friends/SharingBanner';
-import { FriendGroupScreen } from '../../screens/FriendGroupScreen';
-import { FriendsScreen } from '../../screens/FriendsScreen';
-import { keepSharingPosition } from '../../services/friends/positionUploads';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -13,7 +10,10 @@ declare global {
 }
 
 export const friendsFeature: AppFeature = {
-  screens: { Friends: () => FriendsScreen, FriendGroup: () => FriendGroupScreen },
-  Banner: () => SharingBanner,
-  start: () => keepSharingPosition(),
+  screens: {
+    Friends: onDemand(async () => (await import('../../screens/FriendsScreen')).FriendsScreen),
+    FriendGroup: onDemand(async () => (await import('../../screens/FriendGroupScreen')).FriendGroupScreen),
+  },
+  Banner: onDemand(async () => (await import('../../components/friends/SharingBanner')).SharingBanner),
+  start: async () => (await import('../../services/friends/positionUploads')).keepSharingPosition(),
 };

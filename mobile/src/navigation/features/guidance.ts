@@ -1,9 +1,6 @@
 // Guidance and the compass.
-import { WayBanner } from '../../components/guidance/WayBanner';
-import { CompassScreen } from '../../screens/CompassScreen';
-import { watchOutings } from '../../services/guidance/outingWatch';
-import { restoreGuidance } from '../../services/guide';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -13,9 +10,11 @@ declare global {
 }
 
 export const guidanceFeature: AppFeature = {
-  screens: { Compass: () => CompassScreen },
-  Banner: () => WayBanner,
-  start() {
+  screens: { Compass: onDemand(async () => (await import('../../screens/CompassScreen')).CompassScreen) },
+  Banner: onDemand(async () => (await import('../../components/guidance/WayBanner')).WayBanner),
+  async start() {
+    const { watchOutings } = await import('../../services/guidance/outingWatch');
+    const { restoreGuidance } = await import('../../services/guide');
     watchOutings();
     return restoreGuidance();
   },

@@ -1,7 +1,6 @@
 // The My Trips journal.
-import { MyTripsScreen } from '../../screens/MyTripsScreen';
-import { VisitScreen } from '../../screens/VisitScreen';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -10,4 +9,9 @@ declare global {
   }
 }
 
-export const journalFeature: AppFeature = { screens: { MyTrips: () => MyTripsScreen, Visit: () => VisitScreen } };
+export const journalFeature: AppFeature = {
+  screens: {
+    MyTrips: onDemand(async () => (await import('../../screens/MyTripsScreen')).MyTripsScreen),
+    Visit: onDemand(async () => (await import('../../screens/VisitScreen')).VisitScreen),
+  },
+};

@@ -1,5 +1,7 @@
 // The Map tab.
-import { MapScreen } from '../../screens/MapScreen';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
-export const mapFeature: AppFeature = { screens: { Map: () => MapScreen } };
+export const mapFeature: AppFeature = {
+  screens: { Map: onDemand(async () => (await import('../../screens/MapScreen')).MapScreen) },
+};

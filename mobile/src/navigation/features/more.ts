@@ -1,7 +1,6 @@
 // Settings and About.
-import { AboutScreen } from '../../screens/AboutScreen';
-import { MoreScreen } from '../../screens/MoreScreen';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -10,4 +9,9 @@ declare global {
   }
 }
 
-export const moreFeature: AppFeature = { screens: { More: () => MoreScreen, About: () => AboutScreen } };
+export const moreFeature: AppFeature = {
+  screens: {
+    More: onDemand(async () => (await import('../../screens/MoreScreen')).MoreScreen),
+    About: onDemand(async () => (await import('../../screens/AboutScreen')).AboutScreen),
+  },
+};

@@ -1,7 +1,6 @@
 // Maps saved for use with no signal.
-import { PacksScreen } from '../../screens/PacksScreen';
-import { startPacks } from '../../services/packs/startPacks';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -9,4 +8,7 @@ declare global {
   }
 }
 
-export const packsFeature: AppFeature = { screens: { Packs: () => PacksScreen }, start: () => startPacks() };
+export const packsFeature: AppFeature = {
+  screens: { Packs: onDemand(async () => (await import('../../screens/PacksScreen')).PacksScreen) },
+  start: async () => (await import('../../services/packs/startPacks')).startPacks(),
+};

@@ -1,10 +1,7 @@
 // Home, and the pages of parks and trails.
-import { GalleryScreen } from '../../screens/GalleryScreen';
 import { HomeScreen } from '../../screens/HomeScreen';
-import { ParkScreen } from '../../screens/ParkScreen';
-import { ParkTrailsScreen } from '../../screens/ParkTrailsScreen';
-import { TrailScreen } from '../../screens/TrailScreen';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -18,10 +15,10 @@ declare global {
 
 export const parksFeature: AppFeature = {
   screens: {
-    Home: () => HomeScreen,
-    Park: () => ParkScreen,
-    ParkTrails: () => ParkTrailsScreen,
-    Trail: () => TrailScreen,
-    Gallery: () => GalleryScreen,
+    Home: HomeScreen,
+    Park: onDemand(async () => (await import('../../screens/ParkScreen')).ParkScreen),
+    ParkTrails: onDemand(async () => (await import('../../screens/ParkTrailsScreen')).ParkTrailsScreen),
+    Trail: onDemand(async () => (await import('../../screens/TrailScreen')).TrailScreen),
+    Gallery: onDemand(async () => (await import('../../screens/GalleryScreen')).GalleryScreen),
   },
 };

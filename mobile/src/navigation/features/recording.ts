@@ -1,8 +1,6 @@
 // Recording tracks, and their pages.
-import { RecordingHost } from '../../components/recording/RecordingHost';
-import { TrackScreen } from '../../screens/TrackScreen';
-import { restoreRecording, tendRecording } from '../../services/recorder';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -11,9 +9,10 @@ declare global {
 }
 
 export const recordingFeature: AppFeature = {
-  screens: { Track: () => TrackScreen },
-  Host: () => RecordingHost,
-  start() {
+  screens: { Track: onDemand(async () => (await import('../../screens/TrackScreen')).TrackScreen) },
+  Host: onDemand(async () => (await import('../../components/recording/RecordingHost')).RecordingHost),
+  async start() {
+    const { restoreRecording, tendRecording } = await import('../../services/recorder');
     tendRecording();
     return restoreRecording();
   },

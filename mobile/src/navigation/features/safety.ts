@@ -1,7 +1,6 @@
 // SOS and emergency contacts.
-import { ContactsScreen } from '../../screens/ContactsScreen';
-import { SosScreen } from '../../screens/SosScreen';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -10,4 +9,9 @@ declare global {
   }
 }
 
-export const safetyFeature: AppFeature = { screens: { Sos: () => SosScreen, Contacts: () => ContactsScreen } };
+export const safetyFeature: AppFeature = {
+  screens: {
+    Sos: onDemand(async () => (await import('../../screens/SosScreen')).SosScreen),
+    Contacts: onDemand(async () => (await import('../../screens/ContactsScreen')).ContactsScreen),
+  },
+};

@@ -1,8 +1,6 @@
 // Destination search.
-import { MapSearchScreen } from '../../screens/MapSearchScreen';
-import { SearchScreen } from '../../screens/SearchScreen';
-import { keepSearchIndexed } from '../../services/searchIndex';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -13,6 +11,9 @@ declare global {
 }
 
 export const searchFeature: AppFeature = {
-  screens: { Search: () => SearchScreen, MapSearch: () => MapSearchScreen },
-  start: () => keepSearchIndexed(),
+  screens: {
+    Search: onDemand(async () => (await import('../../screens/SearchScreen')).SearchScreen),
+    MapSearch: onDemand(async () => (await import('../../screens/MapSearchScreen')).MapSearchScreen),
+  },
+  start: async () => (await import('../../services/searchIndex')).keepSearchIndexed(),
 };

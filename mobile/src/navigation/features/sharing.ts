@@ -1,11 +1,6 @@
 // Sharing, and receiving files.
-import { SharingHost } from '../../components/sharing/SharingHost';
-import { WaitingSharesStrip } from '../../components/sharing/WaitingSharesStrip';
-import { ImportScreen } from '../../screens/ImportScreen';
-import { ShareScreen } from '../../screens/ShareScreen';
-import { listenForFiles } from '../../services/sharing/receiveFile';
-import { watchWaitingShares } from '../../services/sharing/waitingShares';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -15,8 +10,15 @@ declare global {
 }
 
 export const sharingFeature: AppFeature = {
-  screens: { Share: () => ShareScreen, Import: () => ImportScreen },
-  start: async () => void (await Promise.all([watchWaitingShares(), listenForFiles()])),
-  Banner: () => WaitingSharesStrip,
-  Host: () => SharingHost,
+  screens: {
+    Share: onDemand(async () => (await import('../../screens/ShareScreen')).ShareScreen),
+    Import: onDemand(async () => (await import('../../screens/ImportScreen')).ImportScreen),
+  },
+  async start() {
+    const { listenForFiles } = await import('../../services/sharing/receiveFile');
+    const { watchWaitingShares } = await import('../../services/sharing/waitingShares');
+    await Promise.all([watchWaitingShares(), listenForFiles()]);
+  },
+  Banner: onDemand(async () => (await import('../../components/sharing/WaitingSharesStrip')).WaitingSharesStrip),
+  Host: onDemand(async () => (await import('../../components/sharing/SharingHost')).SharingHost),
 };

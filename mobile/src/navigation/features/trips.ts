@@ -1,13 +1,6 @@
 // Trip planning.
-import { CompareScreen } from '../../screens/CompareScreen';
-import { LeavePlanScreen } from '../../screens/LeavePlanScreen';
-import { PlanTripScreen } from '../../screens/PlanTripScreen';
-import { TripBookingScreen } from '../../screens/TripBookingScreen';
-import { TripDayScreen } from '../../screens/TripDayScreen';
-import { TripPackingScreen } from '../../screens/TripPackingScreen';
-import { TripScreen } from '../../screens/TripScreen';
-import { MakeWalkScreen, SuggestWalkScreen } from '../../screens/WalkScreens';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -27,14 +20,14 @@ declare global {
 
 export const tripsFeature: AppFeature = {
   screens: {
-    Trip: () => TripScreen,
-    PlanTrip: () => PlanTripScreen,
-    Compare: () => CompareScreen,
-    TripDay: () => TripDayScreen,
-    MakeWalk: () => MakeWalkScreen,
-    SuggestWalk: () => SuggestWalkScreen,
-    TripPacking: () => TripPackingScreen,
-    TripBooking: () => TripBookingScreen,
-    LeavePlan: () => LeavePlanScreen,
+    Trip: onDemand(async () => (await import('../../screens/TripScreen')).TripScreen),
+    PlanTrip: onDemand(async () => (await import('../../screens/PlanTripScreen')).PlanTripScreen),
+    Compare: onDemand(async () => (await import('../../screens/CompareScreen')).CompareScreen),
+    TripDay: onDemand(async () => (await import('../../screens/TripDayScreen')).TripDayScreen),
+    MakeWalk: onDemand(async () => (await import('../../screens/WalkScreens')).MakeWalkScreen),
+    SuggestWalk: onDemand(async () => (await import('../../screens/WalkScreens')).SuggestWalkScreen),
+    TripPacking: onDemand(async () => (await import('../../screens/TripPackingScreen')).TripPackingScreen),
+    TripBooking: onDemand(async () => (await import('../../screens/TripBookingScreen')).TripBookingScreen),
+    LeavePlan: onDemand(async () => (await import('../../screens/LeavePlanScreen')).LeavePlanScreen),
   },
 };

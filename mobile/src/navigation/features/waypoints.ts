@@ -1,12 +1,6 @@
 // Photo waypoints.
-import { WaypointStrip } from '../../components/waypoint/WaypointStrip';
-import { EditWaypointScreen } from '../../screens/EditWaypointScreen';
-import { NewWaypointScreen } from '../../screens/NewWaypointScreen';
-import { PlaceWaypointScreen } from '../../screens/PlaceWaypointScreen';
-import { WaypointPhotosScreen } from '../../screens/WaypointPhotosScreen';
-import { WaypointScreen } from '../../screens/WaypointScreen';
-import { resumeDrafts } from '../../services/waypoints/recovery';
 import type { AppFeature } from '../feature';
+import { onDemand } from '../onDemand';
 
 declare global {
   interface AppRoutes {
@@ -20,12 +14,12 @@ declare global {
 
 export const waypointsFeature: AppFeature = {
   screens: {
-    Waypoint: () => WaypointScreen,
-    NewWaypoint: () => NewWaypointScreen,
-    EditWaypoint: () => EditWaypointScreen,
-    PlaceWaypoint: () => PlaceWaypointScreen,
-    WaypointPhotos: () => WaypointPhotosScreen,
+    Waypoint: onDemand(async () => (await import('../../screens/WaypointScreen')).WaypointScreen),
+    NewWaypoint: onDemand(async () => (await import('../../screens/NewWaypointScreen')).NewWaypointScreen),
+    EditWaypoint: onDemand(async () => (await import('../../screens/EditWaypointScreen')).EditWaypointScreen),
+    PlaceWaypoint: onDemand(async () => (await import('../../screens/PlaceWaypointScreen')).PlaceWaypointScreen),
+    WaypointPhotos: onDemand(async () => (await import('../../screens/WaypointPhotosScreen')).WaypointPhotosScreen),
   },
-  start: () => resumeDrafts(),
-  Banner: () => WaypointStrip,
+  start: async () => (await import('../../services/waypoints/recovery')).resumeDrafts(),
+  Banner: onDemand(async () => (await import('../../components/waypoint/WaypointStrip')).WaypointStrip),
 };

@@ -37,17 +37,26 @@ type TabProps = Pick<BottomTabBarProps, 'navigation'> & { index: number; selecte
 const Tab = memo(function Tab({ index, selected, navigation }: TabProps) {
   const { t } = useWords();
   const { label, icon } = TABS[index];
-  const color = selected ? palette.warning : palette.secondary;
+  const [opening, setOpening] = useState(false);
+  const lit = selected || opening;
+  const color = lit ? palette.warning : palette.secondary;
   function open() {
-    const route = navigation.getState().routes[index];
+    const { routes, index: current } = navigation.getState();
+    const route = routes[index];
     // A stack answers this event by returning to its first screen, if its tab was already open.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!selected) navigation.navigate(route.name, route.params);
+    if (index === current) return;
+    // The tab lights up in the tap's own frame, and its screen is drawn in the next.
+    setOpening(true);
+    setTimeout(() => {
+      navigation.navigate(route.name, route.params);
+      setOpening(false);
+    });
   }
   return (
     <Tap role="tab" aria-selected={selected} aria-label={t(label)} onPress={open} style={styles.tab}>
       <Glyph name={icon} size={24} color={color} />
-      <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }, selected && styles.selected]}>
+      <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }, lit && styles.selected]}>
         {t(label)}
       </Text>
     </Tap>

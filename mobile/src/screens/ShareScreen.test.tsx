@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import { launchApp } from '../../test/launchApp';
 import { phone } from '../../test/phone';
-import { aWaypoint, openPhone, saveOuting, steps } from '../services/sharing/test/outing';
+import { aTrack, aWaypoint, openPhone, saveOuting, steps } from '../services/sharing/test/outing';
 
 jest.setTimeout(120_000);
 beforeEach(() => phone.reset());
@@ -35,6 +35,19 @@ test('a visit goes from the journal to the share sheet as a picture and a GPX fi
   await press('Hidden', 'radio');
   await screen.findByText('No map, route or park is shown.');
   expect((await pressShare()).files.map(file => file.name)).toEqual(['A-day-outside.jpg']);
+});
+
+test.each([
+  [120, 1],
+  [null, 0],
+])('a track whose heights are %p shows its climb %i times', async (alt, shown) => {
+  await openPhone();
+  const track = aTrack(steps(1, 100).map(point => ({ ...point, alt })));
+  await saveOuting({ track, waypoints: [] });
+  await launchApp();
+  await phone.openLink(`parkguide://app/Track?trackId=${track.id}`);
+  await screen.findByText('Distance');
+  expect(screen.queryAllByText('Climb')).toHaveLength(shown);
 });
 
 test('a GPX that another app hands over is previewed, and stored only when kept', async () => {

@@ -115,6 +115,10 @@ test('a walk can be turned round, and once it is done the card offers the campsi
   await stepThrough(...along(10, 13).reverse(), [10, 1], [10, 2], [10, 3], [10, 4], [10, 5]);
   await tap('Done');
   expect(await screen.findByText('Today’s stops are done.')).toBeTruthy();
+
+  await phone.kill();
+  await launchApp();
+  expect(await screen.findByText('Today’s stops are done.')).toBeTruthy();
 });
 
 test('while recording, the Guide sheet has the day’s stops, and a way back for a car that was not marked', async () => {

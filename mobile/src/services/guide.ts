@@ -77,9 +77,12 @@ function follow(fix: Fix | null) {
   if (unsettled && moved && plansWaiting === 0 && !simulatedFix.get()) void attempt(planAgain);
 }
 
+/** More than any one day holds. */
+const REACHED_KEPT = 100;
+
 function noteArrival({ stopId }: WayGoal) {
   keep(null);
-  if (stopId) reachedStopIds.set([...reachedStopIds.get(), stopId]);
+  if (stopId) void attempt(() => reachedStopIds.set([...reachedStopIds.get(), stopId].slice(-REACHED_KEPT)));
 }
 
 async function noticeClosures() {

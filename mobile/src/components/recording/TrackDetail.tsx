@@ -40,7 +40,7 @@ export function TrackDetail({ track, points }: { track: Track; points: readonly 
     timed && { value: say.stopwatch(elapsedS), label: t('common.stats.time') },
     timed && { value: say.stopwatch(movingS), label: t('recording.track.moving') },
     timed && pace,
-    { value: say.height(climbM), label: t('common.stats.climb') },
+    points.some(point => point.alt !== null) && { value: say.height(climbM), label: t('common.stats.climb') },
   ];
   return (
     <>

@@ -3,6 +3,7 @@ import type { NoRouteReason, Walk, WayProgress } from '@guide/core/guidance';
 import type { Bbox, Fix, LatLng } from '@guide/core/model';
 import type { RouteOptions } from '@guide/core/trails';
 import { observable } from '../observable';
+import { persisted } from '../persisted';
 
 export interface WayTarget extends LatLng {
   name: string;
@@ -44,5 +45,5 @@ export const wayFrame = observable<Bbox | null>(null);
 export const wayProgress = observable<WayProgress | null>(null);
 /** The preview's dot. It is kept apart from the real position, so that nothing else can ever read it. */
 export const simulatedFix = observable<Fix | null>(null);
-/** The stops of today's plan that guidance has led to their end. */
-export const reachedStopIds = observable<readonly string[]>([]);
+/** The latest stops of a plan that guidance has led to their end. */
+export const reachedStopIds = persisted<readonly string[]>('reachedStops', []);

@@ -14,7 +14,7 @@ export const route = { origin: null as string | null };
 /** Requests for any host but our own. The app would take an error for a lost signal, so each test ends by checking here. */
 export const strayRequests: string[] = [];
 
-export async function send(url: string, init: RequestInit = {}): Promise<Response> {
+export async function send(url: string, { signal, ...init }: RequestInit = {}): Promise<Response> {
   const unreachable = new TypeError('Network request failed');
   if (!url.startsWith(`${SERVER_URL}/`)) {
     strayRequests.push(url);
@@ -29,9 +29,13 @@ export async function send(url: string, init: RequestInit = {}): Promise<Respons
   const answer = await Promise.resolve(state.intercept?.(method, path)).finally(() => appProcess.callsInFlight++);
   if (typeof answer === 'number') return new Response(null, { status: answer });
   if (answer === 'drop' || !route.origin) throw unreachable;
+  // Node's fetch may never finish reading a body that is aborted midway, so the signal is not passed on.
+  signal?.throwIfAborted();
   const response = await hostFetch(route.origin + path, init);
+  const body = response.body && (await response.arrayBuffer());
+  signal?.throwIfAborted();
   if (!state.online) throw unreachable;
-  return response;
+  return new Response(body, response);
 }
 
 function toBody(data, headers: Record<string, string>) {

@@ -94,7 +94,7 @@ test.each([
     const names = ['iphone_hdr_YES.jpg', 'DSCN0021.jpg', 'landscape_6.jpg'];
     const photos = names.map(name => ({ name, bytes: fs.readFileSync(path.join(DATA, 'photos', name)) }));
     await pick(...photos);
-    await screen.findByText('3 waypoints added. 1 needs a place.', {}, { timeout: 60_000 });
+    await screen.findByText('3 waypoints added. 1 needs a place. 1 needs a date.', {}, { timeout: 60_000 });
     const [undated, iphone, nikon] = waypoints();
     expect(iphone).toMatchObject({
       lat: expect.closeTo(40.44697, 4),

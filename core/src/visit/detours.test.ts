@@ -90,6 +90,20 @@ test('in such a park a plant at a corner of the route costs it nothing', () => {
   expect(disclose(points, { others: [plantAt([0, 1000])] }).detoursWithheld).toBe(false);
 });
 
+test('trimming a start outside the park does not strand the tip of a detour', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 300, max: 550 }), fc.uuid(), (deep, id) => {
+      // prettier-ignore
+      const points = walk([[0, -100], [0, 20], [0, deep - 100], [8, 20], [-1500, 30], [-1500, 2000]]);
+      const plant = plantAt([0, deep - 100]);
+      const shown = disclose(points, { others: [plant] }, [], 'exact', id);
+      expect(shown.hasPrivateEnds).toBe(true);
+      expect(Math.min(...shown.tracks[0].points.map(point => metresBetween(point, plant)))).toBeGreaterThan(200);
+    }),
+    { seed: 7, numRuns: 100 },
+  );
+});
+
 // prettier-ignore
 describe('on trails that bend', () => {
   const bend = [START, [0, 1000], [-120, 1100], [0, 1200], END];

@@ -70,10 +70,11 @@ function* disclosingTrack(
 ) {
   const giveaways = endsAt(track.points, places, networks);
   const cuts = [...ends, ...giveaways];
-  const trimmed = cuts.length ? yield* asPart(trimming(track.id, track.points, cuts), 0, 0.3) : track.points;
-  const { points, hadDetour } = places.length
-    ? yield* asPart(closingDetours(track.id, trimmed, places, networks), 0.3, 0.6)
-    : { points: trimmed, hadDetour: false };
+  // Detours go first: a cut across the foot of one would leave its tip standing alone, like a pin.
+  const { points: direct, hadDetour } = places.length
+    ? yield* asPart(closingDetours(track.id, track.points, places, networks), 0, 0.3)
+    : { points: track.points, hadDetour: false };
+  const points = cuts.length ? yield* asPart(trimming(track.id, direct, cuts), 0.3, 0.6) : direct;
   const figures = cuts.length || hadDetour ? yield* asPart(measuring(points), 0.6, 1) : track;
   return { figures, points, hadDetour: hadDetour || giveaways.length > 0 };
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { privacyOf } from '../model';
+import { PLACE_PRIVACIES, privacyOf } from '../model';
 import { aWaypoint, uuid } from '../visit/test/outing';
 import { mergeWaypoints, withPrivacyDated } from './merging';
 
@@ -41,4 +41,32 @@ test.each([
   expect([merged.title, privacyOf(merged)]).toEqual(['New', privacy]);
   const opened = withPrivacyDated({ ...merged, privacy: 'exact', revision: 12 }, merged);
   expect(privacyOf(mergeWaypoints(opened, guarded))).toBe('exact');
+});
+
+test('whatever two phones do at once, a merge shows no more than the later edit did, or than either chose', () => {
+  const strictness = waypoint => PLACE_PRIVACIES.indexOf(privacyOf(waypoint));
+  const aChange = fc.record(
+    {
+      type: fc.constantFrom('plant', 'view'),
+      parkId: fc.constantFrom('heron', null),
+      privacy: fc.constantFrom(...PLACE_PRIVACIES),
+    },
+    { requiredKeys: [] },
+  );
+  fc.assert(
+    fc.property(aChange, aChange, aChange, (start, first, second) => {
+      const shared = aWaypoint(1, start);
+      const earlier = withPrivacyDated({ ...shared, ...first, revision: 5 }, shared);
+      const later = withPrivacyDated({ ...shared, ...second, revision: 9 }, shared);
+      const merged = mergeWaypoints(later, earlier);
+      expect(strictness(merged)).toBeGreaterThanOrEqual(strictness(later));
+      if (later.privacy !== shared.privacy) expect(merged.privacy).toBe(later.privacy);
+      else if (earlier.privacy !== shared.privacy)
+        expect(strictness(merged)).toBeGreaterThanOrEqual(strictness(earlier));
+      for (const seen of [later, earlier]) expect(mergeWaypoints(merged, seen)).toBe(merged);
+      // On one phone, an edit stands as it was made.
+      expect(mergeWaypoints(earlier, shared)).toBe(earlier);
+    }),
+    { seed: 7, numRuns: 1000 },
+  );
 });

@@ -1,5 +1,7 @@
-// Joins two versions of one waypoint. The later edit wins, but it neither costs a photo nor undoes a choice of privacy.
-import { privacyOf, REMOVED_PHOTOS_KEPT, WAYPOINT_PHOTOS_HELD, type Waypoint } from '../model';
+// Joins two versions of one waypoint. The later edit wins, but it neither costs a photo nor uncovers a guarded place.
+import { PLACE_PRIVACIES, privacyOf, REMOVED_PHOTOS_KEPT, WAYPOINT_PHOTOS_HELD, type Waypoint } from '../model';
+
+const strictness = (waypoint: Waypoint) => PLACE_PRIVACIES.indexOf(privacyOf(waypoint));
 
 /** Gives `later` itself when the earlier version adds nothing. */
 export function mergeWaypoints<Held extends Waypoint>(later: Held, earlier: Waypoint): Held {
@@ -18,13 +20,17 @@ export function mergeWaypoints<Held extends Waypoint>(later: Held, earlier: Wayp
       ...(removed.size > 0 && { removedPhotoIds: [...removed].slice(-REMOVED_PHOTOS_KEPT) }),
     };
   }
-  if ((earlier.privacyRevision ?? 0) > (later.privacyRevision ?? 0)) {
-    const privacy = privacyOf(earlier) === privacyOf(later) ? later.privacy : privacyOf(earlier);
+  // Only the stricter is carried over: the earlier version may have opened up another place than the later one holds.
+  if ((earlier.privacyRevision ?? 0) > (later.privacyRevision ?? 0) && strictness(earlier) >= strictness(later)) {
+    const privacy = strictness(earlier) > strictness(later) ? privacyOf(earlier) : (earlier.privacy ?? later.privacy);
     merged = { ...merged, privacy, privacyRevision: earlier.privacyRevision };
   }
   return merged;
 }
 
-/** An edit that changes who may see the place, even by changing the type, notes when it did. */
-export const withPrivacyDated = (edited: Waypoint, before: Waypoint): Waypoint =>
-  privacyOf(edited) === privacyOf(before) ? edited : { ...edited, privacyRevision: edited.revision };
+/** A choice of privacy is dated. A stricter default, from a new type or place, outranks only edits that chose nothing. */
+export function withPrivacyDated(edited: Waypoint, before: Waypoint): Waypoint {
+  if (edited.privacy !== before.privacy) return { ...edited, privacyRevision: edited.revision };
+  if (strictness(edited) > strictness(before)) return { ...edited, privacyRevision: (before.privacyRevision ?? 0) + 1 };
+  return edited;
+}

@@ -14,7 +14,15 @@ export const route = { origin: null as string | null };
 /** Requests for any host but our own. The app would take an error for a lost signal, so each test ends by checking here. */
 export const strayRequests: string[] = [];
 
-export async function send(url: string, { signal, ...init }: RequestInit = {}): Promise<Response> {
+/** Node's fetch may never finish reading a body that is aborted midway. */
+const bodyOf = (response: Response, signal?: AbortSignal | null) =>
+  new Promise<ArrayBuffer>((resolve, reject) => {
+    signal?.throwIfAborted();
+    signal?.addEventListener('abort', () => reject(signal.reason));
+    response.arrayBuffer().then(resolve, reject);
+  });
+
+export async function send(url: string, init: RequestInit = {}): Promise<Response> {
   const unreachable = new TypeError('Network request failed');
   if (!url.startsWith(`${SERVER_URL}/`)) {
     strayRequests.push(url);
@@ -29,11 +37,8 @@ export async function send(url: string, { signal, ...init }: RequestInit = {}): 
   const answer = await Promise.resolve(state.intercept?.(method, path)).finally(() => appProcess.callsInFlight++);
   if (typeof answer === 'number') return new Response(null, { status: answer });
   if (answer === 'drop' || !route.origin) throw unreachable;
-  // Node's fetch may never finish reading a body that is aborted midway, so the signal is not passed on.
-  signal?.throwIfAborted();
   const response = await hostFetch(route.origin + path, init);
-  const body = response.body && (await response.arrayBuffer());
-  signal?.throwIfAborted();
+  const body = response.body && (await bodyOf(response, init.signal));
   if (!state.online) throw unreachable;
   return new Response(body, response);
 }

@@ -132,6 +132,7 @@ test('while recording, the Guide sheet has the day’s stops, and a way back for
   await tap('Guide');
   await tap(/^Across/);
   expect(await screen.findByText('1.4 mi left on Across')).toBeTruthy();
+  expect(screen.getByLabelText(/^Hike: \d+:\d\d/)).toBeTruthy();
   await tap('Guide');
   await tap(/^Back to the start/);
   expect(await screen.findByText('0.5 mi to your start')).toBeTruthy();

@@ -11,10 +11,10 @@ const pointsOf = id => require('../db/pointsTable').readPoints(id);
 const live = () => require('./recording/state').liveRecording.get();
 const near = (value: number, within: number) => expect.closeTo(value, -Math.log10(2 * within));
 
-async function walk(first: number, last: number) {
+async function walk(first: number, last: number, more = {}) {
   for (let n = first; n <= last; n++) {
     phone.sleep(10_000);
-    await phone.moveTo(step(n));
+    await phone.moveTo(step(n, more));
   }
 }
 
@@ -165,6 +165,14 @@ test('on a full disk it says so, keeps every point, and saves them once there is
   expect(await pointsOf(tracks()[0].id)).toHaveLength(11);
 });
 
+test('the climb is not given until the receiver gives heights', async () => {
+  await record();
+  await walk(1, 3);
+  expect(screen.getByLabelText('Climb: –')).toBeTruthy();
+  await walk(4, 9, { alt: 120 });
+  expect(await screen.findByLabelText('Climb: 0 ft')).toBeTruthy();
+});
+
 test('with no licence for the background it records on screen, and says so', async () => {
   Object.assign(require('../config/config').config, { hasBackgroundLicence: false });
   await record();
@@ -180,8 +188,12 @@ test('with no licence for the background it records on screen, and says so', asy
     await require('./whereabouts').locationSaver.set(saving);
     heldOn.push(phone.state.screenHeldOn);
   }
+  await phone.toBackground();
+  phone.state.screenHeldOn = false;
+  await phone.toForeground();
+  heldOn.push(phone.state.screenHeldOn);
   await tap('Stop');
-  expect([...heldOn, phone.state.screenHeldOn]).toEqual([true, false, true, false, true, false]);
+  expect([...heldOn, phone.state.screenHeldOn]).toEqual([true, false, true, false, true, true, false]);
 });
 
 test('with location refused, Record explains what it needs', async () => {

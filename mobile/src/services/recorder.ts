@@ -158,6 +158,8 @@ export function tendRecording() {
   const ifRunning = (step: (recording: ActiveRecording, now: ClockReading) => Promise<void>) => () =>
     void withRecording(async (recording, now) => (recording.state === 'recording' ? step(recording, now) : undefined));
   for (const source of [liveRecording, locationSaver]) source.subscribe(tendScreen);
+  // Android ties the hold to the app's window, which it may have made anew while the app was away.
+  appState.subscribe(foreground => foreground && screenHeld && screenLock.holdOff(true));
   locationSaver.subscribe(ifRunning(runInBackground));
   appState.subscribe(ifRunning((recording, now) => recording.write(now)));
 }

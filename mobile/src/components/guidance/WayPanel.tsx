@@ -24,12 +24,13 @@ export function WayPanel() {
   const recording = useAppSelector(selectLiveRecording);
   useFocusEffect(noteInView);
   if (!way && !recording) return null;
+  const headed = !way || recording?.paused;
 
   return (
     <Panel floating style={styles.panel}>
       <OutingAlerts />
       {way && <GuidanceBar way={way} compact={recording !== null} />}
-      {recording && (!way || recording.paused) && (
+      {recording && headed && (
         <View style={styles.head}>
           <View style={styles.activity}>
             <Glyph
@@ -47,7 +48,7 @@ export function WayPanel() {
           {!way && <DaylightMark />}
         </View>
       )}
-      {recording && <RecordingBar recording={recording} />}
+      {recording && <RecordingBar recording={recording} namesActivity={!headed} />}
     </Panel>
   );
 }

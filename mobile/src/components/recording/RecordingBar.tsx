@@ -10,7 +10,13 @@ import { selectLatestFix } from '../../store/phoneSelectors';
 import { ActionButton, ButtonRow, Figures, Notice, Txt } from '../common';
 import { useStopRecording } from './useStopRecording';
 
-export function RecordingBar({ recording }: { recording: LiveRecording }) {
+interface RecordingBarProps {
+  recording: LiveRecording;
+  /** With no heading above to name the activity, the time's label does. */
+  namesActivity: boolean;
+}
+
+export function RecordingBar({ recording, namesActivity }: RecordingBarProps) {
   const { t, say } = useWords();
   const stop = useStopRecording();
   const weak = useAppSelector(state => (selectLatestFix(state)?.acc ?? 0) > POINT_ACCURACY_M);
@@ -20,10 +26,13 @@ export function RecordingBar({ recording }: { recording: LiveRecording }) {
     <>
       <Figures
         items={[
-          { value: say.stopwatch(elapsedS), label: t('common.stats.time') },
+          {
+            value: say.stopwatch(elapsedS),
+            label: namesActivity ? say.code('track', recording.activity) : t('common.stats.time'),
+          },
           { value: say.distance(distanceM), label: t('common.stats.distance') },
           { value: speedMps === null ? '–' : say.speedValue(speedMps), label: say.speedUnit },
-          { value: say.height(climbM), label: t('common.stats.climb') },
+          { value: recording.knowsClimb ? say.height(climbM) : '–', label: t('common.stats.climb') },
         ]}
       />
       <ButtonRow>

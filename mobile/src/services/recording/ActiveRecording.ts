@@ -97,8 +97,10 @@ export class ActiveRecording {
     const now = readClocks();
     const { draft, recorder, interrupted, inBackground, writeError } = this;
     const paused = this.state !== 'recording';
+    const figures = recorder.figures(now);
     liveRecording.set({
-      ...recorder.figures(now),
+      ...figures,
+      knowsClimb: figures.climbM > 0 || typeof this.points.at(-1)?.alt === 'number',
       id: draft.id,
       activity: draft.activity,
       paused,

@@ -24,6 +24,8 @@ export interface LiveRecording extends TrackFigures {
   activity: TrackActivity;
   paused: boolean;
   speedMps: number | null;
+  /** Some receivers give no heights, and then a climb of nothing would be untrue. */
+  knowsClimb: boolean;
   /** The app died during it, and the visitor has yet to choose Resume or Save. */
   interrupted: boolean;
   /** False where fixes come only while the app is on screen. */

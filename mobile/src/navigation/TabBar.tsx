@@ -54,7 +54,16 @@ const Tab = memo(function Tab({ index, selected, navigation }: TabProps) {
     });
   }
   return (
-    <Tap role="tab" aria-selected={selected} aria-label={t(label)} onPress={open} style={styles.tab}>
+    <Tap
+      role="tab"
+      aria-selected={selected}
+      aria-label={t(label)}
+      // Five labels in a row cannot grow, so with large text iOS enlarges the one that is held.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={t(label)}
+      onPress={open}
+      style={styles.tab}
+    >
       <Glyph name={icon} size={24} color={color} />
       <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color }, lit && styles.selected]}>
         {t(label)}

@@ -19,7 +19,7 @@ export function SearchPill({ onPress, hint, style }: SearchPillProps) {
     <Tap onPress={onPress} aria-label={t('search.placeholder')} style={[styles.pill, style]}>
       <Glyph name="magnify" />
       <Txt tone="secondary" numberOfLines={1} style={styles.text}>
-        {hint ?? t(cramped ? 'common.tabs.search' : 'search.placeholder')}
+        {cramped ? t('common.tabs.search') : (hint ?? t('search.placeholder'))}
       </Txt>
     </Tap>
   );

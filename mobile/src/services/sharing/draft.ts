@@ -1,5 +1,6 @@
 // Takes a subject and the visitor's choices through the privacy gate, to a story and its picture.
-import type { Waypoint } from '@guide/core/model';
+import { bboxContains, bboxOf, padBbox, toPosition } from '@guide/core/geo';
+import { isPlaced, privacyOf, type LatLng, type Waypoint } from '@guide/core/model';
 import { disclosing, type ShareChoices } from '@guide/core/visit';
 import { files } from '../../device/files';
 import { newId } from '../../device/newId';
@@ -48,6 +49,17 @@ function tilesOf(parkId: string): PosterTiles[] {
   return [{ folder: `${saved ? '' : 'tmp/'}${packFolder(pack)}`, url, bbox, minZoom, maxZoom }];
 }
 
+const NEARBY_M = 100;
+
+function openIdsNear(route: readonly LatLng[], waypoints: readonly Waypoint[]): string[] {
+  const box = bboxOf(route.map(toPosition));
+  if (!box) return [];
+  const around = padBbox(box, NEARBY_M);
+  return waypoints
+    .filter(waypoint => privacyOf(waypoint) === 'exact' && isPlaced(waypoint) && bboxContains(around, waypoint))
+    .map(({ id }) => id);
+}
+
 export async function draftShare(subject: Subject, choices: DraftChoices, onProgress?: OnProgress): Promise<Draft> {
   const waypoints = await Promise.all(withoutLeftOut(subject.waypoints, choices.leftOutIds).map(withPhotosOnDisk));
   const others = waypointRecords.get().filter(({ id }) => !waypoints.some(sent => sent.id === id));
@@ -66,7 +78,7 @@ export async function draftShare(subject: Subject, choices: DraftChoices, onProg
   return {
     story,
     map: posterMapOf(story, segments, packs, context.say),
-    sources: sourcesOf(tracks, subject.waypoints),
+    sources: { ...sourcesOf(tracks, subject.waypoints), openNearbyIds: openIdsNear(shown.outline, others) },
   };
 }
 

@@ -87,6 +87,22 @@ test.each([
   expect([app().waitingShares.get(), leftovers()]).toEqual([[], []]);
 });
 
+test.each([
+  ['beside its route', 40.002, 0],
+  ['far away', 40.09, 1],
+])('when another day’s waypoint %s is hidden, a waiting track is dropped if it could show it', async (_, lat, left) => {
+  const other = aWaypoint(7, { lat, createdAt: '2026-05-01T15:00:00.000Z' });
+  const { track } = await saveOuting({ waypoints: [] });
+  await app().waypointRecords.save(other);
+  const subject = require('./subjects').trackSubject(track, []);
+  const { sources } = await require('./draft').draftShare(subject, { limit: 'exact', trimEnds: true, leftOutIds: [] });
+  await phone.goOffline();
+  await answering('later', app().shareOut({ ...note, sources }));
+  await app().waypointRecords.update(other.id, { privacy: 'hidden' });
+  await phone.settle();
+  expect(app().waitingShares.get()).toHaveLength(left);
+});
+
 test('a waiting plan is dropped once a waypoint among its stops is hidden', async () => {
   const [{ id }] = (await saveOuting()).waypoints;
   const trip = { name: 'Weekend', booking: { campsite: '' }, parkIds: [], stops: [{ kind: 'waypoint', refId: id }] };

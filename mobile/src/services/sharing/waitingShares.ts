@@ -11,6 +11,8 @@ import { trackRecords, waypointRecords } from '../records';
 export interface ShareSources {
   trackIds: string[];
   waypoints: { id: string; privacy: PlacePrivacy; photoIds?: string[] }[];
+  /** Other waypoints near the route, which it would have kept clear of had they been private. */
+  openNearbyIds?: string[];
 }
 
 export interface WaitingShare {
@@ -32,6 +34,7 @@ export async function discardWaitingShare(id: string): Promise<void> {
 
 const isOutOfDate = ({ sources }: WaitingShare) =>
   sources?.trackIds.some(id => !trackRecords.find(id)) ||
+  sources?.openNearbyIds?.map(waypointRecords.find).some(waypoint => waypoint && privacyOf(waypoint) !== 'exact') ||
   sources?.waypoints.some(({ id, privacy, photoIds = [] }) => {
     const waypoint = waypointRecords.find(id);
     return (

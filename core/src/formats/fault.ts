@@ -5,7 +5,7 @@ const MESSAGES = {
   tooLarge: 'The file is larger than {{limit}} MB.',
   notGpx: 'The file is not GPX.',
   otherFormat: 'The file is {{kind}}, not GPX.',
-  notUtf8: 'The file is not saved as UTF-8 text.',
+  notUtf8: 'The file’s text encoding cannot be read. Save it as UTF-8.',
   cutShort: 'The file ends too early. It may have been cut off while being sent.',
   brokenXml: 'The file is damaged after point {{point}}: its XML tags do not match.',
   badPosition: 'Point {{point}} has no valid position: "{{value}}".',

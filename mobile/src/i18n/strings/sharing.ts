@@ -161,7 +161,10 @@ export const sharing = {
       'The file is {{kind}}, not GPX. Ask for it as a GPX export.',
       'El archivo es {{kind}}, no GPX. Pide que lo exporten como GPX.',
     ],
-    notUtf8: ['The file is not saved as UTF-8 text.', 'El archivo no está guardado como texto UTF-8.'],
+    notUtf8: [
+      'The file’s text encoding cannot be read. Save it as UTF-8.',
+      'No se puede leer la codificación del archivo. Guárdalo como UTF-8.',
+    ],
     cutShort: [
       'The file ends too early. It may have been cut off while being sent.',
       'El archivo termina antes de tiempo. Puede que se cortara al enviarlo.',

@@ -39,7 +39,7 @@ export const WaypointSchema = v.object({
   placedBy: v.nullish(v.picklist(['fix', 'hand', 'photo', 'track', 'file']), null),
   /** The visitor's own choice. Null follows the default for the type and place. */
   privacy: v.nullish(v.picklist(PLACE_PRIVACIES), null),
-  /** The revision that last changed who may see the place. */
+  /** Orders changes to who may see the place, so that a merge keeps the latest guard on it. */
   privacyRevision: v.optional(CountSchema),
   elevationM: v.nullish(v.pipe(v.number(), v.finite()), null),
   parkId: v.nullish(IdSchema, null),

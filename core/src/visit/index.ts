@@ -1,4 +1,5 @@
 export * from './disclosure';
+export * from './edits';
 export * from './outline';
 export * from './received';
 export * from './sights';

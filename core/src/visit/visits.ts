@@ -1,5 +1,5 @@
 // Gathers a visitor's tracks and waypoints into visits: a trip, or a day in one park.
-import type { Track, Trip, VisitEdits, Waypoint } from '../model';
+import type { Track, Trip, Waypoint } from '../model';
 import { clockIn, dateIn, DAY_MS } from '../time';
 
 export interface Visit {
@@ -14,8 +14,6 @@ export interface Visit {
   tracks: Track[];
   waypoints: Waypoint[];
 }
-
-export const NO_VISIT_EDITS: VisitEdits = { title: null, note: '', leftOutIds: [] };
 
 export interface OwnRecords {
   tracks: readonly Track[];

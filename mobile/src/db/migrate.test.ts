@@ -66,10 +66,13 @@ test.each(FORMATS)('%s opens with every record, and ends as a new install would'
 const EDITS = { title: 'First snow', note: 'Cold.', leftOutIds: [] };
 const KEEP_EDITS = `INSERT INTO preferences VALUES ('visitEdits', '${JSON.stringify({ '2027-01-09_heron': EDITS })}');`;
 const ownedBy = (table: string) => `UPDATE ${table} SET body = replace(body, '"userId":null', '"userId":"ana"');`;
+const ALL_ANAS = ['tracks', 'waypoints', 'trips'].map(ownedBy).join('');
+const signedInHere = emails => `INSERT INTO preferences VALUES ('ownerEmails', '${JSON.stringify(emails)}');`;
 
 test.each([
   ['1.sql', KEEP_EDITS + ownedBy('trips'), null],
-  ['1.sql', KEEP_EDITS + ['tracks', 'waypoints', 'trips'].map(ownedBy).join(''), 'ana'],
+  ['1.sql', KEEP_EDITS + ALL_ANAS + signedInHere({ ana: 'ana@example.org' }), 'ana'],
+  ['1.sql', KEEP_EDITS + ALL_ANAS + signedInHere({ ana: 'ana@example.org', ben: 'ben@example.org' }), null],
   ['2.sql', '', null],
 ])(
   'a recap’s words in %s are kept, and join an account only if it owns everything (%#)',
@@ -81,6 +84,18 @@ test.each([
     expect(v.parse(RecapSchema, recaps[0])).toEqual(recaps[0]);
   },
 );
+
+test('a photo removed in format 1, and still in the backup, is named as removed', async () => {
+  const [kept, removed] = ['201', '202'].map(end => `00000000-0000-4000-8000-000000000${end}`);
+  install(
+    '1.sql',
+    `UPDATE waypoints SET body = json_set(body, '$.uploadedPhotoIds', json('["${kept}","${removed}"]'))`,
+  );
+  await openStorage();
+  expect(require('../services/records').waypointRecords.get()).toMatchObject([
+    { photos: [{ id: kept }], removedPhotoIds: [removed] },
+  ]);
+});
 
 test('data from a newer app is refused, and left as it is', async () => {
   install('2.sql', 'INSERT INTO migrations VALUES (3)');

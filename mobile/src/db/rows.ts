@@ -1,4 +1,5 @@
 // Reading and writing many rows at once.
+import { chunk } from 'es-toolkit/array/chunk';
 import { database } from '../device/database';
 import type { SqlValue, SqlStatement } from '../device/database.types';
 
@@ -7,21 +8,17 @@ const PARAMETERS_MAX = 999;
 
 const slotsFor = (values: readonly SqlValue[]) => `(${values.map(() => '?').join(',')})`;
 
-function inChunks<T>(items: readonly T[], size: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, n) => items.slice(n * size, (n + 1) * size));
-}
-
 /** As few statements as will take all of the ids. `sqlFor` is given a list of slots, such as `(?,?)`. */
 export const forIds = (ids: readonly string[], sqlFor: (slots: string) => string): SqlStatement[] =>
-  inChunks(ids, PARAMETERS_MAX).map(chunk => [sqlFor(slotsFor(chunk)), chunk]);
+  chunk(ids, PARAMETERS_MAX).map(part => [sqlFor(slotsFor(part)), part]);
 
 /** `into` is a table with its columns, such as `trips (id, body)`. */
 export function replaceRows(into: string, rows: SqlValue[][]): SqlStatement[] {
   if (rows.length === 0) return [];
   const slots = slotsFor(rows[0]);
-  return inChunks(rows, Math.floor(PARAMETERS_MAX / rows[0].length)).map(chunk => [
-    `INSERT OR REPLACE INTO ${into} VALUES ${chunk.map(() => slots).join(',')}`,
-    chunk.flat(),
+  return chunk(rows, Math.floor(PARAMETERS_MAX / rows[0].length)).map(part => [
+    `INSERT OR REPLACE INTO ${into} VALUES ${part.map(() => slots).join(',')}`,
+    part.flat(),
   ]);
 }
 

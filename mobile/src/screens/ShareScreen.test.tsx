@@ -37,6 +37,18 @@ test('a visit goes from the journal to the share sheet as a picture and a GPX fi
   expect((await pressShare()).files.map(file => file.name)).toEqual(['A-day-outside.jpg']);
 });
 
+test('photos unticked faster than they can be stored all stay out of the visit', async () => {
+  await openPhone();
+  await saveOuting({ waypoints: [aWaypoint(1), aWaypoint(2)] });
+  await launchApp();
+  await phone.openLink('parkguide://app/MyTrips');
+  await press(/2 photos/);
+  await press('Choose photos');
+  for (const box of await screen.findAllByRole('checkbox', { name: /^Include/ })) fireEvent.press(box);
+  await phone.settle();
+  await waitFor(() => expect(screen.getAllByRole('checkbox', { name: /^Include/, checked: false })).toHaveLength(2));
+});
+
 test.each([
   [120, 1],
   [null, 0],

@@ -1,6 +1,6 @@
 // The visitor's tracks, waypoints, trips and recaps.
 import type { Owned, Recap, Track, Trip, Waypoint } from '@guide/core/model';
-import { gatherVisits, type OwnRecords } from '@guide/core/visit';
+import { gatherVisits, type OwnRecords, type Visit } from '@guide/core/visit';
 import { withPrivacyDated } from '@guide/core/waypoint';
 import { deletePoints } from '../db/pointsTable';
 import { files } from '../device/files';
@@ -11,19 +11,19 @@ import { waypointFolder } from './waypointFiles';
 export const trackRecords = ownedRecords<Track>('tracks', {
   sortKey: track => track.startedAt,
   alsoDelete: id => [deletePoints(id)],
-  afterRemove: track => removeRecapsLeftBy({ tracks: [track] }),
+  afterRemove: track => removeRecapsLeftBy('tracks', track),
 });
 
 export const waypointRecords = ownedRecords<Waypoint>('waypoints', {
   sortKey: waypoint => waypoint.createdAt,
   afterDelete: id => files.remove(waypointFolder(id)),
   onEdit: withPrivacyDated,
-  afterRemove: waypoint => removeRecapsLeftBy({ waypoints: [waypoint] }),
+  afterRemove: waypoint => removeRecapsLeftBy('waypoints', waypoint),
 });
 
 export const tripRecords = ownedRecords<Trip>('trips', {
   sortKey: trip => trip.startDate,
-  afterRemove: trip => removeRecapsLeftBy({ trips: [trip] }),
+  afterRemove: trip => removeRecapsLeftBy('trips', trip),
 });
 
 /** Last edited first. */
@@ -31,22 +31,31 @@ export const recapRecords = ownedRecords<Recap>('recaps', {
   sortKey: ({ revision, id }) => `${String(revision).padStart(16, '0')}${id}`,
 });
 
-function visitIdsWith({ tracks = [], waypoints = [], trips = [] }: Partial<OwnRecords>): Set<string> {
-  const records = {
-    tracks: [...trackRecords.get(), ...tracks],
-    waypoints: [...waypointRecords.get(), ...waypoints],
-    trips: [...tripRecords.get(), ...trips],
-  };
-  return new Set(gatherVisits(records, parkId => zoneOf(findPark(parkId))).map(visit => visit.id));
+const ownRecords = (): OwnRecords => ({
+  tracks: trackRecords.get(),
+  waypoints: waypointRecords.get(),
+  trips: tripRecords.get(),
+});
+
+/** The visits as they are, or as they would be with other records of some kind. */
+export const visitsOf = (instead: Partial<OwnRecords> = {}) =>
+  gatherVisits({ ...ownRecords(), ...instead }, parkId => zoneOf(findPark(parkId)));
+
+/** The recaps of those among these visits that have since lost their last record. */
+export function recapsLeftFrom(before: readonly Visit[]): Recap[] {
+  const gone = new Set(before.map(visit => visit.id));
+  for (const { id } of visitsOf()) gone.delete(id);
+  return recapRecords.get().filter(({ visitId }) => gone.has(visitId));
 }
 
 /** A recap's words go with the last record of its visit, from the backup too. */
-async function removeRecapsLeftBy(removed: Partial<OwnRecords>): Promise<void> {
+async function removeRecapsLeftBy<Kind extends keyof OwnRecords>(
+  kind: Kind,
+  removed: OwnRecords[Kind][number],
+): Promise<void> {
   if (recapRecords.get().length === 0) return;
-  const [before, after] = [visitIdsWith(removed), visitIdsWith({})];
-  for (const { id, visitId } of recapRecords.get()) {
-    if (before.has(visitId) && !after.has(visitId)) await recapRecords.remove(id);
-  }
+  const before = visitsOf({ [kind]: [...ownRecords()[kind], removed] });
+  for (const { id } of recapsLeftFrom(before)) await recapRecords.remove(id);
 }
 
 /** For work that treats every kind alike. Small records come first, so that they never wait behind photos. */

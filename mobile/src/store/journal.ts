@@ -1,7 +1,6 @@
 // The visitor's records, gathered into visits.
-import { gatherVisits, NO_VISIT_EDITS, totalsOf } from '@guide/core/visit';
+import { editsByVisit, gatherVisits, NO_VISIT_EDITS, totalsOf } from '@guide/core/visit';
 import { createSelector } from '@reduxjs/toolkit';
-import { editsByVisit } from '../services/journal/visitEdits';
 import type { StoreState } from './appStore';
 import { selectGuideInfo, selectParksById } from './catalogSelectors';
 import { selectRecaps, selectTracks, selectTrips, selectWaypoints } from './recordSelectors';

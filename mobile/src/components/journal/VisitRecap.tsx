@@ -1,6 +1,7 @@
 // A visit's page, built from its tracks and waypoints.
 import type { Visit } from '@guide/core/visit';
 import { useNavigation } from '@react-navigation/native';
+import { xor } from 'es-toolkit/array/xor';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useVisitHeading } from '../../hooks/useVisitHeading';
 import { useWords } from '../../hooks/useWords';
@@ -113,7 +114,7 @@ export function VisitRecap({ visit }: { visit: Visit }) {
         {...chooser.props}
         waypoints={visit.waypoints}
         leftOutIds={edits.leftOutIds}
-        onChange={leftOutIds => editVisit(visit.id, { leftOutIds })}
+        onToggle={id => editVisit(visit.id, latest => ({ leftOutIds: xor(latest.leftOutIds, [id]) }))}
       />
     </Page>
   );

@@ -12,11 +12,11 @@ interface PhotoChooserProps {
   visible: boolean;
   waypoints: readonly Waypoint[];
   leftOutIds: string[];
-  onChange(leftOutIds: string[]): unknown;
+  onToggle(id: string): unknown;
   onClose(): void;
 }
 
-export function PhotoChooser({ waypoints, leftOutIds, onChange, ...sheet }: PhotoChooserProps) {
+export function PhotoChooser({ waypoints, leftOutIds, onToggle, ...sheet }: PhotoChooserProps) {
   const { t } = useWords();
 
   function tickBox(waypoint: Waypoint, id: string, index: number) {
@@ -28,7 +28,7 @@ export function PhotoChooser({ waypoints, leftOutIds, onChange, ...sheet }: Phot
         role="checkbox"
         aria-checked={on}
         aria-label={t(waypoint.photos.length > 1 ? 'sharing.photos.includeNumbered' : 'sharing.photos.include', words)}
-        onPress={() => onChange(on ? [...leftOutIds, id] : leftOutIds.filter(other => other !== id))}
+        onPress={() => onToggle(id)}
         style={[styles.photo, on && styles.on]}
       >
         {id === waypoint.id ? (

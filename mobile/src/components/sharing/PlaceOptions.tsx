@@ -1,6 +1,7 @@
 // The choices that decide how much a track's or a visit's share says about places.
 import { privacyOf } from '@guide/core/model';
 import { PRIVATE_END_M, privacyWithin, type Disclosure } from '@guide/core/visit';
+import { xor } from 'es-toolkit/array/xor';
 import { useWords } from '../../hooks/useWords';
 import type { DraftChoices } from '../../services/sharing/draft';
 import { pickIdsOf, withoutLeftOut, type Subject } from '../../services/sharing/subjects';
@@ -69,7 +70,7 @@ export function PlaceOptions({ subject, shown, choices, onChange }: PlaceOptions
             {...chooser.props}
             waypoints={subject.waypoints}
             leftOutIds={leftOutIds}
-            onChange={ids => onChange({ leftOutIds: ids })}
+            onToggle={id => onChange({ leftOutIds: xor(leftOutIds, [id]) })}
           />
         </Group>
       )}

@@ -122,6 +122,15 @@ test('a sign-in that the server ends keeps every item', async () => {
   expect(trackNames(await onPhone())).toEqual(['Morning hike']);
 });
 
+test('deleting the account takes words written about its visits while signed out, and no others', async () => {
+  await addWaypoint('Anonymous', { createdAt: '2027-01-10T15:00:00.000Z' });
+  for (const day of ['09', '10']) await app().editVisit(`2027-01-${day}_heron`, { note: day });
+  await signInAs(ana, null);
+  await addTrack();
+  await app().deleteAccount(PASSWORD, false);
+  expect((await onPhone()).recaps).toMatchObject([{ note: '10' }]);
+});
+
 test.each([false, true])('deleting the account, keeping a copy: %s', async keep => {
   await addTrack('Anonymous');
   await signInAs(ana, null);

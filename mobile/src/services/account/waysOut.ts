@@ -8,7 +8,7 @@ import { changeProgress, dropProgress } from '../backup/progress';
 import { noticeRestore } from '../backup/pull';
 import { friendState, latestEnd } from '../friends/state';
 import { toast } from '../prompts';
-import { allRecords } from '../records';
+import { allRecords, recapsLeftFrom, visitsOf } from '../records';
 import { wording } from '../settings';
 import { forgetOwner } from './adoption';
 import { retireRefreshToken, sendSignOuts } from './refreshTokens';
@@ -57,7 +57,11 @@ export async function deleteAccount(password: string, keepOnPhone: boolean): Pro
         );
       }
     } else {
+      const visits = visitsOf();
       await forgetRecords(record => record.userId === userId);
+      // Words written while signed out belong to no account, but are about its visits.
+      const stranded = new Set<Owned>(recapsLeftFrom(visits));
+      await forgetRecords(record => record.userId === null && stranded.has(record));
       await removeOwnFavourites();
     }
     await dropProgress(userId, [dropDeletions(userId)]);

@@ -1,3 +1,4 @@
+import { editsByVisit } from '@guide/core/visit';
 import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import {
@@ -207,13 +208,45 @@ test('a recap’s words reach a new phone, and leave the backup with the visit�
   await app().backUp();
   await secondPhone()();
   await signInAs(ana);
-  expect(app().editsByVisit(app().recapRecords.get())).toEqual({ '2027-01-09_heron': words });
+  expect(editsByVisit(app().recapRecords.get())).toEqual({ '2027-01-09_heron': words });
   await app().trackRecords.remove(made[0].id);
   await app().backUp();
   expect((await onServer(ana)).recaps).toMatchObject([words]);
   await app().waypointRecords.remove(made[1].id);
   await app().backUp();
   expect((await onServer(ana)).recaps).toEqual([]);
+});
+
+test.each([
+  ['a later edit in the backup', 'editVisit', { title: null, note: 'February' }],
+  ['another phone’s undated words', 'addVisitEdits', { title: 'January', note: 'February' }],
+])('an archive’s words do not override %s', async (_, how, kept) => {
+  const visitId = '2027-01-09_heron';
+  const february = { title: null, note: 'February', leftOutIds: [] };
+  await (how === 'editVisit' ? app().editVisit(visitId, february) : app().addVisitEdits({ [visitId]: february }));
+  await app().backUp();
+  await secondPhone()();
+  await app().addVisitEdits({ [visitId]: { title: 'January', note: '', leftOutIds: [] } });
+  await signInAs(ana, 'yes');
+  expect(editsByVisit(app().recapRecords.get())[visitId]).toMatchObject(kept);
+  await app().editVisit(visitId, { leftOutIds: [] });
+  expect(editsByVisit(app().recapRecords.get())[visitId]).toMatchObject(kept);
+});
+
+test('deleting a trip’s plan passes its visit’s words to the first day, and its choice of photos to each', async () => {
+  const trip = await addTrip();
+  await addWaypoint('Saturday', { tripId: trip.id });
+  const sunday = await addWaypoint('Sunday', { tripId: trip.id, createdAt: '2027-01-10T15:00:00.000Z' });
+  const words = { title: 'First snow', note: 'Cold.', leftOutIds: [sunday.photos[0].id] };
+  await app().editVisit(trip.id, words);
+  const deleting = require('../trips/tripEdits').deleteTrip(trip, () => {});
+  await phone.settle();
+  app().openQuestion.get().answer('yes');
+  await deleting;
+  expect(editsByVisit(app().recapRecords.get())).toEqual({
+    '2027-01-09_heron': words,
+    '2027-01-10_heron': { ...words, title: null, note: '' },
+  });
 });
 
 test('a favourite removed after its addition lost its reply stays removed, and another phone’s is kept', async () => {

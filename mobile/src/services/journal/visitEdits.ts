@@ -1,33 +1,46 @@
-// The visitor's title, note and choice of photos for each recap, by visit id.
-import type { Recap, VisitEdits } from '@guide/core/model';
-import { NO_VISIT_EDITS } from '@guide/core/visit';
+// Stores the visitor's title, note and choice of photos for each recap.
+import type { VisitEdits } from '@guide/core/model';
+import { editsByVisit, joinEdits, NO_VISIT_EDITS } from '@guide/core/visit';
 import { newId } from '../../device/newId';
+import { currentOwnerId } from '../account/signedInUser';
 import { oneAtATime } from '../inTurn';
-import { recapRecords } from '../records';
-
-/** Two phones may each have made a recap for one visit. The later edit wins, as for any record. */
-export function editsByVisit(recaps: readonly Recap[]): Record<string, VisitEdits> {
-  const oldestFirst = [...recaps].reverse();
-  return Object.fromEntries(
-    oldestFirst.map(({ visitId, title, note, leftOutIds }) => [visitId, { title, note, leftOutIds }]),
-  );
-}
+import { noteOutboxChange } from '../ownedRecords';
+import { recapRecords, visitsOf } from '../records';
 
 const inTurn = oneAtATime();
 const recapOf = (visitId: string) => recapRecords.get().find(recap => recap.visitId === visitId);
+const editsOf = (visitId: string) => editsByVisit(recapRecords.get())[visitId] ?? NO_VISIT_EDITS;
 
-export const editVisit = (visitId: string, change: Partial<VisitEdits>): Promise<void> =>
+type Change = Partial<VisitEdits>;
+
+export const editVisit = (visitId: string, change: Change | ((latest: VisitEdits) => Change)): Promise<void> =>
   inTurn(async () => {
-    const id = recapOf(visitId)?.id;
-    await (id
-      ? recapRecords.update(id, change)
-      : recapRecords.save({ id: newId(), visitId, ...NO_VISIT_EDITS, ...change }));
+    const latest = editsOf(visitId);
+    const changed = typeof change === 'function' ? change(latest) : change;
+    await recapRecords.save({ id: recapOf(visitId)?.id ?? newId(), visitId, ...latest, ...changed });
   });
 
-/** For an archive: a visit that has its own words here keeps them. */
+/** Before a trip is deleted, and its visit falls into days: the first day takes its words, and each its choice of photos. */
+export async function handOnTripEdits(tripId: string): Promise<void> {
+  if (!recapOf(tripId)) return;
+  const edits = editsOf(tripId);
+  const days = visitsOf({ trips: [] }).filter(day =>
+    [...day.tracks, ...day.waypoints].some(record => record.tripId === tripId),
+  );
+  for (const [index, { id }] of days.reverse().entries()) {
+    const share = index === 0 ? edits : { ...NO_VISIT_EDITS, leftOutIds: edits.leftOutIds };
+    await editVisit(id, own => joinEdits(share, own));
+  }
+}
+
+/** An archive does not date its words, so they yield to any edit here or in a backup that is still to come. */
 export const addVisitEdits = (edits: Record<string, VisitEdits>): Promise<void> =>
   inTurn(async () => {
-    const fresh = Object.entries(edits).filter(([visitId]) => !recapOf(visitId));
-    if (fresh.length > 0)
-      await recapRecords.saveAll(fresh.map(([visitId, edit]) => ({ id: newId(), visitId, ...edit })));
+    const undated = { userId: currentOwnerId(), revision: 1, synced: false };
+    await recapRecords.reconcileEach(
+      Object.entries(edits).map(([visitId, edit]) => ({ id: newId(), ...undated, visitId, ...edit })),
+      recap => (recapOf(recap.visitId) ? undefined : recap),
+      () => [],
+    );
+    noteOutboxChange();
   });

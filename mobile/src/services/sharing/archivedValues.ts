@@ -1,10 +1,11 @@
 // The settings and lists that travel in the personal archive, and how each joins what a phone already has.
 import { ARCHIVE_INDEX, FileFault } from '@guide/core/formats';
 import { E164Schema, IdSchema, LanguageSchema, VisitEditsSchema } from '@guide/core/model';
+import { editsByVisit } from '@guide/core/visit';
 import * as v from 'valibot';
 import { EMERGENCY_CONTACTS_MAX, emergencyContacts, type EmergencyContact } from '../emergencyContacts';
 import { favouriteParkIds } from '../favourites';
-import { addVisitEdits, editsByVisit } from '../journal/visitEdits';
+import { addVisitEdits } from '../journal/visitEdits';
 import type { Persisted } from '../persisted';
 import { recapRecords } from '../records';
 import { chosenLanguage, chosenUnits } from '../settings';

@@ -7,6 +7,7 @@ import * as v from 'valibot';
 import { newId } from '../../device/newId';
 import { t } from '../../i18n';
 import { findPark, zoneOf } from '../catalog';
+import { handOnTripEdits } from '../journal/visitEdits';
 import { askToDelete, attempt, toast, VisitorError } from '../prompts';
 import { tripRecords } from '../records';
 import { wording } from '../settings';
@@ -86,5 +87,6 @@ export function duplicateTrip(trip: Trip): Promise<Trip> {
 export async function deleteTrip(trip: Trip, beforeRemoving: () => void): Promise<void> {
   if (!(await askToDelete(trip.name, t('trips.deleteNote')))) return;
   beforeRemoving();
+  await handOnTripEdits(trip.id);
   await tripRecords.remove(trip.id);
 }

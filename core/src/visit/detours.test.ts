@@ -104,6 +104,19 @@ test('trimming a start outside the park does not strand the tip of a detour', ()
   );
 });
 
+test('a private place near home draws no line that points back at the door', () => {
+  // prettier-ignore
+  const corners = [[0, -1500], [0, -1600], [-60, -1600], [-60, -1300], [-300, -1300], [-300, 500], [300, 500], [300, -1300], [60, -1300], [60, -1600], [0, -1600], [0, -1500]];
+  const streets = networkOf(corners);
+  fc.assert(
+    fc.property(fc.uuid(), id => {
+      const shown = disclose(walk(corners), { others: [plantAt([0, -1600], { parkId: null })] }, [], 'exact', id);
+      expect(furthestFrom(streets, shown)).toBeLessThan(10);
+    }),
+    { seed: 7, numRuns: 50 },
+  );
+});
+
 // prettier-ignore
 describe('on trails that bend', () => {
   const bend = [START, [0, 1000], [-120, 1100], [0, 1200], END];

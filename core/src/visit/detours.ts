@@ -7,7 +7,7 @@ import { bypass } from './bypass';
 import { passAt, type Pass } from './passes';
 import { reaches } from './privatePlaces';
 import { unbrokenRuns } from './shape';
-import { secretShare } from './trimming';
+import { secretShare, type IsCut } from './trimming';
 
 /** A longer detour loses between one and two times this each way, by an amount that only the track knows. */
 const LONGEST_M = 300;
@@ -45,6 +45,7 @@ export function* closingDetours(
   points: readonly TracePoint[],
   places: readonly LatLng[],
   networks: readonly TrailNetwork[],
+  isCut: IsCut,
 ): Work<{ points: TracePoint[]; hadDetour: boolean }> {
   const longestM = LONGEST_M * (1 + secretShare(trackId, 3));
   const parts: TracePoint[][] = [];
@@ -61,7 +62,8 @@ export function* closingDetours(
       const way = bypass(networks, run[first], run[last]);
       hadDetour ||=
         Math.abs(lengthOf(run.slice(first, last + 1)) - lengthOf([run[first], ...way, run[last]])) > DETOUR_M;
-      parts.push(run.slice(from, first + 1), way);
+      // A way drawn from ground that will be cut would point straight back at it.
+      parts.push(run.slice(from, first + 1), isCut(run[first]) || isCut(run[last]) ? [] : way);
       from = last;
     }
     parts.push(run.slice(from));

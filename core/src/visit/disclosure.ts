@@ -17,7 +17,7 @@ import { evenHeights, outlining } from './outline';
 import { endsAt, findingPrivatePlaces, type PrivatePlace } from './privatePlaces';
 import { keepingShapeOnly } from './shape';
 import { privacyWithin, sightsOf, type Sight } from './sights';
-import { privateEnds, trimming } from './trimming';
+import { cutAround, privateEnds, trimming } from './trimming';
 
 export interface ShareChoices {
   /** The most that any photo may reveal. `hidden` also withholds the route and the park, which would say the same. */
@@ -70,11 +70,12 @@ function* disclosingTrack(
 ) {
   const giveaways = endsAt(track.points, places, networks);
   const cuts = [...ends, ...giveaways];
+  const isCut = cutAround(track.id, cuts);
   // Detours go first: a cut across the foot of one would leave its tip standing alone, like a pin.
   const { points: direct, hadDetour } = places.length
-    ? yield* asPart(closingDetours(track.id, track.points, places, networks), 0, 0.3)
+    ? yield* asPart(closingDetours(track.id, track.points, places, networks, isCut), 0, 0.3)
     : { points: track.points, hadDetour: false };
-  const points = cuts.length ? yield* asPart(trimming(track.id, direct, cuts), 0.3, 0.6) : direct;
+  const points = cuts.length ? yield* asPart(trimming(direct, isCut), 0.3, 0.6) : direct;
   const figures = cuts.length || hadDetour ? yield* asPart(measuring(points), 0.6, 1) : track;
   return { figures, points, hadDetour: hadDetour || giveaways.length > 0 };
 }

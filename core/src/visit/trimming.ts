@@ -28,15 +28,21 @@ export const privateEnds = (
 ): TracePoint[] =>
   points.length ? [points[0], points[points.length - 1]].filter(end => !parkAt(parks, end) && !siteAt(sites, end)) : [];
 
-/** A later pass by the same place is cut too, and breaks the line there. */
-export function* trimming(trackId: string, points: readonly TracePoint[], ends: readonly LatLng[]): Work<TracePoint[]> {
+export type IsCut = (point: LatLng) => boolean;
+
+export function cutAround(trackId: string, ends: readonly LatLng[]): IsCut {
   const centres = ends.map(end => circleOver(end, trackId));
+  return point => centres.some(centre => metresBetween(centre, point) <= PRIVATE_END_M + OFF_CENTRE_M + 1);
+}
+
+/** A later pass by the same place is cut too, and breaks the line there. */
+export function* trimming(points: readonly TracePoint[], isCut: IsCut): Work<TracePoint[]> {
   const kept: TracePoint[] = [];
   let cuts = 0;
   let cutting = false;
   for (let i = 0; i < points.length; i++) {
     const point = points[i];
-    const isPrivate = centres.some(centre => metresBetween(centre, point) <= PRIVATE_END_M + OFF_CENTRE_M + 1);
+    const isPrivate = isCut(point);
     if (!isPrivate) kept.push(cuts ? { ...point, seg: point.seg + cuts } : point);
     else if (!cutting && kept.length) cuts++;
     cutting = isPrivate;

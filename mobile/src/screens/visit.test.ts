@@ -1,5 +1,5 @@
 // A planned day, out in the park: its stops on the map, guidance along them, and closures on the way.
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -56,8 +56,10 @@ async function stepThrough(...places: number[][]) {
 }
 const along = (from: number, to: number) => Array.from({ length: to - from + 1 }, (_, i) => [from + i, 0]);
 
-async function close(...trails: string[]) {
-  const rows = trails.map(name => `${name[0] + name[1]},pine,warning,2020-01-01 08:00,${name},Flood`);
+const close = (...trails: string[]) => closeFrom('2020-01-01 08:00', trails);
+
+async function closeFrom(start: string, trails: string[]) {
+  const rows = trails.map(name => `${name[0] + name[1]},pine,warning,${start},${name},Flood`);
   const header = 'id,park_id,severity,starts_at,closed_trails,title';
   fs.writeFileSync(path.join(content, 'advisories.csv'), [header, ...rows].join('\n'));
   await server.command('load', content);
@@ -188,6 +190,30 @@ describe('a new closure', () => {
     await stepThrough([10, 2]);
     await tap('Lead me out');
     expect(await screen.findByText('0.7 mi to Parking')).toBeTruthy();
+  });
+
+  test('leads round it when its set time comes', async () => {
+    await startVisit();
+    await tap('Follow Across');
+    await closeFrom(new Date(Date.now() + 20 * 60_000).toISOString(), ['Ford Trail']);
+    await stepThrough([1, 0]);
+    expect(trailsAhead()).toContain('Ford Trail');
+    phone.sleep(15 * 60_000);
+    await stepThrough([2, 0]);
+    expect(await screen.findByText('Goes around a closed trail.')).toBeTruthy();
+    expect([buzzes(), trailsAhead()]).toEqual([1, ['First Trail', 'High Trail', 'Last Trail']]);
+  });
+
+  test('is told of on a way that already leads off a closed trail, whose notice goes once that is left', async () => {
+    await tap('Map', 'tab');
+    await stepThrough([8, 0]);
+    await require('../services/guide').startGuidance({ kind: 'place', targets: [{ name: 'Lot', ...at(30, 0) }] });
+    await close('First Trail');
+    expect(await screen.findByText('Part of this way is closed.')).toBeTruthy();
+    await close('First Trail', 'Ford Trail');
+    await waitFor(() => expect(trailsAhead()).toEqual(['First Trail', 'High Trail', 'Last Trail']));
+    await stepThrough([9, 0], [10, 0], [10, 1], [10, 2]);
+    await waitFor(() => expect(screen.queryByText('Part of this way is closed.')).toBeNull());
   });
 
   test('changes the way to a place', async () => {

@@ -1,12 +1,12 @@
 // Guidance to a place or along a walk. It follows every real fix, so it buzzes in a pocket while recording.
 import { bboxOf, metresBetween, padBbox, toPosition } from '@guide/core/geo';
-import { reversedWalk, WayGuide, type WayProgress } from '@guide/core/guidance';
+import { detourAhead, reversedWalk, WayGuide, type WayProgress } from '@guide/core/guidance';
 import type { Fix } from '@guide/core/model';
-import { HOUR_MS } from '@guide/core/time';
+import { HOUR_MS, MINUTE_MS } from '@guide/core/time';
 import { haptics } from '../device/haptics';
 import { t } from '../i18n';
 import { catalog } from './catalog';
-import { AWAY_M, closureAhead, planGoal, takesClosedTrail } from './guidance/planning';
+import { AWAY_M, closedIdsAhead, closedIdsOn, networkNear, optionsNow, planGoal, walkOf } from './guidance/planning';
 import { playPreview, stopPreview } from './guidance/preview';
 import { plannedWay, reachedStopIds, simulatedFix, wayFrame, wayProgress, type WayGoal } from './guidance/state';
 import { oneAtATime } from './inTurn';
@@ -27,6 +27,9 @@ let plannedFrom: Fix | null = null;
 let plansWaiting = 0;
 /** Counts endings, so that a plan which finishes after one is dropped. */
 let endings = 0;
+/** The closed segments of this way that the visitor already knows of. */
+let closuresTold: string[] = [];
+let closuresCheckedMs = 0;
 let stops: (() => void)[] = [];
 
 /** Guidance goes on from memory when the disk is full. */
@@ -54,6 +57,7 @@ async function plan(goal: WayGoal, byBike: boolean, detoured = false) {
     const way = await planGoal(goal, from, byBike);
     if (asked !== endings) return;
     guide = new WayGuide(way.walk, way.target);
+    closuresTold = closedIdsOn(way.walk);
     plannedWay.set({ ...way, detoured: detoured && way.walk !== null && !way.usesClosed });
     const fix = recentFix();
     showProgress(fix && guide.update(fix));
@@ -75,6 +79,8 @@ function follow(fix: Fix | null) {
   const unsettled = way.goal.kind === 'walk' ? !way.goal.facing : !way.walk || kind === 'join' || !plannedFrom;
   const moved = !plannedFrom || metresBetween(plannedFrom, fix) > Math.max(REPLAN_M, fix.acc, progress.leftM / 50);
   if (unsettled && moved && plansWaiting === 0 && !simulatedFix.get()) void attempt(planAgain);
+  // A closure may start at a set time, and one that is passed no longer matters.
+  else if (Math.abs(Date.now() - closuresCheckedMs) >= MINUTE_MS) void attempt(noticeClosures);
 }
 
 /** More than any one day holds. */
@@ -86,18 +92,30 @@ function noteArrival({ stopId }: WayGoal) {
 }
 
 async function noticeClosures() {
+  closuresCheckedMs = Date.now();
   const way = plannedWay.get();
-  if (way?.usesClosed && !takesClosedTrail(way.walk)) return plannedWay.set({ ...way, usesClosed: false });
-  if (!way || way.usesClosed || realProgress?.instruction.kind === 'arrived' || !takesClosedTrail(way.walk)) return;
-  const closure = await closureAhead(way, realProgress);
-  if (!closure || way !== plannedWay.get() || plansWaiting > 0) return;
+  if (!way?.walk || realProgress?.instruction.kind === 'arrived') return;
+  const closedIds = closedIdsOn(way.walk);
+  const network = closedIds.length > 0 ? await networkNear(way.target) : null;
+  if (way !== plannedWay.get() || plansWaiting > 0) return;
+
+  const walkedM = realProgress?.walkedM ?? 0;
+  const ahead = closedIdsAhead(network, way.walk, walkedM);
+  const isNews = ahead.some(id => !closuresTold.includes(id));
+  closuresTold = closedIds.filter(id => closuresTold.includes(id) || ahead.includes(id));
+  const usesClosed = ahead.length > 0;
+  if (usesClosed !== way.usesClosed) plannedWay.set({ ...way, usesClosed, detoured: false });
+  if (!isNews) return;
+
   haptics.alert();
   toast(t('guidance.newClosure'));
   stopPreview();
   const { goal, byBike } = way;
   if (goal.kind === 'place') await plan(goal, byBike, true);
-  else if (closure.detour) await plan({ ...goal, walk: closure.detour, facing: true }, byBike, true);
-  else plannedWay.set({ ...way, usesClosed: true });
+  else {
+    const detour = network && detourAhead(network, way.walk, walkedM, { ...optionsNow(byBike), ...goal.party });
+    if (detour) await plan({ ...goal, walk: walkOf(detour), facing: true }, byBike, true);
+  }
   frameWay();
 }
 

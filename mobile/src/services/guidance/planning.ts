@@ -1,6 +1,6 @@
 // Works out the way to a goal from the park's lines and closures, on the phone.
 import { metresBetween, toLatLng } from '@guide/core/geo';
-import { LineRuler, planWay, walkAhead, walkSeenFrom, type Walk, type WayProgress } from '@guide/core/guidance';
+import { LineRuler, planWay, segmentsAhead, walkSeenFrom, type Walk } from '@guide/core/guidance';
 import {
   advisoriesInForce,
   closedTrailIdsOf,
@@ -14,8 +14,10 @@ import {
   routeToNearest,
   type Pace,
   type RouteOptions,
+  type TrailNetwork,
   type TrailRoute,
 } from '@guide/core/trails';
+import { difference } from 'es-toolkit/array/difference';
 import { catalog } from '../catalog';
 import { loadParkNetwork } from '../parkLines';
 import { parkNear } from '../parkNear';
@@ -47,18 +49,20 @@ export async function networkNear(place: LatLng) {
 
 export const walkOf = ({ line, cues, segmentIds }: TrailRoute): Walk => ({ line, cues, segmentIds });
 
-export function takesClosedTrail(walk: Walk | null): boolean {
+export function closedIdsOn(walk: Walk | null): string[] {
   const closed = closedNow();
-  return walk?.segmentIds?.some(id => closed.has(id)) ?? false;
+  return walk?.segmentIds?.filter(id => closed.has(id)) ?? [];
 }
 
-/** Null if nothing that is still to be walked is closed. Otherwise the rest by a way round, where there is one. */
-export async function closureAhead({ walk, goal, target }: PlannedWay, progress: WayProgress | null) {
-  const network = await networkNear(target);
-  if (!walk || !network) return null;
-  const options = { ...goal.party, closedIds: closedNow() };
-  const { planned, closed, route } = walkAhead(network, walk, progress?.walkedM ?? 0, options);
-  return planned && closed.length === 0 ? null : { detour: route && walkOf(route) };
+const takesClosedTrail = (walk: Walk) => closedIdsOn(walk).length > 0;
+
+/** A closure behind the visitor does not count. One whose line is unknown, or has been redrawn, may be ahead. */
+export function closedIdsAhead(network: TrailNetwork | null, walk: Walk, walkedM: number): string[] {
+  const closedIds = closedIdsOn(walk);
+  if (closedIds.length === 0) return [];
+  const segments = network?.segments.filter(({ id }) => closedIds.includes(id)) ?? [];
+  const behind = difference(segmentsAhead(walk, 0, segments), segmentsAhead(walk, walkedM, segments));
+  return closedIds.filter(id => !behind.some(segment => segment.id === id));
 }
 
 /** The walk to a place from the nearest trailhead or car park. */

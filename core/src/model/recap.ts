@@ -1,11 +1,12 @@
 // What the visitor changed in a visit's recap. It is a record of its own, since a visit is only a grouping of others.
 import * as v from 'valibot';
-import { NoteSchema, TitleSchema, UuidSchema } from './fields';
+import { NOTE_MAX, TitleSchema, UuidSchema } from './fields';
 import { ownedEntries } from './owned';
 
 export const VisitEditsSchema = v.object({
   title: v.nullable(TitleSchema),
-  note: NoteSchema,
+  /** Longer than one that can be typed, since the notes of two recaps may be joined. */
+  note: v.pipe(v.string(), v.maxLength(10 * NOTE_MAX)),
   /** Photos, and waypoints that have none. */
   leftOutIds: v.array(UuidSchema),
 });

@@ -1,14 +1,18 @@
 // The visitor's own words and choice of photos for each visit.
-import { NOTE_MAX, type Recap, type VisitEdits } from '../model';
+import type { Recap, VisitEdits } from '../model';
 
 export const NO_VISIT_EDITS: VisitEdits = { title: null, note: '', leftOutIds: [] };
 
-/** The first title, both notes, and every photo that either leaves out. */
-export const joinEdits = (first: VisitEdits, second: VisitEdits): VisitEdits => ({
-  title: first.title ?? second.title,
-  note: [...new Set([first.note, second.note])].filter(Boolean).join('\n\n').slice(0, NOTE_MAX),
-  leftOutIds: [...new Set([...first.leftOutIds, ...second.leftOutIds])],
-});
+/** Loses nothing: a second title goes into the note, with both notes. */
+export function joinEdits(first: VisitEdits, second: VisitEdits): VisitEdits {
+  const title = first.title ?? second.title;
+  const paragraphs = new Set([first.note, second.title !== title && second.title, second.note]);
+  return {
+    title,
+    note: [...paragraphs].filter(Boolean).join('\n\n'),
+    leftOutIds: [...new Set([...first.leftOutIds, ...second.leftOutIds])],
+  };
+}
 
 /** Two phones may each have made a recap for one visit. The later edit wins, and those with no date to tell are joined. */
 export function editsByVisit(latestFirst: readonly Recap[]): Record<string, VisitEdits> {

@@ -89,7 +89,7 @@ test('a photo removed in format 1, and still in the backup, is named as removed'
   const [kept, removed] = ['201', '202'].map(end => `00000000-0000-4000-8000-000000000${end}`);
   install(
     '1.sql',
-    `UPDATE waypoints SET body = json_set(body, '$.uploadedPhotoIds', json('["${kept}","${removed}"]'))`,
+    `UPDATE waypoints SET body = json_set(body, '$.uploadedPhotoIds', json('["${kept}","${removed}","main"]'))`,
   );
   await openStorage();
   expect(require('../services/records').waypointRecords.get()).toMatchObject([

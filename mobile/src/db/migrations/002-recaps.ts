@@ -26,7 +26,9 @@ interface StoredWaypoint {
 async function namingRemovedPhotos(): Promise<SqlStatement[]> {
   const rows = (await selectBodies<StoredWaypoint>('SELECT body FROM waypoints')).flatMap(waypoint => {
     const { id, photos, uploadedPhotoIds = [] } = waypoint;
-    const removedPhotoIds = uploadedPhotoIds.filter(photoId => !photos.some(photo => photo.id === photoId));
+    // The server calls the photo of a waypoint that lists none `main`.
+    const kept = ['main', ...photos.map(photo => photo.id)];
+    const removedPhotoIds = uploadedPhotoIds.filter(photoId => !kept.includes(photoId));
     return removedPhotoIds.length > 0 ? [[id, JSON.stringify({ ...waypoint, removedPhotoIds })]] : [];
   });
   return replaceRows('waypoints (id, body)', rows);

@@ -29,7 +29,7 @@ export async function handOnTripEdits(tripId: string): Promise<void> {
   );
   for (const [index, { id }] of days.reverse().entries()) {
     const share = index === 0 ? edits : { ...NO_VISIT_EDITS, leftOutIds: edits.leftOutIds };
-    await editVisit(id, own => joinEdits(share, own));
+    await editVisit(id, own => joinEdits(own, share));
   }
 }
 

@@ -1,6 +1,6 @@
 // Takes a subject and the visitor's choices through the privacy gate, to a story and its picture.
-import { bboxContains, bboxOf, padBbox, toPosition } from '@guide/core/geo';
-import { isPlaced, privacyOf, type LatLng, type Waypoint } from '@guide/core/model';
+import { bboxOf, padBbox, toPosition } from '@guide/core/geo';
+import type { LatLng, Waypoint } from '@guide/core/model';
 import { disclosing, type ShareChoices } from '@guide/core/visit';
 import { files } from '../../device/files';
 import { newId } from '../../device/newId';
@@ -21,7 +21,7 @@ import { posterMapOf } from './posterMap';
 import { tellStory, type Story } from './story';
 import { storyContext } from './storyContext';
 import { sourcesOf, withoutLeftOut, type Subject } from './subjects';
-import type { ShareSources } from './waitingShares';
+import { privateIdsBeside, type ShareSources } from './waitingShares';
 
 export interface DraftChoices extends ShareChoices {
   leftOutIds: string[];
@@ -51,13 +51,10 @@ function tilesOf(parkId: string): PosterTiles[] {
 
 const NEARBY_M = 100;
 
-function openIdsNear(route: readonly LatLng[], waypoints: readonly Waypoint[]): string[] {
-  const box = bboxOf(route.map(toPosition));
-  if (!box) return [];
-  const around = padBbox(box, NEARBY_M);
-  return waypoints
-    .filter(waypoint => privacyOf(waypoint) === 'exact' && isPlaced(waypoint) && bboxContains(around, waypoint))
-    .map(({ id }) => id);
+function withRoute(sources: ShareSources, outline: readonly LatLng[]): ShareSources {
+  const box = bboxOf(outline.map(toPosition));
+  const around = box && padBbox(box, NEARBY_M);
+  return around ? { ...sources, route: { around, guardedIds: privateIdsBeside(around, sources.trackIds) } } : sources;
 }
 
 export async function draftShare(subject: Subject, choices: DraftChoices, onProgress?: OnProgress): Promise<Draft> {
@@ -78,7 +75,7 @@ export async function draftShare(subject: Subject, choices: DraftChoices, onProg
   return {
     story,
     map: posterMapOf(story, segments, packs, context.say),
-    sources: { ...sourcesOf(tracks, subject.waypoints), openNearbyIds: openIdsNear(shown.outline, others) },
+    sources: withRoute(sourcesOf(tracks, subject.waypoints), shown.outline),
   };
 }
 

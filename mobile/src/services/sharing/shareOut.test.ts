@@ -87,18 +87,21 @@ test.each([
   expect([app().waitingShares.get(), leftovers()]).toEqual([[], []]);
 });
 
+const lastMay = (n: number, more) => aWaypoint(n, { lat: 40.002, createdAt: '2026-05-01T15:00:00.000Z', ...more });
+
 test.each([
-  ['beside its route', 40.002, 0],
-  ['far away', 40.09, 1],
-])('when another day’s waypoint %s is hidden, a waiting track is dropped if it could show it', async (_, lat, left) => {
-  const other = aWaypoint(7, { lat, createdAt: '2026-05-01T15:00:00.000Z' });
+  ['a view beside it is hidden', lastMay(7, { privacy: 'hidden' }), 0],
+  ['a plant is added beside it', lastMay(9, { type: 'plant' }), 0],
+  ['a plant is added far away', lastMay(9, { type: 'plant', lat: 40.09 }), 1],
+  ['a plant that it avoids is renamed', lastMay(8, { type: 'plant', title: 'Orchid' }), 1],
+])('a waiting track is dropped only if it could now show a private place: %s', async (_, change, left) => {
   const { track } = await saveOuting({ waypoints: [] });
-  await app().waypointRecords.save(other);
+  await app().waypointRecords.saveAll([lastMay(7, {}), lastMay(8, { type: 'plant' })]);
   const subject = require('./subjects').trackSubject(track, []);
   const { sources } = await require('./draft').draftShare(subject, { limit: 'exact', trimEnds: true, leftOutIds: [] });
   await phone.goOffline();
   await answering('later', app().shareOut({ ...note, sources }));
-  await app().waypointRecords.update(other.id, { privacy: 'hidden' });
+  await app().waypointRecords.save(change);
   await phone.settle();
   expect(app().waitingShares.get()).toHaveLength(left);
 });

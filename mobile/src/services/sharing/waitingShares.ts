@@ -1,5 +1,6 @@
 // Shares put off until there is a connection. Their files wait on disk, finished.
-import { privacyOf, type PlacePrivacy } from '@guide/core/model';
+import { bboxContains } from '@guide/core/geo';
+import { isPlaced, privacyOf, type Bbox, type PlacePrivacy } from '@guide/core/model';
 import { files } from '../../device/files';
 import type { ShareContent } from '../../device/shareSheet.types';
 import { t } from '../../i18n';
@@ -11,8 +12,8 @@ import { trackRecords, waypointRecords } from '../records';
 export interface ShareSources {
   trackIds: string[];
   waypoints: { id: string; privacy: PlacePrivacy; photoIds?: string[] }[];
-  /** Other waypoints near the route, which it would have kept clear of had they been private. */
-  openNearbyIds?: string[];
+  /** The ground round a shown route, and the private waypoints there that it was kept clear of. */
+  route?: { around: Bbox; guardedIds: string[] };
 }
 
 export interface WaitingShare {
@@ -32,9 +33,19 @@ export async function discardWaitingShare(id: string): Promise<void> {
   await files.remove(waitingFolder(id));
 }
 
+export const privateIdsBeside = (around: Bbox, trackIds: readonly (string | null)[]): string[] =>
+  waypointRecords
+    .get()
+    .filter(waypoint => privacyOf(waypoint) !== 'exact')
+    .filter(waypoint => trackIds.includes(waypoint.trackId) || (isPlaced(waypoint) && bboxContains(around, waypoint)))
+    .map(({ id }) => id);
+
+const passesNewSecret = ({ route, trackIds }: ShareSources) =>
+  route && privateIdsBeside(route.around, trackIds).some(id => !route.guardedIds.includes(id));
+
 const isOutOfDate = ({ sources }: WaitingShare) =>
   sources?.trackIds.some(id => !trackRecords.find(id)) ||
-  sources?.openNearbyIds?.map(waypointRecords.find).some(waypoint => waypoint && privacyOf(waypoint) !== 'exact') ||
+  (sources && passesNewSecret(sources)) ||
   sources?.waypoints.some(({ id, privacy, photoIds = [] }) => {
     const waypoint = waypointRecords.find(id);
     return (

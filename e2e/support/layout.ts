@@ -33,6 +33,13 @@ function findFaults() {
     });
   }
 
+  for (const field of [...document.querySelectorAll<HTMLInputElement>('input[placeholder]')].filter(shown)) {
+    const { font, paddingLeft, paddingRight } = getComputedStyle(field);
+    const room = field.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    const { width } = Object.assign(pen, { font }).measureText(field.placeholder);
+    if (hasPhoneFont && !field.value && width > room) faults.push(`Clipped hint: ${field.placeholder}`);
+  }
+
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const [text, parent] = [walker.currentNode.textContent!.trim(), walker.currentNode.parentElement!];

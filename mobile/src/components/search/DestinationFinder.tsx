@@ -70,7 +70,7 @@ export function DestinationFinder({ search, onOpen, overMap, boxRef }: Destinati
           value={form.text}
           onChangeText={text => search.change({ text })}
           onSubmitEditing={() => outcome?.destinations.length && rememberSearch(form.text)}
-          placeholder={t('search.placeholder')}
+          placeholder={t(overMap ? 'search.onMap' : 'search.placeholder')}
           maxLength={QUERY_LENGTH_MAX}
           autoFocus={overMap}
           style={styles.box}

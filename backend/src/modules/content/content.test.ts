@@ -40,8 +40,12 @@ test('a refused edit and a dry run keep nothing', async () => {
     await content.put('trails', [trailDraft('t', 'nowhere')]);
   });
   await expect(refused).rejects.toThrow('trails "t": there is no park "nowhere"');
-  await expect(edit(content => content.put('parks', [parkDraft('a', { lat: 91 })]))).rejects.toThrow('lat must be at most 90');
-  expect(await edit(content => content.put('parks', [parkDraft('a')]), { dryRun: true })).toMatchObject({ added: ['a'] });
+  await expect(edit(content => content.put('parks', [parkDraft('a', { lat: 91 })]))).rejects.toThrow(
+    'lat must be at most 90',
+  );
+  expect(await edit(content => content.put('parks', [parkDraft('a')]), { dryRun: true })).toMatchObject({
+    added: ['a'],
+  });
   expect(await listEntries(server.context.db, 'parks')).toEqual([]);
 });
 
@@ -54,8 +58,6 @@ test('unpublishing a park deletes all of it from phones, and publishing brings i
   await edit(content => content.setPublished('parks', ['a'], true));
   expect((await sync(hidden.updatedAt)).trails).toHaveLength(2);
 });
-
-
 
 test('a large edit arrives in pages, each record once', async () => {
   const trails = Array.from({ length: 4500 }, (_, index) => trailDraft(`t${index}`, 'a'));
@@ -70,28 +72,48 @@ test('a phone that follows the cursor matches the server, whatever the edits and
   const phone = new Map();
   let since = '';
   const park = fc.constantFrom('a', 'b');
-  const target = fc.oneof(fc.tuple(fc.constant('parks'), park), fc.tuple(fc.constant('trails'), fc.constantFrom('t', 'u')));
+  const target = fc.oneof(
+    fc.tuple(fc.constant('parks'), park),
+    fc.tuple(fc.constant('trails'), fc.constantFrom('t', 'u')),
+  );
   const step = fc.oneof(
     park.map(id => content => content.put('parks', [parkDraft(id)])),
     fc.tuple(fc.constantFrom('t', 'u'), park, fc.nat(2)).map(
-      ([id, parkId, lengthM]) => content => content.put('trails', [trailDraft(id, parkId, { lengthM })]),
+      ([id, parkId, lengthM]) =>
+        content =>
+          content.put('trails', [trailDraft(id, parkId, { lengthM })]),
     ),
-    target.map(([kind, id]) => content => content.remove(kind, [id])),
-    fc.tuple(target, fc.boolean()).map(([[kind, id], on]) => content => content.setPublished(kind, [id], on)),
+    target.map(
+      ([kind, id]) =>
+        content =>
+          content.remove(kind, [id]),
+    ),
+    fc.tuple(target, fc.boolean()).map(
+      ([[kind, id], on]) =>
+        content =>
+          content.setPublished(kind, [id], on),
+    ),
   );
-  const property = fc.asyncProperty(fc.array(step, { maxLength: 4 }), fc.integer({ min: -9, max: 9 }), async (steps, jump) => {
-    server.advanceClock(jump * 1000);
-    await edit(async content => {
-      for (const run of steps) await run(content);
-    }).catch(error => expect(error.message).toMatch('there is no park'));
-    const page = await sync(since);
-    since = page.updatedAt;
-    for (const { id } of page.deleted) phone.delete(id);
-    for (const record of CONTENT_KINDS.flatMap(kind => page[kind])) phone.set(record.id, record);
-    const [parks, trails] = [await listContent(server.context.db, 'parks'), await listContent(server.context.db, 'trails')];
-    expect(phone).toEqual(new Map([...parks, ...trails].map(record => [record.id, record])));
-    expect(parks.flatMap(({ trailIds }) => trailIds).sort()).toEqual(trails.map(({ id }) => id));
-  });
+  const property = fc.asyncProperty(
+    fc.array(step, { maxLength: 4 }),
+    fc.integer({ min: -9, max: 9 }),
+    async (steps, jump) => {
+      server.advanceClock(jump * 1000);
+      await edit(async content => {
+        for (const run of steps) await run(content);
+      }).catch(error => expect(error.message).toMatch('there is no park'));
+      const page = await sync(since);
+      since = page.updatedAt;
+      for (const { id } of page.deleted) phone.delete(id);
+      for (const record of CONTENT_KINDS.flatMap(kind => page[kind])) phone.set(record.id, record);
+      const [parks, trails] = [
+        await listContent(server.context.db, 'parks'),
+        await listContent(server.context.db, 'trails'),
+      ];
+      expect(phone).toEqual(new Map([...parks, ...trails].map(record => [record.id, record])));
+      expect(parks.flatMap(({ trailIds }) => trailIds).sort()).toEqual(trails.map(({ id }) => id));
+    },
+  );
   await fc.assert(property, { seed: 1, numRuns: 200 });
 });
 

@@ -23,7 +23,11 @@ export interface PutResult {
 const REPLACED = ['park_id', 'stamp', 'published', 'visible', 'list_order', 'picture', 'body'] as const;
 const NEW_VALUES = Object.fromEntries(REPLACED.map(column => [column, sql.ref(`excluded.${column}`)]));
 
-const listsOf = ({ photoIds = [], trailIds = [], mapPackId = null }: Partial<Park>) => ({ photoIds, trailIds, mapPackId });
+const listsOf = ({ photoIds = [], trailIds = [], mapPackId = null }: Partial<Park>) => ({
+  photoIds,
+  trailIds,
+  mapPackId,
+});
 
 export class ContentEdit {
   private readonly touchedParkIds = new Set<string>();
@@ -35,12 +39,19 @@ export class ContentEdit {
   ) {}
 
   /** Adds or replaces records. Without `published`, new ones are published and others stay as they are. */
-  async put<Kind extends ContentKind>(kind: Kind, drafts: readonly Draft<Kind>[], options: { published?: boolean } = {}) {
+  async put<Kind extends ContentKind>(
+    kind: Kind,
+    drafts: readonly Draft<Kind>[],
+    options: { published?: boolean } = {},
+  ) {
     const result: PutResult = { added: [], changed: [], unchanged: [] };
     const seen = new Set<string>();
     for (const batch of inBatches(drafts)) {
       const records = batch.map(draft => this.check(kind, draft, seen));
-      const existing = await this.rowsById(kind, records.map(({ id }) => id));
+      const existing = await this.rowsById(
+        kind,
+        records.map(({ id }) => id),
+      );
       const parks = await this.visibilityOfParks(records.map(parkIdOf));
       const rows = records.flatMap(checked => {
         const old = existing.get(checked.id);
@@ -66,7 +77,11 @@ export class ContentEdit {
   async setPublished(kind: ContentKind, ids: readonly string[], published: boolean) {
     for (const batch of inBatches(ids)) {
       const rows = [...(await this.rowsById(kind, batch)).values()];
-      await this.put(kind, rows.map(row => JSON.parse(row.body as string)), { published });
+      await this.put(
+        kind,
+        rows.map(row => JSON.parse(row.body as string)),
+        { published },
+      );
     }
   }
 
@@ -79,8 +94,6 @@ export class ContentEdit {
       await this.tx.deleteFrom('weather').where('park_id', 'in', batch).execute();
     }
   }
-
-  
 
   async setGuide(guide: v.InferInput<typeof GuideInfoSchema>) {
     await writeSetting(this.tx, 'guide', JSON.stringify(parseInput(GuideInfoSchema, guide, 'guide')));

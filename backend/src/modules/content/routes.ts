@@ -11,17 +11,25 @@ const SHARED_BRIEFLY = 'public, max-age=0, s-maxage=30';
 export const contentRoutes: Routes = (api, context) => {
   const currentHead = oncePerTurn(() => readHead(context));
 
-  api.get('/health', { schema: { summary: 'Answers once the server and its database are ready' } }, async (_, reply) => {
-    await currentHead();
-    return reply.header('cache-control', 'no-store').send({ status: 'ok' });
-  });
+  api.get(
+    '/health',
+    { schema: { summary: 'Answers once the server and its database are ready' } },
+    async (_, reply) => {
+      await currentHead();
+      return reply.header('cache-control', 'no-store').send({ status: 'ok' });
+    },
+  );
 
-  api.get('/sync', { schema: { summary: 'Content changed since a cursor', querystring: CursorQuery } }, async (request, reply) => {
-    const since = stampOf(request.query);
-    const head = await currentHead();
- const page = since >= head.latest ? head.unchangedPage : await readPage(context, head, since);
-    return reply.type(JSON_TYPE).header('cache-control', SHARED_BRIEFLY).send(page);
-  });
+  api.get(
+    '/sync',
+    { schema: { summary: 'Content changed since a cursor', querystring: CursorQuery } },
+    async (request, reply) => {
+      const since = stampOf(request.query);
+      const head = await currentHead();
+      const page = since >= head.latest ? head.unchangedPage : await readPage(context, head, since);
+      return reply.type(JSON_TYPE).header('cache-control', SHARED_BRIEFLY).send(page);
+    },
+  );
 
   // The unchanged page names the point in the content's history at which the list was made.
   let parkList: { madeAt: string; json: string } | undefined;

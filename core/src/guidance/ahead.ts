@@ -31,6 +31,7 @@ const ALONG = { stepM: 2, offM: 1.5, leastM: 10 };
 
 /** Those of the segments that are still to be walked, judged by the walk's own line, since another may run beside it. */
 export function segmentsAhead(walk: Walk, fromM: number, segments: readonly Trail[]): Trail[] {
+  if (segments.length === 0) return [];
   const ruler = new LineRuler(walk.line);
   const steps: LatLng[] = [];
   for (let atM = fromM; atM < ruler.lengthM; atM += ALONG.stepM) steps.push(ruler.placeAt(atM));

@@ -100,7 +100,7 @@ async function noticeClosures() {
   if (way !== plannedWay.get() || plansWaiting > 0) return;
 
   const walkedM = realProgress?.walkedM ?? 0;
-  const ahead = closedIdsAhead(network, way.walk, walkedM);
+  const ahead = closedIdsAhead(network, way.walk, walkedM, closedIds);
   const isNews = ahead.some(id => !closuresTold.includes(id));
   closuresTold = closedIds.filter(id => closuresTold.includes(id) || ahead.includes(id));
   const usesClosed = ahead.length > 0;

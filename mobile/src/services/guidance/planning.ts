@@ -57,11 +57,15 @@ export function closedIdsOn(walk: Walk | null): string[] {
 const takesClosedTrail = (walk: Walk) => closedIdsOn(walk).length > 0;
 
 /** A closure behind the visitor does not count. One whose line is unknown, or has been redrawn, may be ahead. */
-export function closedIdsAhead(network: TrailNetwork | null, walk: Walk, walkedM: number): string[] {
-  const closedIds = closedIdsOn(walk);
-  if (closedIds.length === 0) return [];
+export function closedIdsAhead(
+  network: TrailNetwork | null,
+  walk: Walk,
+  walkedM: number,
+  closedIds: string[],
+): string[] {
   const segments = network?.segments.filter(({ id }) => closedIds.includes(id)) ?? [];
-  const behind = difference(segmentsAhead(walk, 0, segments), segmentsAhead(walk, walkedM, segments));
+  const notAhead = difference(segments, segmentsAhead(walk, walkedM, segments));
+  const behind = segmentsAhead(walk, 0, notAhead);
   return closedIds.filter(id => !behind.some(segment => segment.id === id));
 }
 

@@ -1,6 +1,5 @@
 // Takes a subject and the visitor's choices through the privacy gate, to a story and its picture.
-import { bboxOf, padBbox, toPosition } from '@guide/core/geo';
-import type { LatLng, Waypoint } from '@guide/core/model';
+import type { Waypoint } from '@guide/core/model';
 import { disclosing, type ShareChoices } from '@guide/core/visit';
 import { files } from '../../device/files';
 import { newId } from '../../device/newId';
@@ -21,7 +20,7 @@ import { posterMapOf } from './posterMap';
 import { tellStory, type Story } from './story';
 import { storyContext } from './storyContext';
 import { sourcesOf, withoutLeftOut, type Subject } from './subjects';
-import { privateIdsBeside, type ShareSources } from './waitingShares';
+import { withRoute, type ShareSources } from './waitingShares';
 
 export interface DraftChoices extends ShareChoices {
   leftOutIds: string[];
@@ -47,14 +46,6 @@ function tilesOf(parkId: string): PosterTiles[] {
   const { id, version, bbox, minZoom, maxZoom } = pack;
   const url = saved ? undefined : serverAddress(`/packs/${id}/tiles/{tile}?v=${version}`);
   return [{ folder: `${saved ? '' : 'tmp/'}${packFolder(pack)}`, url, bbox, minZoom, maxZoom }];
-}
-
-const NEARBY_M = 100;
-
-function withRoute(sources: ShareSources, outline: readonly LatLng[]): ShareSources {
-  const box = bboxOf(outline.map(toPosition));
-  const around = box && padBbox(box, NEARBY_M);
-  return around ? { ...sources, route: { around, guardedIds: privateIdsBeside(around, sources.trackIds) } } : sources;
 }
 
 export async function draftShare(subject: Subject, choices: DraftChoices, onProgress?: OnProgress): Promise<Draft> {

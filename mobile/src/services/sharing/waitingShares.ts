@@ -1,6 +1,6 @@
 // Shares put off until there is a connection. Their files wait on disk, finished.
-import { bboxContains } from '@guide/core/geo';
-import { isPlaced, privacyOf, type Bbox, type PlacePrivacy } from '@guide/core/model';
+import { bboxContains, bboxOf, padBbox, toPosition } from '@guide/core/geo';
+import { isPlaced, privacyOf, type Bbox, type LatLng, type PlacePrivacy } from '@guide/core/model';
 import { files } from '../../device/files';
 import type { ShareContent } from '../../device/shareSheet.types';
 import { t } from '../../i18n';
@@ -33,12 +33,20 @@ export async function discardWaitingShare(id: string): Promise<void> {
   await files.remove(waitingFolder(id));
 }
 
-export const privateIdsBeside = (around: Bbox, trackIds: readonly (string | null)[]): string[] =>
+const privateIdsBeside = (around: Bbox, trackIds: readonly (string | null)[]): string[] =>
   waypointRecords
     .get()
     .filter(waypoint => privacyOf(waypoint) !== 'exact')
     .filter(waypoint => trackIds.includes(waypoint.trackId) || (isPlaced(waypoint) && bboxContains(around, waypoint)))
     .map(({ id }) => id);
+
+const NEARBY_M = 100;
+
+export function withRoute(sources: ShareSources, outline: readonly LatLng[]): ShareSources {
+  const box = bboxOf(outline.map(toPosition));
+  const around = box && padBbox(box, NEARBY_M);
+  return around ? { ...sources, route: { around, guardedIds: privateIdsBeside(around, sources.trackIds) } } : sources;
+}
 
 const passesNewSecret = ({ route, trackIds }: ShareSources) =>
   route && privateIdsBeside(route.around, trackIds).some(id => !route.guardedIds.includes(id));

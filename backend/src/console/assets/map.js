@@ -4,6 +4,13 @@ import { PICKERS } from './pickers.js';
 
 const WHOLE_COUNTRY = [-125, 24, -66, 50];
 
+/** Leaflet can lose track of a redraw that it has asked for, which then runs after the map is removed. */
+const Canvas = L.Canvas.extend({
+  _redraw() {
+    if (this._ctx) L.Canvas.prototype._redraw.call(this);
+  },
+});
+
 const boundsOf = ([west, south, east, north]) => L.latLngBounds([south, west], [north, east]);
 
 async function fetchJson(url) {
@@ -14,7 +21,7 @@ async function fetchJson(url) {
 
 async function addOutlines(map) {
   const { states, counties } = await fetchJson('/console/map/outlines');
-  const renderer = L.canvas({ pane: 'tilePane' });
+  const renderer = new Canvas({ pane: 'tilePane' });
   L.polyline(counties.map(latLngsOf), { renderer, color: COLOURS.county, weight: 1, interactive: false }).addTo(map);
   L.polyline(states.map(latLngsOf), { renderer, color: COLOURS.road, weight: 1.5, interactive: false }).addTo(map);
 }
@@ -66,7 +73,7 @@ export async function showMap(holder) {
 
   holder.style.background = ground;
   const map = L.map(holder, {
-    renderer: L.canvas({ tolerance: 8 }),
+    renderer: new Canvas({ tolerance: 8 }),
     maxZoom: 19,
     zoomAnimation: false,
     scrollWheelZoom: false,

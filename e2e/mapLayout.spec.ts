@@ -72,6 +72,7 @@ test('on the way back to the car the visitor stays in view, at any text size and
   await page.evaluate(() => (document.documentElement.style.fontSize = ''));
   await visitor.tap('Ver toda la tarjeta');
   await expect(visitor.button('Detener')).toBeInViewport({ ratio: 1 });
+  await expect(visitor.text(/Grabando ·/)).toBeHidden();
 
   await visitor.reload();
   await inDialog(visitor, 'Reanudar');

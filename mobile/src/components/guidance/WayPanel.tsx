@@ -13,9 +13,12 @@ import { DaylightMark } from './DaylightMark';
 import { GuidanceBar } from './GuidanceBar';
 import { OutingAlerts } from './OutingAlerts';
 
+/** Large print shows a second panel over the first. */
+let panelsInView = 0;
+
 function noteInView() {
-  wayPanelInView.set(true);
-  return () => wayPanelInView.set(false);
+  wayPanelInView.set(++panelsInView > 0);
+  return () => wayPanelInView.set(--panelsInView > 0);
 }
 
 export function WayPanel() {
